@@ -1,0 +1,50 @@
+import * as v from 'valibot';
+
+const DAY_MS = 86_400_000;
+
+/** A day on the writer's own calendar, `YYYY-MM-DD`. It is never read as an instant. */
+export const LocalDate = v.pipe(v.string(), v.check(isLocalDate, 'invalid-date'));
+export type LocalDate = string;
+
+export function isLocalDate(text: string): boolean {
+  return /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && fromDayNumber(dayNumber(text)) === text;
+}
+
+export function dateParts(date: LocalDate): { year: number; month: number; day: number } {
+  return { year: +date.slice(0, 4), month: +date.slice(5, 7), day: +date.slice(8, 10) };
+}
+
+/** The day that this device's calendar shows at an instant. */
+export function localDateAt(instant: number): LocalDate {
+  const at = new Date(instant);
+  return fromDayNumber(Date.UTC(at.getFullYear(), at.getMonth(), at.getDate()) / DAY_MS);
+}
+
+/** Noon of that day in this device's zone, for date pickers and formatters. */
+export function noonOf(date: LocalDate): Date {
+  const { year, month, day } = dateParts(date);
+  return new Date(year, month - 1, day, 12);
+}
+
+export const addDays = (date: LocalDate, days: number): LocalDate =>
+  fromDayNumber(dayNumber(date) + days);
+
+export const daysBetween = (from: LocalDate, to: LocalDate): number =>
+  dayNumber(to) - dayNumber(from);
+
+/** Whole months lived. A birthday that a short month lacks falls on that month's last day. */
+export function monthsBetween(from: LocalDate, to: LocalDate): number {
+  const [start, end] = [dateParts(from), dateParts(to)];
+  const endsMonth = dateParts(addDays(to, 1)).day === 1;
+  const months = (end.year - start.year) * 12 + end.month - start.month;
+  return end.day >= start.day || endsMonth ? months : months - 1;
+}
+
+function dayNumber(date: LocalDate): number {
+  const { year, month, day } = dateParts(date);
+  return Date.UTC(year, month - 1, day) / DAY_MS;
+}
+
+function fromDayNumber(days: number): LocalDate {
+  return new Date(days * DAY_MS).toISOString().slice(0, 10);
+}

@@ -1,0 +1,18 @@
+import * as v from 'valibot';
+import { Id, Instant, wholeNumber } from '../values';
+import { momentFields, storyFields } from './moment';
+
+const Seconds = wholeNumber(0, 7 * 86_400);
+
+/** A walk's totals. `at` is its start and `text` its note; the path never leaves the phone. */
+export const WalkFields = v.object({
+  ...momentFields,
+  ...storyFields,
+  /** Shared by the records of one walk that spans two households. */
+  outingId: Id,
+  endedAt: Instant,
+  activeSeconds: Seconds,
+  sniffSeconds: Seconds,
+  distanceM: wholeNumber(0, 1_000_000),
+});
+export type WalkFields = v.InferOutput<typeof WalkFields>;

@@ -1,0 +1,57 @@
+import type { Endpoint, InputOf, OutputOf, Problem } from '@doglife/domain/api/endpoint';
+import type { PhotoSize } from '@doglife/domain/photo';
+import type { Result } from '@doglife/domain/result';
+
+export type SqlValue = string | number | null;
+
+/** One SQLite connection. The journal queues its own calls and opens its own transactions. */
+export interface SqlDriver {
+  /** Runs several statements that take no values. */
+  exec(script: string): Promise<void>;
+  /** Runs one statement, reading or writing, and returns its rows. */
+  query<Row>(statement: string, values: readonly SqlValue[]): Promise<Row[]>;
+  close(): Promise<void>;
+}
+
+/** One account's flat folder of photo files. A file is either whole or absent. */
+export interface Files {
+  /** Rejects when the disk is full. */
+  write(name: string, bytes: Uint8Array): Promise<void>;
+  read(name: string): Promise<Uint8Array | null>;
+  has(name: string): Promise<boolean>;
+  /** Does nothing if the file is absent. */
+  remove(name: string): Promise<void>;
+  list(): Promise<{ name: string; bytes: number }[]>;
+  /** The file as something that this platform's `fetch` takes in a form. */
+  formPart(name: string): Promise<Blob | null>;
+}
+
+export interface ApiProblem extends Problem {
+  /**
+   * `refused`: our server's definite no. `signed-out`: the sign-in has ended. `unreachable`: no
+   * network, a time-out, 429, 5xx or someone else's page; the same call may work later.
+   */
+  kind: 'refused' | 'signed-out' | 'unreachable';
+}
+export type ApiResult<Value> = Result<Value, ApiProblem>;
+
+/** The server, as one signed-in account. Calls time out, renew the sign-in, and never reject. */
+export interface Api {
+  call<E extends Endpoint>(endpoint: E, input: InputOf<E>): Promise<ApiResult<OutputOf<E>>>;
+  uploadPhoto(id: string, file: Blob): Promise<ApiResult<unknown>>;
+  downloadPhoto(id: string, size: PhotoSize): Promise<ApiResult<Uint8Array>>;
+  /** Reports each event's name, and resolves when the stream ends, fails or is aborted. */
+  listen(onEvent: (name: string) => void, signal: AbortSignal): Promise<void>;
+}
+
+/** Everything that the journal takes from the device it runs on. */
+export interface Ports {
+  driver: SqlDriver;
+  files: Files;
+  api: Api;
+  now(): number;
+  /** A random UUID in lower case. */
+  newId(): string;
+  /** Told of errors in background work, which has no caller to reject. */
+  reportError(error: unknown): void;
+}
