@@ -49,9 +49,9 @@ export interface Ports {
   driver: SqlDriver;
   files: Files;
   api: Api;
-  now(): number;
+  now: () => number;
   /** A random UUID in lower case. */
-  newId(): string;
+  newId: () => string;
   /** Told of errors in background work, which has no caller to reject. */
-  reportError(error: unknown): void;
+  reportError: (error: unknown) => void;
 }

@@ -23,3 +23,10 @@ export function extendTrail(trail: string, mutationId: string): string {
 export function descendsFrom(trail: string, earlier: string): boolean {
   return stampsOf(trail).includes(earlier.slice(-STAMP_LENGTH));
 }
+
+/** The trail of a copy that was merged from two others, and so descends from both. */
+export function joinTrails(a: string, b: string, mutationId: string): string {
+  const heads = [a, b].map((trail) => trail.slice(-STAMP_LENGTH));
+  const older = [...new Set(stampsOf(a + b))].filter((stamp) => !heads.includes(stamp));
+  return extendTrail([...older, ...heads].join(''), mutationId);
+}

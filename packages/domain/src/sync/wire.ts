@@ -37,7 +37,8 @@ export const Refusal = v.picklist([
   'not-a-member',
   'gone',
   'dog-gone',
-  'dog-unknown',
+  /** The server lacks the record or its dog, as it may for a while after a restore. */
+  'missing',
   'photo-not-yours',
   'changed',
 ]);
@@ -68,6 +69,8 @@ export type Household = v.InferOutput<typeof Household>;
 export const SyncRequest = v.object({
   nickname: v.optional(Nickname),
   mutations: v.pipe(v.array(Mutation), v.maxLength(MAX_MUTATIONS_PER_SYNC)),
+  /** Photos uploaded since the last sync. An upload counts once a cursor has passed it. */
+  uploadedPhotoIds: v.optional(v.pipe(v.array(Id), v.maxLength(MAX_MUTATIONS_PER_SYNC)), []),
   /** The last cursor of each household, by its id. Cursors mean nothing to the phone. */
   cursors: v.pipe(
     v.record(Id, v.pipe(v.string(), v.maxLength(200))),
@@ -82,7 +85,7 @@ export const SyncResponse = v.object({
   /** Households whose cursor the server does not know. If any, nothing was applied or read. */
   restored: v.array(Id),
   outcomes: v.array(Outcome),
-  /** Photos named by this request's records whose files the server lacks. */
+  /** Photos named by this request or its records whose files the server lacks. */
   missingPhotoIds: v.array(Id),
   /** To be applied in order: the last row of an id is the newest. */
   rows: v.array(Row),

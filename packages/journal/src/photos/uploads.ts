@@ -1,0 +1,76 @@
+import { MAX_MUTATIONS_PER_SYNC } from '@doglife/domain/sync/wire';
+import type { Journal } from '../journal';
+import type { ApiProblem } from '../ports';
+import { LIST, type Reader, type Transaction } from '../store/database';
+import { photoFileName } from './files';
+
+/** After this many, a sync confirms them, so that entries turn `synced` as they finish. */
+const UPLOADS_PER_ROUND = 10;
+
+export async function sentUploadIds(db: Reader): Promise<string[]> {
+  const rows = await db.all<{ id: string }>(
+    'SELECT photo_id AS id FROM uploads WHERE sent LIMIT ?',
+    [MAX_MUTATIONS_PER_SYNC],
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** A photo is queued only when the server, having saved its record, says that it lacks the file. */
+export async function confirmUploads(
+  tx: Transaction,
+  sentIds: string[],
+  missingIds: string[],
+): Promise<void> {
+  if (sentIds.length + missingIds.length === 0) return;
+  await tx.run(`DELETE FROM uploads WHERE photo_id IN ${LIST}`, [JSON.stringify(sentIds)]);
+  await tx.run('INSERT OR IGNORE INTO uploads (photo_id) SELECT value FROM json_each(?)', [
+    JSON.stringify(missingIds),
+  ]);
+  await noteUploadsChanged(tx, [...sentIds, ...missingIds]);
+}
+
+export async function uploadSome(
+  journal: Journal,
+): Promise<{ sent: number; problem?: ApiProblem }> {
+  let sent = 0;
+  while (sent < UPLOADS_PER_ROUND) {
+    const next = await journal.get<{ id: string; isShared: number }>(
+      `SELECT photo_id AS id, EXISTS (
+         SELECT 1 FROM photo_holders h JOIN records r ON r.id = h.holder_id
+         WHERE h.photo_id = uploads.photo_id AND NOT r.is_private
+       ) AS isShared
+       FROM uploads WHERE NOT sent AND refusal IS NULL ORDER BY rowid LIMIT 1`,
+    );
+    if (!next) break;
+    const { id, isShared } = next;
+    // No file means that another device took the photo, and sends it.
+    const file = isShared ? await journal.files.formPart(photoFileName(id, 'full')) : null;
+    const result = file && (await journal.api.uploadPhoto(id, file));
+    const problem = result?.ok === false ? result.problem : null;
+    if (problem && problem.kind !== 'refused') return { sent, problem };
+
+    await journal.write(async (tx) => {
+      if (!result || problem?.code === 'gone')
+        await tx.run('DELETE FROM uploads WHERE photo_id = ?', [id]);
+      else {
+        await tx.run('UPDATE uploads SET sent = ?, refusal = ? WHERE photo_id = ?', [
+          +result.ok,
+          problem?.code ?? null,
+          id,
+        ]);
+      }
+      if (!result?.ok) await noteUploadsChanged(tx, [id]);
+    });
+    if (result?.ok) sent++;
+  }
+  return { sent };
+}
+
+async function noteUploadsChanged(tx: Transaction, photoIds: string[]) {
+  const holders = await tx.all<{ kind: string }>(
+    `SELECT DISTINCT +r.kind AS kind FROM photo_holders h JOIN records r ON r.id = h.holder_id
+     WHERE h.photo_id IN ${LIST}`,
+    [JSON.stringify(photoIds)],
+  );
+  tx.changed('sync', ...holders.map(({ kind }) => kind));
+}

@@ -1,0 +1,81 @@
+import type { SqlDriver, SqlValue } from '../ports';
+
+export interface Reader {
+  all<Row>(statement: string, values?: readonly SqlValue[]): Promise<Row[]>;
+  get<Row>(statement: string, values?: readonly SqlValue[]): Promise<Row | undefined>;
+}
+
+export interface Transaction extends Reader {
+  run(statement: string, values?: readonly SqlValue[]): Promise<void>;
+  /** Names what changed. Subscribers hear of it after the commit. */
+  changed(...topics: string[]): void;
+}
+
+export interface Database extends Reader {
+  /** Inside `work`, use only its transaction: any other call would wait for it for ever. */
+  transact<Value>(work: (tx: Transaction) => Promise<Value>): Promise<Value>;
+  subscribe(listener: (topics: ReadonlySet<string>) => void): () => void;
+  /** Tells subscribers of a change that is not in the database. */
+  announce(...topics: string[]): void;
+  close(): Promise<void>;
+}
+
+/** Matches any value of a JSON array passed as one parameter: `WHERE id IN ${LIST}`. */
+export const LIST = '(SELECT value FROM json_each(?))';
+
+/** Every call goes through one queue, because transactions on one connection would interleave. */
+export function createDatabase(driver: SqlDriver): Database {
+  const listeners = new Set<(topics: ReadonlySet<string>) => void>();
+  let queue: Promise<unknown> = Promise.resolve();
+
+  function enqueue<Value>(task: () => Promise<Value>): Promise<Value> {
+    const result = queue.then(task);
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  function announce(...topics: string[]) {
+    const changed = new Set(topics);
+    if (changed.size > 0) for (const listener of [...listeners]) listener(changed);
+  }
+
+  const direct: Reader = {
+    all: (statement, values = []) => driver.query(statement, values),
+    get: async <Row>(statement: string, values: readonly SqlValue[] = []) =>
+      (await driver.query<Row>(statement, values))[0],
+  };
+
+  async function transact<Value>(work: (tx: Transaction) => Promise<Value>): Promise<Value> {
+    const topics: string[] = [];
+    const value = await enqueue(async () => {
+      await driver.exec('BEGIN IMMEDIATE');
+      try {
+        const value = await work({
+          ...direct,
+          run: async (statement, values) => void (await direct.all(statement, values)),
+          changed: (...names) => void topics.push(...names),
+        });
+        await driver.exec('COMMIT');
+        return value;
+      } catch (error) {
+        // After a full disk SQLite has already rolled back, and this fails too.
+        await driver.exec('ROLLBACK').catch(() => undefined);
+        throw error;
+      }
+    });
+    announce(...topics);
+    return value;
+  }
+
+  return {
+    all: (statement, values) => enqueue(() => direct.all(statement, values)),
+    get: (statement, values) => enqueue(() => direct.get(statement, values)),
+    transact,
+    announce,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    close: () => enqueue(() => driver.close()),
+  };
+}

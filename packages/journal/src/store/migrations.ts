@@ -1,0 +1,17 @@
+import { PHOTO_TABLES } from '../photos/tables';
+import { RECORD_TABLES } from '../records/tables';
+import { SYNC_TABLES } from '../sync/tables';
+import { DRAFT_TABLES } from './drafts';
+import { STATE_TABLES } from './state';
+
+/** Each migration is a list of scripts, run in one transaction. */
+export const MIGRATIONS: string[][] = [
+  [
+    // A script may refer to the tables above it.
+    STATE_TABLES,
+    DRAFT_TABLES,
+    RECORD_TABLES,
+    PHOTO_TABLES,
+    SYNC_TABLES,
+  ],
+];

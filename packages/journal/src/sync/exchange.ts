@@ -1,0 +1,111 @@
+import { sync } from '@doglife/domain/api/sync';
+import { hasStory } from '@doglife/domain/records/rules';
+import { ok } from '@doglife/domain/result';
+import {
+  MAX_MUTATIONS_PER_SYNC,
+  type Mutation,
+  type Refusal,
+  type SyncRequest,
+  type SyncResponse,
+} from '@doglife/domain/sync/wire';
+import { storedAccount, storedHouseholds, unsentNickname } from '../account';
+import type { Journal, Writer } from '../journal';
+import { confirmUploads, sentUploadIds } from '../photos/uploads';
+import type { ApiResult } from '../ports';
+import { rebuild } from '../records/rebuild';
+import { LIST, type Reader } from '../store/database';
+import { offerAgain } from './offer-again';
+import { selectQueued } from './outbox';
+import { pullProgress, storedCursors } from './progress';
+import { requeue } from './requeue';
+import { storeServerRows } from './server-rows';
+
+/** In UTF-16 units. At three bytes each, a request stays well under the server's limit. */
+const MAX_BATCH_LENGTH = 500_000;
+
+/** One request and its answer, stored in one transaction. Tells whether another is needed. */
+export async function exchange(journal: Journal): Promise<ApiResult<{ again: boolean }>> {
+  const request = await readRequest(journal);
+  const answer = await journal.api.call(sync, request);
+  if (!answer.ok) return answer;
+  const response = answer.value;
+  return journal.write(async (tx) => {
+    await storedAccount.write(tx, response.account);
+    await storedHouseholds.write(tx, response.households);
+    if (response.restored.length > 0) {
+      await offerAgain(tx, response.restored);
+      return ok({ again: true });
+    }
+    await storeResponse(tx, request, response);
+    const unsent = await tx.get('SELECT 1 FROM outbox WHERE refusal IS NULL LIMIT 1');
+    return ok({ again: response.more || !!unsent });
+  });
+}
+
+async function readRequest(db: Reader): Promise<SyncRequest> {
+  const queue = await selectQueued(db, 'refusal IS NULL', [], MAX_MUTATIONS_PER_SYNC);
+  let length = 0;
+  const mutations = queue
+    .map(({ mutation }) => mutation)
+    .filter(
+      (mutation, index) =>
+        (length += JSON.stringify(mutation).length) < MAX_BATCH_LENGTH || index === 0,
+    );
+  return {
+    mutations,
+    nickname: (await unsentNickname.read(db)) ?? undefined,
+    uploadedPhotoIds: await sentUploadIds(db),
+    cursors: (await storedCursors.read(db)) ?? {},
+  };
+}
+
+async function storeResponse(tx: Writer, request: SyncRequest, response: SyncResponse) {
+  if (request.nickname && request.nickname === (await unsentNickname.read(tx))) {
+    await unsentNickname.write(tx, null);
+  }
+  await storeServerRows(tx, response.rows);
+  await storeOutcomes(tx, request.mutations, response);
+  await confirmUploads(tx, request.uploadedPhotoIds, response.missingPhotoIds);
+  await rebuild(tx, [
+    ...response.rows.map(({ id }) => id),
+    ...request.mutations.map(({ recordId }) => recordId),
+  ]);
+  await storedCursors.write(tx, response.cursors);
+  await pullProgress.write(tx, response.more ? 'partial' : 'complete');
+
+  if (response.rows.some(({ kind }) => kind === 'dog')) {
+    const waiting = await selectQueued(tx, "refusal = 'missing'");
+    const sentIds = new Set(request.mutations.map(({ id }) => id));
+    for (const { mutation } of waiting) {
+      if (!sentIds.has(mutation.id)) await requeue(tx, mutation.recordId);
+    }
+  }
+}
+
+async function storeOutcomes(tx: Writer, sent: Mutation[], { outcomes }: SyncResponse) {
+  if (outcomes.length === 0) return;
+  const refusals = new Map(outcomes.map(({ id, refusal }) => [id, refusal]));
+  const doneIds: string[] = [];
+  for (const mutation of sent) {
+    const refusal = refusals.get(mutation.id);
+    if (refusal === undefined) continue;
+    if (refusal === null || isMoot(mutation, refusal)) doneIds.push(mutation.id);
+    else {
+      // Later writes to the record wait behind the refused one; other records move on.
+      await tx.run(
+        `UPDATE outbox SET refusal = ? WHERE record_id = ? AND refusal IS NULL
+           AND seq >= (SELECT seq FROM outbox WHERE id = ?)`,
+        [refusal, mutation.recordId, mutation.id],
+      );
+    }
+  }
+  await tx.run(`DELETE FROM outbox WHERE id IN ${LIST}`, [JSON.stringify(doneIds)]);
+  tx.changed('sync');
+}
+
+/** A write to something deleted meanwhile is worth keeping only for its words and pictures. */
+function isMoot(mutation: Mutation, refusal: Refusal): boolean {
+  if (refusal !== 'gone' && refusal !== 'dog-gone') return false;
+  if (mutation.op === 'delete') return true;
+  return !hasStory(mutation.op === 'edit' ? mutation.changes : mutation.fields);
+}

@@ -1,0 +1,41 @@
+import { Kind } from '@doglife/domain/records/kinds';
+import { mayWrite } from '@doglife/domain/records/rules';
+import type { Mutation } from '@doglife/domain/sync/wire';
+import * as v from 'valibot';
+import { listHouseholds } from '../account';
+import type { Writer } from '../journal';
+import { enqueue } from './outbox';
+import { storedCursors } from './progress';
+import { selectServerRows } from './server-rows';
+
+const BATCH = 500;
+
+/**
+ * The server was restored from a backup, and may lack anything that it once accepted. This queues
+ * the user's own rows and tombstones ahead of their unsent writes, and starts the pull afresh.
+ */
+export async function offerAgain(tx: Writer, householdIds: string[]): Promise<void> {
+  const cursors = Object.entries((await storedCursors.read(tx)) ?? {});
+  await storedCursors.write(
+    tx,
+    Object.fromEntries(cursors.filter(([id]) => !householdIds.includes(id))),
+  );
+
+  for (const { id: householdId, keeperId } of await listHouseholds(tx)) {
+    if (!householdIds.includes(householdId)) continue;
+    const rows = await selectServerRows(
+      tx,
+      `household_id = ? AND id NOT IN (SELECT record_id FROM outbox WHERE op = 'delete')
+       ORDER BY fields NOT NULL, kind != 'dog'`,
+      [householdId],
+    );
+    const offers = rows.flatMap(({ id, kind, authorId, trail, fields }): Mutation[] => {
+      if (!v.is(Kind, kind) || !mayWrite(tx.userId, { kind, authorId }, keeperId)) return [];
+      const target = { id: tx.newId(), householdId, kind, recordId: id };
+      return [fields ? { ...target, op: 'offer', fields, trail } : { ...target, op: 'delete' }];
+    });
+    for (let end = offers.length; end > 0; end -= BATCH) {
+      await enqueue(tx, offers.slice(Math.max(0, end - BATCH), end), 'front');
+    }
+  }
+}

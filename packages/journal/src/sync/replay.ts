@@ -1,0 +1,37 @@
+import { applyEdit, reconcile } from '@doglife/domain/sync/merge';
+import { stampOf } from '@doglife/domain/sync/trail';
+import type { Row } from '@doglife/domain/sync/wire';
+import type { Queued } from './outbox';
+
+/** A record as this device sees it: the server's row with the queued mutations on top. */
+export function replay(row: Row | undefined, queue: Queued[], userId: string): Row | undefined {
+  for (const { mutation, refusal } of queue) {
+    if (row && !row.fields) break;
+    const fresh = {
+      id: mutation.recordId,
+      householdId: mutation.householdId,
+      kind: mutation.kind,
+      authorId: userId,
+      trail: stampOf(mutation.id),
+    };
+    switch (mutation.op) {
+      case 'create':
+        row ??= { ...fresh, fields: mutation.fields };
+        break;
+      case 'offer': {
+        const offered = { fields: mutation.fields, trail: mutation.trail };
+        row = row?.fields
+          ? { ...row, ...reconcile({ fields: row.fields, trail: row.trail }, offered, mutation.id) }
+          : { ...fresh, ...offered };
+        break;
+      }
+      case 'edit':
+        if (row?.fields) row = { ...row, fields: applyEdit(row.fields, mutation) };
+        break;
+      case 'delete':
+        // An entry made private stays away while its deletion is being settled.
+        if (!refusal || refusal === 'changed') row = { ...(row ?? fresh), fields: null };
+    }
+  }
+  return row;
+}

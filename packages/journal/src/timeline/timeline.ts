@@ -1,0 +1,64 @@
+import type { LocalDate } from '@doglife/domain/local-date';
+import { type JournalRecord, selectRecords } from '../records/read';
+import type { Reader } from '../store/database';
+
+export type Moment = JournalRecord<'entry' | 'walk'>;
+
+/** A page holds what lies before this place, newest first. */
+export interface Place {
+  date: LocalDate;
+  at: number;
+  id: string;
+}
+
+export interface MomentPage {
+  moments: Moment[];
+  next: Place | null;
+}
+
+export const MOMENT_TOPICS = ['entry', 'walk'];
+
+/** The place from which a list starts with this day. */
+export const endOfDay = (date: LocalDate): Place => ({ date, at: Number.MAX_SAFE_INTEGER, id: '' });
+
+export function listTimeline(
+  db: Reader,
+  dogId: string,
+  before?: Place | null,
+  limit = 20,
+): Promise<MomentPage> {
+  return listMoments(db, 'timeline', "d.kind IN ('entry', 'walk')", dogId, before, limit);
+}
+
+/** The dog's moments that have photos. */
+export function listAlbum(
+  db: Reader,
+  dogId: string,
+  before?: Place | null,
+  limit = 30,
+): Promise<MomentPage> {
+  return listMoments(db, 'album', 'd.photo_count > 0', dogId, before, limit);
+}
+
+async function listMoments(
+  db: Reader,
+  index: string,
+  filter: string,
+  dogId: string,
+  before: Place | null | undefined,
+  limit: number,
+): Promise<MomentPage> {
+  const { date, at, id } = before ?? endOfDay('9999-12-31');
+  const found = await selectRecords<'entry' | 'walk'>(
+    db,
+    `record_dogs d INDEXED BY ${index} CROSS JOIN records r ON r.id = d.record_id
+     WHERE d.dog_id = ? AND ${filter} AND (d.date, d.at, d.record_id) < (?, ?, ?)
+     ORDER BY d.date DESC, d.at DESC, d.record_id DESC LIMIT ?`,
+    [dogId, date, at, id, limit + 1],
+  );
+  const last = found.length > limit ? found[limit - 1] : undefined;
+  return {
+    moments: found.slice(0, limit),
+    next: last ? { date: last.date, at: last.at, id: last.id } : null,
+  };
+}
