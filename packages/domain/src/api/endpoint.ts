@@ -12,8 +12,8 @@ export interface Endpoint<
   /** A `:name` part takes the input field of that name. */
   path: string;
   summary: string;
-  access: 'anyone' | 'signed-in' | 'moderator';
-  /** An object. Fields outside the path travel in the query of a GET, otherwise as JSON. */
+  access: 'anyone' | 'signed-in';
+  /** An object. Fields outside the path travel as JSON, so that no log of addresses holds them. */
   input: Input;
   output: Output;
   /** The body is a multipart form with one file under this name. */

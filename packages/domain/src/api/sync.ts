@@ -4,6 +4,9 @@ import { endpoint, Nothing } from './endpoint';
 
 export const MAX_SYNC_BYTES = 4_000_000;
 
+/** An idle event stream sends a comment this often, so that a dead one can be told apart. */
+export const HEARTBEAT_MS = 25_000;
+
 export const sync = endpoint({
   method: 'POST',
   path: '/api/sync',

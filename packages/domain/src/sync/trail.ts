@@ -9,6 +9,8 @@ const MAX_STAMPS = 16;
  */
 export const Trail = v.pipe(v.string(), v.regex(/^([0-9a-f]{8}){1,16}$/));
 
+export const Stamp = v.pipe(v.string(), v.regex(/^[0-9a-f]{8}$/));
+
 export const stampOf = (mutationId: string): string => mutationId.slice(-STAMP_LENGTH);
 
 export function stampsOf(trail: string): string[] {
@@ -29,4 +31,9 @@ export function joinTrails(a: string, b: string, mutationId: string): string {
   const heads = [a, b].map((trail) => trail.slice(-STAMP_LENGTH));
   const older = [...new Set(stampsOf(a + b))].filter((stamp) => !heads.includes(stamp));
   return extendTrail([...older, ...heads].join(''), mutationId);
+}
+
+/** Whether a copy of an entry that was made private has a change that the private one lacks. */
+export function missedByWithdrawal(tombstone: { trail: string }, trail: string): boolean {
+  return tombstone.trail !== '' && !descendsFrom(tombstone.trail, trail);
 }

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { Account, Nickname } from '../account';
 import { type Fields, Kind } from '../records/kinds';
 import { Id } from '../values';
-import { Trail } from './trail';
+import { Stamp, Trail } from './trail';
 
 export const MAX_MUTATIONS_PER_SYNC = 100;
 export const MAX_ROWS_PER_PAGE = 500;
@@ -24,7 +24,9 @@ export const Mutation = v.variant('op', [
   v.object({
     ...target,
     op: v.literal('delete'),
-    seen: v.optional(v.pipe(v.array(v.string()), v.maxLength(1000))),
+    seen: v.optional(v.pipe(v.array(Stamp), v.maxLength(1000))),
+    /** The trail of a tombstone that is offered again. */
+    trail: v.optional(Trail),
   }),
   /** A record that the server had accepted, sent again after it was restored from a backup. */
   v.object({ ...target, op: v.literal('offer'), fields: SomeFields, trail: Trail }),
@@ -47,7 +49,10 @@ export type Refusal = v.InferOutput<typeof Refusal>;
 export const Outcome = v.object({ id: Id, refusal: v.nullable(Refusal) });
 export type Outcome = v.InferOutput<typeof Outcome>;
 
-/** A record as the server has it. Null fields make it a tombstone. */
+/**
+ * A record as the server has it. Null fields make it a tombstone. Only the tombstone of an entry
+ * that was made private has a trail: the changes that its private copy holds.
+ */
 export const Row = v.object({
   id: v.string(),
   householdId: v.string(),

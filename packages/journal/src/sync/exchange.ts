@@ -14,6 +14,7 @@ import { confirmUploads, sentUploadIds } from '../photos/uploads';
 import type { ApiResult } from '../ports';
 import { rebuild } from '../records/rebuild';
 import { LIST, type Reader } from '../store/database';
+import { keepMissedWords } from './missed-words';
 import { offerAgain } from './offer-again';
 import { selectQueued } from './outbox';
 import { pullProgress, storedCursors } from './progress';
@@ -63,6 +64,7 @@ async function storeResponse(tx: Writer, request: SyncRequest, response: SyncRes
   if (request.nickname && request.nickname === (await unsentNickname.read(tx))) {
     await unsentNickname.write(tx, null);
   }
+  await keepMissedWords(tx, response.rows);
   await storeServerRows(tx, response.rows);
   await storeOutcomes(tx, request.mutations, response);
   await confirmUploads(tx, request.uploadedPhotoIds, response.missingPhotoIds);

@@ -32,7 +32,11 @@ export async function offerAgain(tx: Writer, householdIds: string[]): Promise<vo
     const offers = rows.flatMap(({ id, kind, authorId, trail, fields }): Mutation[] => {
       if (!v.is(Kind, kind) || !mayWrite(tx.userId, { kind, authorId }, keeperId)) return [];
       const target = { id: tx.newId(), householdId, kind, recordId: id };
-      return [fields ? { ...target, op: 'offer', fields, trail } : { ...target, op: 'delete' }];
+      return [
+        fields
+          ? { ...target, op: 'offer', fields, trail }
+          : { ...target, op: 'delete', trail: trail || undefined },
+      ];
     });
     for (let end = offers.length; end > 0; end -= BATCH) {
       await enqueue(tx, offers.slice(Math.max(0, end - BATCH), end), 'front');

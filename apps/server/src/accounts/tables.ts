@@ -1,0 +1,20 @@
+export interface UserRow {
+  id: string;
+  email: string;
+  nickname: string | null;
+  role: 'owner' | 'moderator';
+  show_in_neighbourhood: number;
+  household_id: string;
+  created_at: number;
+}
+
+export interface AccountTables {
+  users: UserRow;
+}
+
+export const ACCOUNT_TABLES = [
+  `CREATE TABLE users (
+    id text PRIMARY KEY, email text NOT NULL UNIQUE, nickname text, role text NOT NULL,
+    show_in_neighbourhood integer NOT NULL, household_id text NOT NULL, created_at bigint NOT NULL
+  )`,
+];

@@ -1,0 +1,53 @@
+import { resolve } from 'node:path';
+import { fail, ok, type Result } from '@doglife/domain/result';
+import * as v from 'valibot';
+
+const address = (pattern: RegExp, remedy: string) =>
+  v.optional(v.pipe(v.string(), v.regex(pattern, remedy)));
+
+const count = (fallback: number, max: number) => {
+  const remedy = `Set it to a whole number from 0 to ${max}.`;
+  return v.pipe(
+    v.optional(v.string(), String(fallback)),
+    v.digits(remedy),
+    v.transform(Number),
+    v.maxValue(max, remedy),
+  );
+};
+
+const Settings = v.pipe(
+  v.object({
+    PORT: count(8787, 65_535),
+    HOST: v.optional(v.string(), '127.0.0.1'),
+    DOGLIFE_DATA_DIR: v.pipe(
+      v.optional(v.string(), 'data'),
+      v.transform((path) => resolve(path)),
+    ),
+    DOGLIFE_WEB_DIR: v.optional(v.string()),
+    DOGLIFE_SECRET: v.optional(
+      v.pipe(v.string(), v.minLength(32, 'Use 32 random characters or more.')),
+    ),
+    DOGLIFE_CODES_PER_CLIENT_HOUR: count(100, 1_000_000),
+    DATABASE_URL: address(/^postgres(ql)?:\/\//, 'Write it as postgres://USER:PASSWORD@HOST/NAME.'),
+    SMTP_URL: address(/^smtps?:\/\//, 'Write it as smtps://USER:PASSWORD@HOST:465.'),
+    MAIL_FROM: address(/@/, 'Write it as "Dog Life <hello@example.com>".'),
+  }),
+  v.forward(
+    v.check(
+      (settings) => !settings.SMTP_URL || !!settings.MAIL_FROM,
+      'Set the sender of the mail that goes through SMTP_URL.',
+    ),
+    ['MAIL_FROM'],
+  ),
+);
+export type Config = v.InferOutput<typeof Settings>;
+
+/** A variable that is set to nothing counts as unset. */
+export function readConfig(env: Record<string, string | undefined>): Result<Config, string> {
+  const parsed = v.safeParse(
+    Settings,
+    Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
+  );
+  if (parsed.success) return ok(parsed.output);
+  return fail(parsed.issues.map((issue) => `${v.getDotPath(issue)}: ${issue.message}`).join('\n'));
+}

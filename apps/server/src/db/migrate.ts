@@ -1,0 +1,37 @@
+import { type Migration, Migrator, sql } from 'kysely';
+import { ACCOUNT_TABLES } from '../accounts/tables';
+import { AUTH_TABLES } from '../auth/tables';
+import { HOUSEHOLD_TABLES } from '../households/tables';
+import { PHOTO_TABLES } from '../photos/tables';
+import { SYNC_TABLES } from '../sync/tables';
+import type { Db } from './db';
+
+/** Runs statements in SQL that both databases read alike, all or none. */
+const migration = (...statements: string[]): Migration => ({
+  async up(db) {
+    const run = async (tx: typeof db) => {
+      for (const statement of statements) await sql.raw(statement).execute(tx);
+    };
+    await (db.isTransaction ? run(db) : db.transaction().execute(run));
+  },
+});
+
+const MIGRATIONS = {
+  '001-first': migration(
+    ...ACCOUNT_TABLES,
+    ...AUTH_TABLES,
+    ...HOUSEHOLD_TABLES,
+    ...PHOTO_TABLES,
+    ...SYNC_TABLES,
+  ),
+};
+
+export async function migrate(db: Db): Promise<void> {
+  const migrator = new Migrator({
+    db,
+    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error)
+    throw new Error('The database could not be opened and brought up to date.', { cause: error });
+}

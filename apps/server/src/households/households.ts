@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import type { Household } from '@doglife/domain/sync/wire';
+import type { Db } from '../db/db';
+
+/** A household as of its newest commit. */
+export type HouseholdHead = Household & { version: number; token: string };
+
+export async function createHousehold(tx: Db, keeperId: string): Promise<string> {
+  const id = randomUUID();
+  await tx
+    .insertInto('households')
+    .values({ id, keeper_id: keeperId, version: 0, token: '' })
+    .execute();
+  await tx.insertInto('members').values({ household_id: id, user_id: keeperId }).execute();
+  return id;
+}
+
+export async function householdsOf(db: Db, userId: string): Promise<HouseholdHead[]> {
+  const rows = await db
+    .selectFrom('members as mine')
+    .innerJoin('households as h', 'h.id', 'mine.household_id')
+    .innerJoin('members as m', 'm.household_id', 'h.id')
+    .innerJoin('users as u', 'u.id', 'm.user_id')
+    .select(['h.id', 'h.keeper_id', 'h.version', 'h.token', 'm.user_id', 'u.nickname'])
+    .where('mine.user_id', '=', userId)
+    .orderBy('h.id')
+    .orderBy('m.user_id')
+    .execute();
+  const households = new Map<string, HouseholdHead>();
+  for (const { id, keeper_id: keeperId, version, token, user_id, nickname } of rows) {
+    const household = households.get(id) ?? { id, keeperId, version, token, members: [] };
+    household.members.push({ id: user_id, nickname });
+    households.set(id, household);
+  }
+  return [...households.values()];
+}

@@ -1,0 +1,29 @@
+import { Hono } from 'hono';
+import { routePath } from 'hono/route';
+import { secureHeaders } from 'hono/secure-headers';
+import { isDiskFull } from '../db/dialect';
+import type { Services } from '../services';
+import { notFound, Refusal } from './refusal';
+import { ROUTES } from './routes';
+import { serveWebApp } from './web';
+
+export function createApp(services: Services): Hono {
+  const app = new Hono();
+  app.use(secureHeaders({ strictTransportSecurity: false, referrerPolicy: 'strict-origin' }));
+  for (const route of ROUTES) route.mount(app, services);
+  app.all('/api/*', (c) => notFound().answer(c));
+  if (services.config.DOGLIFE_WEB_DIR) serveWebApp(app, services.config.DOGLIFE_WEB_DIR);
+  app.notFound((c) => notFound().answer(c));
+
+  app.onError((error, c) => {
+    // Not the message or the details, where a database quotes the values it was given.
+    const { name, stack = '', code } = error as Error & { code?: string };
+    const at = stack.split('\n').filter((line) => /^\s+at /.test(line));
+    services.log.error({ route: routePath(c), name, code, at }, 'request failed');
+    const refusal = isDiskFull(error)
+      ? new Refusal(507, 'server-full', 'The server has no space left. Nothing was saved.')
+      : new Refusal(500, 'server-error', 'Something went wrong on the server. Try again later.');
+    return refusal.answer(c);
+  });
+  return app;
+}

@@ -1,0 +1,84 @@
+import type { Endpoint, OutputOf, ParsedInputOf } from '@doglife/domain/api/endpoint';
+import type { Context, Hono } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import * as v from 'valibot';
+import { accessTokenOf } from '../auth/credentials';
+import { signedOut, type Viewer, viewerOf } from '../auth/sign-ins';
+import type { Services } from '../services';
+import { Refusal } from './refusal';
+
+const DEFAULT_BODY_BYTES = 100_000;
+
+interface Call<E extends Endpoint> {
+  input: ParsedInputOf<E>;
+  viewer: E['access'] extends 'anyone' ? null : Viewer;
+  services: Services;
+  c: Context;
+}
+
+export interface Route {
+  endpoint: Endpoint;
+  mount(app: Hono, services: Services): void;
+}
+
+/** Checks access, then the body's size, then the input, and only then calls the handler. */
+export function route<E extends Endpoint>(
+  endpoint: E,
+  handle: (call: Call<E>) => Promise<OutputOf<E> | Refusal | Response>,
+): Route {
+  const maxSize = endpoint.maxBodyBytes ?? DEFAULT_BODY_BYTES;
+  const tooLarge = new Refusal(413, 'too-large', `The request is over ${maxSize} bytes.`);
+  const limitBody = bodyLimit({ maxSize, onError: (c) => tooLarge.answer(c) });
+
+  async function answer(c: Context, services: Services) {
+    const viewer = endpoint.access === 'anyone' ? null : await authenticate(c, services);
+    if (viewer instanceof Refusal) return viewer;
+    const oversized = c.req.method !== 'GET' && (await limitBody(c, () => Promise.resolve()));
+    if (oversized) return oversized;
+    const input = await readInput(c, endpoint);
+    if (input instanceof Refusal) return input;
+    return handle({ input, viewer: viewer as Call<E>['viewer'], services, c });
+  }
+
+  return {
+    endpoint,
+    mount: (app, services) =>
+      void app.on(endpoint.method, endpoint.path, async (c) => {
+        c.header('Cache-Control', 'no-store');
+        const result: unknown = await answer(c, services);
+        if (result instanceof Response) return result;
+        return result instanceof Refusal ? result.answer(c) : c.json(result);
+      }),
+  };
+}
+
+async function authenticate(c: Context, services: Services): Promise<Viewer | Refusal> {
+  const viewer = await viewerOf(services, accessTokenOf(c));
+  // A browser's cookie may belong to another account than the journal that is asking.
+  const expectedId = c.req.header('x-account-id');
+  return viewer instanceof Refusal || !expectedId || expectedId === viewer.id
+    ? viewer
+    : signedOut();
+}
+
+async function readInput(c: Context, endpoint: Endpoint): Promise<unknown> {
+  let given: unknown;
+  if (endpoint.method !== 'GET' && !endpoint.filePart) {
+    try {
+      given = JSON.parse((await c.req.text()) || '{}');
+    } catch {
+      return new Refusal(400, 'invalid', 'The body is not JSON.');
+    }
+  }
+  const parsed = v.safeParse(
+    endpoint.input,
+    { ...(given as object), ...c.req.param() },
+    { abortEarly: true },
+  );
+  if (parsed.success) return parsed.output;
+  const [issue] = parsed.issues;
+  const field = v.getDotPath(issue)?.slice(0, 100);
+  // Our own schemas give codes as messages; valibot's sentences may quote the input.
+  const code = /^[a-z-]+$/.test(issue.message) ? issue.message : 'invalid';
+  return new Refusal(400, code, `The field "${field}" is not accepted: ${code}.`, { field });
+}

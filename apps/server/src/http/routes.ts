@@ -1,0 +1,22 @@
+import { health, openApi } from '@doglife/domain/api/server';
+import { sql } from 'kysely';
+import { authRoutes } from '../auth/routes';
+import { photoRoutes } from '../photos/routes';
+import { syncRoutes } from '../sync/routes';
+import { describeApi } from './openapi';
+import { type Route, route } from './route';
+
+let document: ReturnType<typeof describeApi> | undefined;
+
+export const ROUTES: Route[] = [
+  ...authRoutes,
+  ...syncRoutes,
+  ...photoRoutes,
+  route(health, async ({ services }) => {
+    await sql`SELECT 1`.execute(services.db);
+    return { status: 'ok' as const };
+  }),
+  route(openApi, () =>
+    Promise.resolve((document ??= describeApi(ROUTES.map(({ endpoint }) => endpoint)))),
+  ),
+];

@@ -1,0 +1,24 @@
+export interface PhotoTables {
+  /** A row exists while a record names the photo. */
+  photos: {
+    id: string;
+    owner_id: string;
+    /** Null until the files are stored. Random, so that removing old files never hits new ones. */
+    storage_key: string | null;
+    bytes: number;
+    created_at: number;
+  };
+  record_photos: { photo_id: string; record_id: string };
+}
+
+export const PHOTO_TABLES = [
+  `CREATE TABLE photos (
+    id text PRIMARY KEY, owner_id text NOT NULL, storage_key text, bytes integer NOT NULL,
+    created_at bigint NOT NULL
+  )`,
+  'CREATE INDEX photos_by_owner ON photos (owner_id)',
+  `CREATE TABLE record_photos (
+    photo_id text NOT NULL, record_id text NOT NULL, PRIMARY KEY (photo_id, record_id)
+  )`,
+  'CREATE INDEX record_photos_by_record ON record_photos (record_id)',
+];

@@ -1,0 +1,135 @@
+import { type Fields, type Kind, photosOf } from '@doglife/domain/records/kinds';
+import { PHOTOS_MAX } from '@doglife/domain/records/moment';
+import { mayWrite, parseFields, parseWritten } from '@doglife/domain/records/rules';
+import { fail, ok, type Result } from '@doglife/domain/result';
+import { applyEdit, type Copy, type Edit, reconcile } from '@doglife/domain/sync/merge';
+import { extendTrail, missedByWithdrawal, stampOf, stampsOf } from '@doglife/domain/sync/trail';
+import type { Mutation, Refusal, Row } from '@doglife/domain/sync/wire';
+import { readPhotos } from '../photos/links';
+import type { Commit } from './commit';
+
+type Write = Exclude<Mutation, { op: 'delete' }>;
+
+/** Applies one mutation, whose record is loaded. Null means that it is done. */
+export async function applyMutation(
+  commit: Commit,
+  writerId: string,
+  mutation: Mutation,
+): Promise<Refusal | null> {
+  const { recordId: id, householdId, kind } = mutation;
+  const household = commit.households.get(householdId);
+  if (!household) return 'not-a-member';
+  const stored = commit.get(id);
+  if (stored && (stored.householdId !== householdId || stored.kind !== kind)) return 'forbidden';
+  const row: Row = stored ?? { id, householdId, kind, authorId: writerId, trail: '', fields: null };
+  if (!mayWrite(writerId, { kind, authorId: row.authorId }, household.keeper_id))
+    return 'forbidden';
+
+  const isTombstone = stored && !stored.fields;
+  if (mutation.op === 'delete') return isTombstone ? null : remove(commit, row, mutation);
+  // What is offered again was accepted once, and a deletion is meant to take it.
+  const isOffer = mutation.op === 'offer';
+  if (isTombstone) return isOffer && !missedByWithdrawal(row, mutation.trail) ? null : 'gone';
+
+  const next = nextCopy(row, mutation);
+  if (!next.ok) return next.problem;
+  if (!next.value) return null;
+  const fields = await checkReferences(commit, row, next.value.fields, writerId);
+  if (fields.ok) commit.put({ ...row, trail: next.value.trail, fields: fields.value });
+  else if (fields.problem === 'dog-gone' && isOffer) return remove(commit, row, {});
+  return fields.ok ? null : fields.problem;
+}
+
+/** What the record becomes, or null if it already holds this change. */
+function nextCopy({ fields, trail }: Row, mutation: Write): Result<Copy | null, Refusal> {
+  const { kind, id } = mutation;
+  if (mutation.op === 'offer') {
+    const offered = parseShared(parseFields, kind, mutation.fields);
+    if (!offered) return fail('invalid');
+    const theirs = { fields: offered, trail: mutation.trail };
+    const next = fields ? reconcile({ fields, trail }, theirs, id) : theirs;
+    return ok(next.trail === trail ? null : next);
+  }
+  // After a restore the receipt may be lost while another device has brought the change back.
+  if (stampsOf(trail).includes(stampOf(id))) return ok(null);
+  if (mutation.op === 'create') {
+    if (fields) return ok(null);
+    const written = parseShared(parseWritten, kind, mutation.fields);
+    return written ? ok({ fields: written, trail: stampOf(id) }) : fail('invalid');
+  }
+  if (!fields) return fail('missing');
+  const edit = parseEdit(kind, fields, mutation);
+  return edit
+    ? ok({ fields: applyEdit(fields, edit), trail: extendTrail(trail, id) })
+    : fail('invalid');
+}
+
+/** A private entry has no place on the server, whatever a client says. */
+function parseShared(parse: typeof parseFields, kind: Kind, given: Fields): Fields | null {
+  const parsed = parse(kind, given);
+  const fields: Fields | null = parsed.ok ? parsed.value : null;
+  return kind === 'entry' && fields?.visibility === 'private' ? null : fields;
+}
+
+function parseEdit(kind: Kind, current: Fields, { changes, replaced }: Edit): Edit | null {
+  const wanted = parseShared(parseFields, kind, { ...current, ...changes });
+  const seen = parseFields(kind, { ...current, ...replaced });
+  if (!wanted || !seen.ok || (changes.photos?.length ?? 0) > PHOTOS_MAX) return null;
+  const names = Object.keys(changes).filter((name) => Object.hasOwn(wanted, name));
+  const pick = (fields: Fields) => Object.fromEntries(names.map((name) => [name, fields[name]]));
+  return { changes: pick(wanted), replaced: pick(seen.value) };
+}
+
+/** Keeps the dogs that still exist, and lets a record name only the writer's own photos. */
+async function checkReferences(
+  commit: Commit,
+  row: Row,
+  fields: Fields,
+  writerId: string,
+): Promise<Result<Fields, Refusal>> {
+  const named = new Set(photosOf(row.fields).map(({ id }) => id));
+  const added = photosOf(fields).filter(({ id }) => !named.has(id));
+  const photos = await readPhotos(
+    commit.tx,
+    added.map(({ id }) => id),
+  );
+  if ([...photos.values()].some(({ ownerId }) => ownerId !== writerId))
+    return fail('photo-not-yours');
+  if (!fields.dogIds) return ok(fields);
+
+  await commit.load(fields.dogIds);
+  const dogs = fields.dogIds.map((id) => commit.get(id));
+  // Another household's dog is answered like one that does not exist.
+  if (dogs.some((dog) => dog?.kind !== 'dog' || dog.householdId !== row.householdId))
+    return fail('missing');
+  const dogIds = dogs.flatMap((dog) => (dog?.fields ? dog.id : []));
+  return dogIds.length > 0 ? ok({ ...fields, dogIds }) : fail('dog-gone');
+}
+
+async function remove(
+  commit: Commit,
+  row: Row,
+  { seen, trail = '' }: { seen?: string[]; trail?: string },
+): Promise<Refusal | null> {
+  if (
+    seen &&
+    row.kind === 'entry' &&
+    row.fields &&
+    stampsOf(row.trail).some((stamp) => !seen.includes(stamp))
+  ) {
+    // It is being made private: close it to others now, and delete it once the phone has the rest.
+    commit.put({ ...row, fields: { ...row.fields, visibility: 'household' } });
+    return 'changed';
+  }
+  commit.put({ ...row, trail: seen ? seen.reduce(extendTrail, '') : trail, fields: null });
+  if (row.kind !== 'dog') return null;
+  for (const record of await commit.recordsOfDog(row.id)) {
+    const dogIds = record.fields?.dogIds?.filter((id) => id !== row.id) ?? [];
+    commit.put(
+      dogIds.length > 0
+        ? { ...record, fields: { ...record.fields, dogIds } }
+        : { ...record, trail: '', fields: null },
+    );
+  }
+  return null;
+}

@@ -1,0 +1,166 @@
+import { randomBytes } from 'node:crypto';
+import type { Fields } from '@doglife/domain/records/kinds';
+import type { Row } from '@doglife/domain/sync/wire';
+import { type Db, inParts } from '../db/db';
+import type { HouseholdRow } from '../households/tables';
+import { relinkPhotos } from '../photos/links';
+import type { Services } from '../services';
+
+/** Records being changed in locked households. They are written together when the work ends. */
+export interface Commit {
+  tx: Db;
+  /** Those of the households asked for that the writer belongs to. */
+  households: Map<string, HouseholdRow>;
+  /** Reads records, so that `get` has them. */
+  load(ids: Iterable<string>): Promise<void>;
+  get(id: string): Row | undefined;
+  /** Gives the record its household's next version. */
+  put(row: Row): void;
+  /** Every record that names this dog. */
+  recordsOfDog(dogId: string): Promise<Row[]>;
+}
+
+export async function commitTo<Value>(
+  services: Services,
+  writerId: string,
+  householdIds: string[],
+  work: (commit: Commit) => Promise<Value>,
+): Promise<Value> {
+  const changed = new Map<string, Row>();
+  const { value, unusedKeys } = await services.db.transaction().execute(async (tx) => {
+    const households = await lockHouseholds(tx, writerId, householdIds);
+    const value = await work(openCommit(tx, households, changed));
+    const rows = [...changed.values()];
+    await writeRows(tx, households, rows);
+    return { value, unusedKeys: await relinkPhotos(tx, rows, writerId, services.now()) };
+  });
+  for (const id of new Set([...changed.values()].map((row) => row.householdId)))
+    services.wakeups.emit(id);
+  for (const key of unusedKeys) await services.photos.remove(key);
+  return value;
+}
+
+/** Lock the households first, in id order: versions must become visible in order, or a pull can skip one. */
+async function lockHouseholds(tx: Db, writerId: string, ids: string[]) {
+  const locked = new Map<string, HouseholdRow>();
+  for (const id of [...new Set(ids)].sort()) {
+    const household = await tx
+      .updateTable('households')
+      .set((row) => ({ version: row.ref('version') }))
+      .where('id', '=', id)
+      .where(
+        'id',
+        'in',
+        tx.selectFrom('members').select('household_id').where('user_id', '=', writerId),
+      )
+      .returningAll()
+      .executeTakeFirst();
+    if (household) locked.set(id, household);
+  }
+  return locked;
+}
+
+function openCommit(
+  tx: Db,
+  households: Map<string, HouseholdRow>,
+  changed: Map<string, Row>,
+): Commit {
+  const loaded = new Map<string, Row>();
+  async function load(ids: Iterable<string>) {
+    for (const part of inParts([...new Set(ids)].filter((id) => !loaded.has(id)))) {
+      const rows = await tx
+        .selectFrom('records')
+        .select([
+          'id',
+          'household_id as householdId',
+          'kind',
+          'author_id as authorId',
+          'trail',
+          'fields',
+        ])
+        .where('id', 'in', part)
+        .execute();
+      for (const row of rows)
+        loaded.set(row.id, { ...row, fields: JSON.parse(row.fields ?? 'null') as Fields | null });
+    }
+  }
+  return {
+    tx,
+    households,
+    load,
+    get: (id) => loaded.get(id),
+    put(row) {
+      loaded.set(row.id, row);
+      changed.set(row.id, row);
+    },
+    async recordsOfDog(dogId) {
+      const links = await tx
+        .selectFrom('record_dogs')
+        .select('record_id')
+        .where('dog_id', '=', dogId)
+        .execute();
+      await load(links.map((link) => link.record_id));
+      return [...loaded.values()].filter(({ fields }) => fields?.dogIds?.includes(dogId));
+    },
+  };
+}
+
+/** Digits only before the id, so that every collation sorts it alike. */
+function pullOrderOf({ id, fields }: Row): string {
+  const day = fields ? (fields.dogIds ? (fields.date ?? '') : '9999-99-99') : '0000-00-00';
+  return `${day}${id}`.replaceAll('-', '');
+}
+
+async function writeRows(tx: Db, households: Map<string, HouseholdRow>, rows: Row[]) {
+  const raised = new Set<HouseholdRow>();
+  const records = rows.map((row) => {
+    const household = households.get(row.householdId);
+    if (!household) throw new Error('A record was written in a household that is not locked.');
+    raised.add(household);
+    return {
+      id: row.id,
+      household_id: row.householdId,
+      kind: row.kind,
+      author_id: row.authorId,
+      version: ++household.version,
+      pull_order: pullOrderOf(row),
+      trail: row.trail,
+      fields: row.fields && JSON.stringify(row.fields),
+    };
+  });
+  for (const part of inParts(records)) {
+    await tx
+      .insertInto('records')
+      .values(part)
+      .onConflict((conflict) =>
+        conflict
+          .column('id')
+          .doUpdateSet(({ ref }) => ({
+            version: ref('excluded.version'),
+            pull_order: ref('excluded.pull_order'),
+            trail: ref('excluded.trail'),
+            fields: ref('excluded.fields'),
+          }))
+          .whereRef('records.household_id', '=', 'excluded.household_id'),
+      )
+      .execute();
+    await tx
+      .deleteFrom('record_dogs')
+      .where(
+        'record_id',
+        'in',
+        part.map(({ id }) => id),
+      )
+      .execute();
+  }
+  const links = rows.flatMap((row) =>
+    (row.fields?.dogIds ?? []).map((id) => ({ dog_id: id, record_id: row.id })),
+  );
+  for (const part of inParts(links)) await tx.insertInto('record_dogs').values(part).execute();
+
+  for (const { id, version } of raised) {
+    const token = randomBytes(9).toString('hex');
+    await tx.updateTable('households').set({ version, token }).where('id', '=', id).execute();
+    await tx.insertInto('commits').values({ household_id: id, version, token }).execute();
+  }
+}

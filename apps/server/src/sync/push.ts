@@ -1,0 +1,81 @@
+import { photosOf } from '@doglife/domain/records/kinds';
+import type { Mutation, Outcome, Row, SyncRequest } from '@doglife/domain/sync/wire';
+import { readPhotos, recordIdsNaming } from '../photos/links';
+import type { Services } from '../services';
+import { applyMutation } from './apply';
+import { type Commit, commitTo } from './commit';
+
+export interface Pushed {
+  outcomes: Outcome[];
+  /** The records that the mutations named, as they are now. */
+  rows: Row[];
+  missingPhotoIds: string[];
+}
+
+/** Applies a request's mutations in order, each with its receipt, in one transaction. */
+export function push(
+  services: Services,
+  writerId: string,
+  householdIds: string[],
+  { mutations, uploadedPhotoIds }: SyncRequest,
+): Promise<Pushed> {
+  return commitTo(services, writerId, householdIds, async (commit) => {
+    const own = (id: string) => {
+      const row = commit.get(id);
+      return row && commit.households.has(row.householdId) ? [row] : [];
+    };
+    const outcomes = await applyOnce(commit, writerId, mutations);
+
+    // A new version tells other devices that the photo is there, and puts it behind a cursor.
+    const photoHolderIds = await recordIdsNaming(commit.tx, uploadedPhotoIds);
+    await commit.load(photoHolderIds);
+    const holders = photoHolderIds.flatMap(own).filter(({ authorId }) => authorId === writerId);
+    for (const row of holders) commit.put(row);
+
+    const rows = [...new Set(mutations.map(({ recordId }) => recordId))].flatMap(own);
+    const named = [...rows, ...holders].flatMap(({ fields }) =>
+      photosOf(fields).map(({ id }) => id),
+    );
+    const photos = await readPhotos(commit.tx, named);
+    return {
+      outcomes,
+      rows,
+      missingPhotoIds: [...new Set(named)].filter((id) => !photos.get(id)?.isStored),
+    };
+  });
+}
+
+async function applyOnce(
+  commit: Commit,
+  writerId: string,
+  mutations: Mutation[],
+): Promise<Outcome[]> {
+  if (mutations.length === 0) return [];
+  const receipts = await commit.tx
+    .selectFrom('receipts')
+    .select(['id', 'refusal'])
+    .where('user_id', '=', writerId)
+    .where(
+      'id',
+      'in',
+      mutations.map(({ id }) => id),
+    )
+    .execute();
+  const known = new Map(receipts.map((receipt) => [receipt.id, receipt]));
+  await commit.load(mutations.map(({ recordId }) => recordId));
+
+  const fresh: Outcome[] = [];
+  for (const mutation of mutations) {
+    if (known.has(mutation.id)) continue;
+    const outcome = { id: mutation.id, refusal: await applyMutation(commit, writerId, mutation) };
+    known.set(mutation.id, outcome);
+    fresh.push(outcome);
+  }
+  if (fresh.length > 0) {
+    await commit.tx
+      .insertInto('receipts')
+      .values(fresh.map((outcome) => ({ user_id: writerId, ...outcome })))
+      .execute();
+  }
+  return mutations.flatMap(({ id }) => known.get(id) ?? []);
+}

@@ -1,0 +1,71 @@
+import type { SyncRequest, SyncResponse } from '@doglife/domain/sync/wire';
+import type { Viewer } from '../auth/sign-ins';
+import { householdsOf } from '../households/households';
+import type { Services } from '../services';
+import { type Cursor, firstCursor, formatCursor, readCursor } from './cursor';
+import { pull, rowJson } from './pull';
+import { push } from './push';
+
+/** Answers one sync request, as JSON. */
+export async function answerSync(
+  services: Services,
+  viewer: Viewer,
+  request: SyncRequest,
+): Promise<string> {
+  const { db } = services;
+  const { signInId: _, ...account } = viewer;
+  if (request.nickname) {
+    await db
+      .updateTable('users')
+      .set({ nickname: request.nickname })
+      .where('id', '=', viewer.id)
+      .execute();
+    account.nickname = request.nickname;
+  }
+  let households = await householdsOf(db, viewer.id);
+  const answer: Omit<SyncResponse, 'rows'> = {
+    account,
+    households: households.map(({ id, keeperId, members }) => ({ id, keeperId, members })),
+    restored: [],
+    outcomes: [],
+    missingPhotoIds: [],
+    cursors: {},
+    more: false,
+  };
+  const rows: string[] = [];
+  const json = () => `{"rows":[${rows.join(',')}],${JSON.stringify(answer).slice(1)}`;
+
+  const cursors = new Map<string, Cursor>();
+  for (const household of households) {
+    const text = request.cursors[household.id];
+    const cursor = text === undefined ? undefined : await readCursor(db, household, text);
+    if (cursor === null) answer.restored.push(household.id);
+    else if (cursor) cursors.set(household.id, cursor);
+  }
+  if (answer.restored.length > 0) return json();
+
+  const pushedJson = new Set<string>();
+  if (request.mutations.length + request.uploadedPhotoIds.length > 0) {
+    const pushed = await push(
+      services,
+      viewer.id,
+      households.map(({ id }) => id),
+      request,
+    );
+    answer.outcomes = pushed.outcomes;
+    answer.missingPhotoIds = pushed.missingPhotoIds;
+    for (const row of pushed.rows) pushedJson.add(JSON.stringify(row));
+    rows.push(...pushedJson);
+    households = await householdsOf(db, viewer.id);
+  }
+  for (const household of households) {
+    const from = cursors.get(household.id);
+    const page = await pull(db, household, from ?? firstCursor(household), !from);
+    rows.push(
+      ...page.rows.map(rowJson).filter((row) => pushedJson.size === 0 || !pushedJson.has(row)),
+    );
+    answer.cursors[household.id] = formatCursor(page.cursor);
+    answer.more ||= page.more;
+  }
+  return json();
+}

@@ -1,0 +1,41 @@
+import type { Refusal } from '@doglife/domain/sync/wire';
+
+export interface RecordRow {
+  id: string;
+  household_id: string;
+  kind: string;
+  author_id: string;
+  version: number;
+  /** Orders a first pull, highest first: dogs, then moments by date, then tombstones. */
+  pull_order: string;
+  trail: string;
+  fields: string | null;
+}
+
+export interface SyncTables {
+  records: RecordRow;
+  record_dogs: { dog_id: string; record_id: string };
+  /** The token of every commit, by the version that it ended on. */
+  commits: { household_id: string; version: number; token: string };
+  receipts: { user_id: string; id: string; refusal: Refusal | null };
+}
+
+export const SYNC_TABLES = [
+  `CREATE TABLE records (
+    id text PRIMARY KEY, household_id text NOT NULL, kind text NOT NULL, author_id text NOT NULL,
+    version bigint NOT NULL, pull_order text NOT NULL, trail text NOT NULL, fields text
+  )`,
+  'CREATE INDEX records_by_version ON records (household_id, version)',
+  'CREATE INDEX records_by_pull_order ON records (household_id, pull_order)',
+  `CREATE TABLE record_dogs (
+    dog_id text NOT NULL, record_id text NOT NULL, PRIMARY KEY (dog_id, record_id)
+  )`,
+  'CREATE INDEX record_dogs_by_record ON record_dogs (record_id)',
+  `CREATE TABLE commits (
+    household_id text NOT NULL, version bigint NOT NULL, token text NOT NULL,
+    PRIMARY KEY (household_id, version)
+  )`,
+  `CREATE TABLE receipts (
+    user_id text NOT NULL, id text NOT NULL, refusal text, PRIMARY KEY (user_id, id)
+  )`,
+];

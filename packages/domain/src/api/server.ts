@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+import { endpoint, Nothing } from './endpoint';
+
+export const health = endpoint({
+  method: 'GET',
+  path: '/healthz',
+  summary: 'Answers when the server and its database are up',
+  access: 'anyone',
+  input: Nothing,
+  output: v.object({ status: v.literal('ok') }),
+});
+
+export const openApi = endpoint({
+  method: 'GET',
+  path: '/api/openapi.json',
+  summary: 'This document',
+  access: 'anyone',
+  input: Nothing,
+  output: v.looseObject({ openapi: v.string() }),
+});

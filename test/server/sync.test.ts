@@ -1,0 +1,146 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { change, creation, ownerWithDog, refusalsOf, syncAs } from '../support/requests';
+import { startServer } from '../support/server';
+
+let server;
+beforeAll(async () => void (server = await startServer()));
+afterAll(() => server.close());
+
+const fieldsOf = async (user, { recordId }) =>
+  (await syncAs(user)).rows.find(({ id }) => id === recordId)?.fields;
+const retext = (entry, from, to) =>
+  change(entry, { op: 'edit', changes: { text: to }, replaced: { text: from } });
+
+test('a repeat is answered from its receipt, even after later changes', async () => {
+  const owner = await ownerWithDog(server);
+  const entry = owner.entry({ text: '0' });
+  const edits = Array.from({ length: 20 }, (_, n) => retext(entry, `${n}`, `${n + 1}`));
+  await syncAs(owner, [entry, ...edits]);
+  expect(await refusalsOf(owner, entry, edits[0], edits[0])).toEqual([null, null, null]);
+  expect(await fieldsOf(owner, entry)).toMatchObject({ text: '20', otherTexts: [] });
+});
+
+test('a bad mutation is refused alone, and fields outside the list are dropped', async () => {
+  const owner = await ownerWithDog(server);
+  const good = owner.entry({
+    text: `'); DROP TABLE records; -- "\\ %s <b>`,
+    authorId: randomUUID(),
+  });
+  const photos = Array.from({ length: 11 }, () => ({ id: randomUUID(), width: 1, height: 1 }));
+  const bad = [
+    { text: 'x'.repeat(2001) },
+    { text: '' },
+    { visibility: 'private' },
+    { date: '2026-02-30' },
+    { photos },
+  ].map(owner.entry);
+  const hide = change(good, { op: 'edit', changes: { visibility: 'private' }, replaced: {} });
+  expect(await refusalsOf(owner, ...bad, good, hide)).toEqual([
+    ...bad.map(() => 'invalid'),
+    null,
+    'invalid',
+  ]);
+  expect(await fieldsOf(owner, good)).toEqual({ ...good.fields, authorId: undefined });
+});
+
+test("nobody reads or changes another household's records", async () => {
+  const [owner, stranger] = [await ownerWithDog(server), await ownerWithDog(server)];
+  const entry = owner.entry({ text: 'Ours alone' });
+  await syncAs(owner, [entry]);
+  const { householdId } = stranger.account;
+  const answer = await syncAs(
+    stranger,
+    [
+      change(entry, { op: 'delete' }),
+      change(entry, { op: 'delete', householdId }),
+      { ...retext(entry, 'Ours', 'Mine'), householdId },
+      stranger.entry({ dogIds: [owner.dog.recordId] }),
+      creation(stranger, 'friendship'),
+    ],
+    { [owner.account.householdId]: '0..0.' },
+  );
+  expect(answer.outcomes.map(({ refusal }) => refusal)).toEqual([
+    'not-a-member',
+    'forbidden',
+    'forbidden',
+    'missing',
+    'forbidden',
+  ]);
+  expect(JSON.stringify(answer)).not.toMatch(new RegExp(`Ours alone|${owner.account.id}`));
+  expect(await fieldsOf(owner, entry)).toMatchObject({ text: 'Ours alone' });
+});
+
+test('deletion leaves no content and is final, also for an id not yet seen', async () => {
+  const owner = await ownerWithDog(server);
+  const [seen, unseen] = [
+    owner.entry({ text: 'Regrettable' }),
+    owner.entry({ text: 'Regrettable' }),
+  ];
+  await syncAs(owner, [seen, change(seen, { op: 'delete' }), change(unseen, { op: 'delete' })]);
+  expect(await refusalsOf(owner, unseen, retext(seen, '', 'Regrettable'))).toEqual([
+    'gone',
+    'gone',
+  ]);
+  expect(JSON.stringify(await server.dump())).not.toContain('Regrettable');
+});
+
+test('a first pull brings the dogs and the newest moments first, then everything', async () => {
+  const owner = await ownerWithDog(server);
+  const dates = Array.from({ length: 700 }, (_, n) =>
+    new Date(Date.UTC(2026, 0, 1 - n)).toISOString().slice(0, 10),
+  );
+  for (let n = 0; n < 700; n += 100)
+    await syncAs(
+      owner,
+      dates.slice(n, n + 100).map((date) => owner.entry({ date })),
+    );
+
+  let page = await syncAs(owner);
+  expect(page.rows.slice(0, 3).map(({ fields }) => fields.name ?? fields.date)).toEqual([
+    'Bori',
+    dates[0],
+    dates[1],
+  ]);
+  const rows = [...page.rows];
+  await syncAs(owner, [owner.entry({ date: '2026-06-01' })]);
+  while (page.more) rows.push(...(page = await syncAs(owner, [], page.cursors)).rows);
+  expect(rows.flatMap(({ fields }) => fields.date ?? []).sort()).toEqual(
+    [...dates, '2026-06-01'].sort(),
+  );
+  expect((await syncAs(owner, [], page.cursors)).rows).toEqual([]);
+});
+
+test('a reader misses no row while writers contend', async () => {
+  const owner = await ownerWithDog(server);
+  let { cursors } = await syncAs(owner);
+  let writing = true;
+  const writers = Array.from({ length: 6 }, async () => {
+    for (let n = 0; n < 25; n++) await syncAs(owner, [owner.entry()], cursors);
+  });
+  const written = Promise.all(writers).finally(() => (writing = false));
+  const ids = new Set();
+  for (let last = false; !last;) {
+    last = !writing;
+    const page = await syncAs(owner, [], cursors);
+    for (const { id } of page.rows) ids.add(id);
+    cursors = page.cursors;
+  }
+  await written;
+  expect(ids.size).toBe(150);
+});
+
+test('a cursor from a history that the server lost applies nothing', async () => {
+  const owner = await ownerWithDog(server);
+  const restore = await server.backUp();
+  const { cursors } = await syncAs(owner, [owner.entry()]);
+  await restore();
+  await syncAs(owner, [owner.entry()]);
+  const entry = owner.entry();
+  expect(await syncAs(owner, [entry], cursors)).toMatchObject({
+    restored: [owner.account.householdId],
+    outcomes: [],
+    rows: [],
+  });
+  expect(await fieldsOf(owner, entry)).toBeUndefined();
+});

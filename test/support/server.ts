@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { cpSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { requestCode, verifyCode } from '@doglife/domain/api/auth';
+import { callServer, createApi } from '@doglife/journal/api/client';
+import pg from 'pg';
+import { inParts } from '../../apps/server/src/db/db';
+import { readConfig } from '../../apps/server/src/config';
+import { serve } from '../../apps/server/src/serve';
+import { must } from '../../packages/journal/test/support/device';
+
+const POSTGRES_URL = process.env.DOGLIFE_TEST_DATABASE_URL;
+
+async function onPostgres(statement) {
+  const client = new pg.Client(POSTGRES_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** The real server on a free loopback port, with a database of its own and a clock to move. */
+export async function startServer(settings = {}) {
+  const dataDir = mkdtempSync(join(tmpdir(), 'doglife-'));
+  const database = `test_${randomUUID().replaceAll('-', '')}`;
+  if (POSTGRES_URL) await onPostgres(`CREATE DATABASE ${database}`);
+  const config = readConfig({
+    PORT: '0',
+    DOGLIFE_DATA_DIR: dataDir,
+    DATABASE_URL: POSTGRES_URL && new URL(database, POSTGRES_URL).href,
+    ...settings,
+  });
+  const clock = { aheadMs: 0 };
+  const lines = [];
+  const running = await serve(must(config), {
+    now: () => Date.now() + clock.aheadMs,
+    print: (line) => lines.push(line),
+  });
+  const { db } = running.services;
+  const remote = { url: running.url, fetch };
+  const codeFor = (email) =>
+    lines.findLast((line) => line.startsWith(`Sign-in code for ${email}: `))?.slice(-6);
+  const tableNames = async () => (await db.introspection.getTables()).map(({ name }) => name);
+  const dump = async () =>
+    Object.fromEntries(
+      await Promise.all(
+        (await tableNames()).map(async (name) => [
+          name,
+          await db.selectFrom(name).selectAll().execute(),
+        ]),
+      ),
+    );
+
+  return {
+    ...running,
+    remote,
+    dataDir,
+    clock,
+    lines,
+    codeFor,
+    dump,
+
+    async signIn(email = `${randomUUID()}@example.com`) {
+      must(await callServer(remote, requestCode, { email }));
+      const { account, ...given } = must(
+        await callServer(remote, verifyCode, { email, code: codeFor(email) }),
+      );
+      let tokens = given;
+      const store = { read: async () => tokens, write: async (next) => void (tokens = next) };
+      return { account, store, api: createApi(remote, account.id, store) };
+    },
+
+    /** Copies the tables and the photos. The function that it returns puts the copy back. */
+    async backUp() {
+      const tables = await dump();
+      const [photos, copy] = [join(dataDir, 'photos'), join(dataDir, `backup-${randomUUID()}`)];
+      if (existsSync(photos)) cpSync(photos, copy, { recursive: true });
+      return async () => {
+        await db.transaction().execute(async (tx) => {
+          for (const [name, rows] of Object.entries(tables)) {
+            await tx.deleteFrom(name).execute();
+            for (const part of inParts(rows)) await tx.insertInto(name).values(part).execute();
+          }
+        });
+        rmSync(photos, { recursive: true, force: true });
+        if (existsSync(copy)) cpSync(copy, photos, { recursive: true });
+      };
+    },
+
+    async close() {
+      await running.close();
+      if (POSTGRES_URL) await onPostgres(`DROP DATABASE ${database} WITH (FORCE)`);
+      rmSync(dataDir, { recursive: true });
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import { contentOf } from './owner';
+
+/** What the owner did, kept apart from the journal so that it can judge it. */
+export function createLedger() {
+  const written = new Set();
+  const givenUp = new Set();
+  const deletedIds = new Set();
+  const secrets = new Map();
+  /** By entry id: what was ever put in it, and the dogs that it named while shared. */
+  const entries = new Map();
+  const entry = (id) => entries.get(id) ?? entries.set(id, { items: [], dogIds: [] }).get(id);
+  const doomedIds = new Set();
+  const deletedDogIds = new Set();
+
+  function put(device, id, { visibility, dogIds }, items) {
+    entry(id).items.push(...items);
+    if (visibility !== 'private') entry(id).dogIds.push(...dogIds);
+    for (const item of items) {
+      if (visibility === 'private') secrets.set(item, device);
+      else secrets.delete(item);
+    }
+  }
+
+  return {
+    deletedIds,
+    wrote(device, id, fields, items) {
+      for (const item of items) written.add(item);
+      put(device, id, fields, items);
+    },
+    moved(device, from, id, fields) {
+      deletedIds.add(from.id);
+      put(device, id, { ...fields, dogIds: [...fields.dogIds, ...from.dogIds] }, [
+        ...contentOf(from),
+        ...contentOf(fields),
+      ]);
+    },
+    gaveUp: (items) => items.forEach((item) => givenUp.add(item)),
+    deletedEntry(deleted) {
+      deletedIds.add(deleted.id);
+      doomedIds.add(deleted.id);
+      this.gaveUp(contentOf(deleted));
+    },
+    deletedDog(id, entriesInView) {
+      deletedIds.add(id);
+      deletedDogIds.add(id);
+      this.gaveUp(entriesInView.filter(({ dogIds }) => dogIds.join() === id).flatMap(contentOf));
+    },
+    secretsOf: (device) =>
+      [...secrets].flatMap(([item, holder]) => (holder === device ? [item] : [])),
+
+    /** Saved, and not replaced, removed, or in a shared entry that the owner deleted somewhere. */
+    expected() {
+      const doomed = [...entries].filter(
+        ([id, { dogIds }]) => doomedIds.has(id) || dogIds.some((dogId) => deletedDogIds.has(dogId)),
+      );
+      const gone = new Set([...givenUp, ...doomed.flatMap(([, { items }]) => items)]);
+      return [...written].filter((item) => !gone.has(item));
+    },
+  };
+}

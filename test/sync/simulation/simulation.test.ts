@@ -1,0 +1,110 @@
+import { ensurePhoto } from '@doglife/journal/photos/files';
+import { selectRecords } from '@doglife/journal/records/read';
+import { listFailedWrites, retryRecord } from '@doglife/journal/sync/failed-writes';
+import { syncNow } from '@doglife/journal/sync/sync-now';
+import { expect, onTestFinished, test } from 'vitest';
+import { must } from '../../../packages/journal/test/support/device';
+import { preparedPhoto } from '../../support/pictures';
+import { startServer } from '../../support/server';
+import { createDevice } from './device';
+import { createLedger } from './ledger';
+import { contentOf, entriesOf, ownerActions } from './owner';
+import { seeded } from './random';
+
+const STEPS = 120;
+const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
+const SEEDS = Array.from({ length: Number(process.env.SEEDS ?? 25) }, (_, n) => FIRST_SEED + n);
+
+async function retryFailed({ journal }) {
+  for (const { recordId, canRetry } of await listFailedWrites(journal)) {
+    if (canRetry) await retryRecord(journal, recordId);
+  }
+}
+
+async function createWorld(seed) {
+  const server = await startServer();
+  const ledger = createLedger();
+  const leaks = [];
+  const onSent = (device, body) =>
+    leaks.push(...ledger.secretsOf(device).filter((item) => body.includes(item)));
+  const world = {
+    server,
+    ledger,
+    leaks,
+    onSent,
+    random: seeded(seed),
+    photo: await preparedPhoto(),
+    delayed: [],
+    hasFaults: true,
+  };
+  const devices = [];
+  for (let n = 0; n < 4; n++)
+    devices.push(await createDevice(world, await server.signIn('mina@example.com')));
+  onTestFinished(() => Promise.all([server, ...devices].map((part) => part.close())));
+  return { world, devices: devices.slice(1), newDevice: devices[0] };
+}
+
+async function live(world, devices) {
+  const { random, server, delayed } = world;
+  const { write, edit, remove, keepDogs } = ownerActions(world);
+  const backups = [await server.backUp()];
+  const weighted = [
+    [14, write],
+    [30, edit],
+    [3, remove],
+    [4, keepDogs],
+    [3, retryFailed],
+    [34, ({ journal }) => syncNow(journal, random.pick(['all', 'all', 'records']))],
+    [7, async () => delayed.splice(random.below(delayed.length || 1), 1)[0]?.()],
+    [3, async () => backups.push(await server.backUp())],
+    [2, () => random.pick(backups)()],
+  ].flatMap(([weight, action]) => Array(weight).fill(action));
+
+  await devices[0].act(keepDogs);
+  for (let step = 0; step < STEPS; step++) await random.pick(devices).act(random.pick(weighted));
+}
+
+test.each(SEEDS)('three devices under faults, seed %i', async (seed) => {
+  const { world, devices, newDevice } = await createWorld(seed);
+  await live(world, devices);
+
+  world.hasFaults = false;
+  for (let round = 0; round < 4; round++) {
+    for (const device of devices) {
+      await retryFailed(device);
+      must(await syncNow(device.journal));
+    }
+    for (const deliver of world.delayed.splice(0)) await deliver();
+  }
+  must(await syncNow(newDevice.journal));
+
+  const sharedOn = ({ journal }) =>
+    selectRecords(journal, 'records r WHERE NOT is_private ORDER BY id');
+  const shared = await sharedOn(newDevice);
+  const found = new Set();
+  for (const device of devices) {
+    const { journal } = device;
+    expect(await sharedOn(device), 'devices converge').toEqual(shared);
+    const entries = await entriesOf(journal);
+    const returned = [...shared, ...entries].filter(({ id }) => world.ledger.deletedIds.has(id));
+    expect(returned, 'nothing deleted returns').toEqual([]);
+    for (const item of [...entries, ...(await listFailedWrites(journal))].flatMap(contentOf)) {
+      if (item.startsWith('word') || (await ensurePhoto(journal, item, 'full')).ok) found.add(item);
+    }
+  }
+  const expected = world.ledger.expected();
+  expect(
+    expected.filter((item) => !found.has(item)),
+    'no saved words or photos are lost',
+  ).toEqual([]);
+  for (const id of shared
+    .flatMap(contentOf)
+    .filter((item) => !item.startsWith('word') && expected.includes(item))) {
+    expect(
+      (await ensurePhoto(newDevice.journal, id, 'full')).ok,
+      'shared photos are on the server',
+    ).toBe(true);
+  }
+  expect(world.leaks, 'nothing private is sent').toEqual([]);
+  expect(world.server.lines.filter((line) => line.includes('request failed'))).toEqual([]);
+});
