@@ -17,11 +17,9 @@ export interface SqlDriver {
 export interface Files {
   /** Rejects when the disk is full. */
   write(name: string, bytes: Uint8Array): Promise<void>;
-  read(name: string): Promise<Uint8Array | null>;
   has(name: string): Promise<boolean>;
   /** Does nothing if the file is absent. */
   remove(name: string): Promise<void>;
-  list(): Promise<{ name: string; bytes: number }[]>;
   /** The file as something that this platform's `fetch` takes in a form. */
   formPart(name: string): Promise<Blob | null>;
 }

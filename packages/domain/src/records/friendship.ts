@@ -1,14 +1,14 @@
 import * as v from 'valibot';
-import { LocalDate } from '../local-date';
-import { Id, Instant } from '../values';
+import { Id } from '../values';
+import { momentFields } from './moment';
 
-/** One dog's side of a friendship. Only the server writes it. */
+/**
+ * One dog's side of a friendship; `dogIds` holds that dog alone. Only the server writes it. Once it
+ * is accepted, `date` is that day, which its footprints belong to.
+ */
 export const FriendshipFields = v.object({
-  dogId: Id,
+  ...momentFields,
   otherDogId: Id,
   state: v.picklist(['sent', 'received', 'accepted']),
-  /** The day on which it was accepted, which its footprints belong to. */
-  date: v.nullable(LocalDate),
-  at: Instant,
 });
 export type FriendshipFields = v.InferOutput<typeof FriendshipFields>;

@@ -1,3 +1,4 @@
+import { FOOTPRINT_TABLES } from '../footprints/tables';
 import { PHOTO_TABLES } from '../photos/tables';
 import { RECORD_TABLES } from '../records/tables';
 import { SYNC_TABLES } from '../sync/tables';
@@ -13,5 +14,6 @@ export const MIGRATIONS: string[][] = [
     RECORD_TABLES,
     PHOTO_TABLES,
     SYNC_TABLES,
+    FOOTPRINT_TABLES,
   ],
 ];

@@ -30,10 +30,8 @@ export function memoryFiles() {
       if (this.full) throw new Error('No space left on device');
       stored.set(name, bytes);
     },
-    read: async (name) => stored.get(name) ?? null,
     has: async (name) => stored.has(name),
     remove: async (name) => void stored.delete(name),
-    list: async () => [...stored].map(([name, bytes]) => ({ name, bytes: bytes.length })),
     formPart: async (name) =>
       stored.has(name) ? new Blob([stored.get(name)], { type: 'image/jpeg' }) : null,
   };

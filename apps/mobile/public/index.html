@@ -1,0 +1,33 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Dog Life</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        background: #faf5ec;
+        word-break: keep-all;
+      }
+      #root {
+        display: flex;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #191512;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Dog Life needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/ui/button';
+import { Drawing } from '@/ui/drawing';
+import { Column, Row } from '@/ui/layout';
+import { Paw } from '@/ui/paw';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+export function WelcomeScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      left={null}
+      footer={<Button large label={t('account.start')} onPress={() => router.push('/sign-in')} />}
+    >
+      <Column gap="l" style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center' }}>
+        <Drawing name="dog" width={270} />
+        <Row>
+          <Paw size={22} />
+          <Text variant="heading" colour="accent">
+            {t('common.appName')}
+          </Text>
+        </Row>
+        <Text variant="display" role="heading" centred>
+          {t('account.tagline')}
+        </Text>
+        <Text colour="inkSoft" centred style={{ maxWidth: 320 }}>
+          {t('account.promise')}
+        </Text>
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import type { Dog } from '@doglife/journal/dogs/dogs';
+import { listAlbum, type Moment, MOMENT_TOPICS } from '@doglife/journal/timeline/timeline';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openMoment } from '@/features/entries/moment-card';
+import { Photo } from '@/features/photos/photo';
+import { PhotoViewer } from '@/features/photos/photo-viewer';
+import { WithRecord } from '@/features/shell/with-record';
+import { useFormat } from '@/i18n/format';
+import { useMoments } from '@/session/queries';
+import { EmptyState } from '@/ui/empty-state';
+import { Icon } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/touchable';
+
+export function AlbumScreen() {
+  return <WithRecord kind="dog">{(dog) => <Album dog={dog} />}</WithRecord>;
+}
+
+function Album({ dog }: { dog: Dog }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { moments, loadMore } = useMoments(['album', dog.id], MOMENT_TOPICS, (journal, before) =>
+    listAlbum(journal, dog.id, before),
+  );
+  const items = useMemo(
+    () =>
+      moments?.flatMap((moment) =>
+        moment.photos.map((photo, place) => ({ moment, photo, place })),
+      ) ?? [],
+    [moments],
+  );
+  const [viewed, setViewed] = useState<number | null>(null);
+
+  const caption = ({ moment }: { moment: Moment }) => (
+    <Touchable
+      label={null}
+      onPress={() => {
+        setViewed(null);
+        openMoment(moment);
+      }}
+    >
+      <Row>
+        <Column grow gap="xs">
+          <Text variant="heading">{format.day(moment.date)}</Text>
+          <Text numberOfLines={3}>{moment.text}</Text>
+        </Column>
+        <Icon name="forward" colour="inkSoft" />
+      </Row>
+    </Touchable>
+  );
+
+  return (
+    <Screen hasList title={t('dogs.albumOf', { name: dog.name })}>
+      {moments?.length === 0 ? (
+        <EmptyState
+          drawing="photos"
+          title={t('dogs.albumEmptyTitle')}
+          message={t('dogs.albumEmptyMessage')}
+        />
+      ) : (
+        <FlashList
+          data={items}
+          numColumns={3}
+          keyExtractor={({ moment, photo }) => moment.id + photo.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={loadMore}
+          onEndReachedThreshold={2}
+          renderItem={({ item: { moment, photo, place }, index }) => (
+            <Touchable
+              label={`${format.date(moment.date)}, ${t('entries.photo', { number: place + 1, total: moment.photos.length })}`}
+              style={{ aspectRatio: 1, padding: 1 }}
+              onPress={() => setViewed(index)}
+            >
+              <Photo photo={photo} size="small" />
+            </Touchable>
+          )}
+        />
+      )}
+      {viewed !== null && (
+        <PhotoViewer
+          items={items}
+          start={viewed}
+          captionOf={caption}
+          onEndReached={loadMore}
+          onClose={() => setViewed(null)}
+        />
+      )}
+    </Screen>
+  );
+}

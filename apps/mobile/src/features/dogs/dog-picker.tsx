@@ -1,0 +1,49 @@
+import type { Dog } from '@doglife/journal/dogs/dogs';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/ui/chip';
+import { Labelled } from '@/ui/field';
+import { Row } from '@/ui/layout';
+import { DogAvatar } from './dog-avatar';
+import { useDogs } from './use-dogs';
+
+export function DogChip({
+  dog,
+  ...props
+}: {
+  dog: Dog;
+  selected: boolean;
+  role: 'radio' | 'checkbox';
+  onPress: () => void;
+}) {
+  return <Chip label={dog.name} leading={<DogAvatar photo={dog.photo} size={32} />} {...props} />;
+}
+
+interface Props {
+  label?: string;
+  dogIds: string[];
+  error?: string;
+  onChange: (dogIds: string[]) => void;
+}
+
+/** One or more of the owner's dogs. */
+export function DogPicker({ label, dogIds, error, onChange }: Props) {
+  const { t } = useTranslation();
+  const dogs = useDogs() ?? [];
+  const toggle = (dogId: string) =>
+    onChange(dogs.flatMap(({ id }) => (dogIds.includes(id) !== (id === dogId) ? id : [])));
+  return (
+    <Labelled label={label ?? t('dogs.dogs')} error={error}>
+      <Row wrap>
+        {dogs.map((dog) => (
+          <DogChip
+            key={dog.id}
+            role="checkbox"
+            dog={dog}
+            selected={dogIds.includes(dog.id)}
+            onPress={() => toggle(dog.id)}
+          />
+        ))}
+      </Row>
+    </Labelled>
+  );
+}

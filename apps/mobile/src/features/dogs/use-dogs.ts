@@ -1,0 +1,29 @@
+import { findBreed } from '@doglife/domain/breeds/breeds';
+import { type Dog, listDogs } from '@doglife/journal/dogs/dogs';
+import { useTranslation } from 'react-i18next';
+import { usePreferences } from '@/preferences/preferences';
+import { useJournalQuery } from '@/session/queries';
+
+/** Undefined while they load. */
+export const useDogs = (): Dog[] | undefined => useJournalQuery(['dogs'], ['dog'], listDogs).data;
+
+/** The dog that Home shows. */
+export function useSelectedDog(): Dog | undefined {
+  const dogId = usePreferences((preferences) => preferences.dogId);
+  const dogs = useDogs();
+  return dogs?.find(({ id }) => id === dogId) ?? dogs?.[0];
+}
+
+export const selectDog = (dogId: string) => void usePreferences.setState({ dogId });
+
+export function useDogNames() {
+  const dogs = useDogs() ?? [];
+  return (ids: string[]) =>
+    dogs.flatMap(({ id, name }) => (ids.includes(id) ? name : [])).join(', ');
+}
+
+export function useBreedName() {
+  const language = useTranslation().i18n.language === 'ko' ? 'ko' : 'en';
+  return ({ breed, breedName }: { breed: string; breedName?: string }) =>
+    breedName ? breedName : (findBreed(breed)?.[language] ?? '');
+}

@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { DogChip } from '@/features/dogs/dog-picker';
+import { selectDog, useDogs, useSelectedDog } from '@/features/dogs/use-dogs';
+import { SyncNotices, useSyncStatus } from '@/features/sync/sync-notices';
+import { useSession } from '@/session/session';
+import { Button, IconButton } from '@/ui/button';
+import { EmptyState, Loading } from '@/ui/empty-state';
+import { Row } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { SPACE } from '@/ui/tokens';
+import { Timeline } from './timeline';
+
+const addDog = () => router.push('/dogs/new');
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const [dogs, dog] = [useDogs(), useSelectedDog()];
+  const isNew = useSession((session) => session.isNew);
+  useEffect(() => {
+    if (!isNew) return;
+    useSession.setState({ isNew: false });
+    router.push('/dogs/new?first=1');
+  }, [isNew]);
+
+  const chips = dog && (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={{ flexGrow: 0 }}
+      contentContainerStyle={{ paddingLeft: SPACE.s, gap: SPACE.xs }}
+    >
+      <Row role="radiogroup" aria-label={t('dogs.dogs')}>
+        {dogs?.map((each) => (
+          <DogChip
+            key={each.id}
+            role="radio"
+            dog={each}
+            selected={each.id === dog.id}
+            onPress={() => selectDog(each.id)}
+          />
+        ))}
+      </Row>
+      <IconButton icon="add" colour="inkSoft" label={t('dogs.add')} onPress={addDog} />
+    </ScrollView>
+  );
+  return (
+    <Screen
+      isTab
+      hasList
+      title={dogs?.length === 0 ? t('common.appName') : undefined}
+      left={chips ?? null}
+      right={
+        <IconButton
+          icon="settings"
+          colour="inkSoft"
+          label={t('account.settings')}
+          onPress={() => router.push('/settings')}
+        />
+      }
+      notice={<SyncNotices />}
+    >
+      {dog ? <Timeline key={dog.id} dog={dog} /> : dogs && <NoDogs />}
+    </Screen>
+  );
+}
+
+function NoDogs() {
+  const { t } = useTranslation();
+  const status = useSyncStatus();
+  // Until the first pull, or its failure, an empty journal may only mean a new phone.
+  if (!status || (status.pulled === 'nothing' && !status.problem))
+    return <Loading message={t('dogs.fetching')} />;
+  return (
+    <EmptyState drawing="dog" title={t('dogs.noneTitle')} message={t('dogs.noneMessage')}>
+      <Button large icon="add" label={t('dogs.add')} onPress={addDog} />
+    </EmptyState>
+  );
+}

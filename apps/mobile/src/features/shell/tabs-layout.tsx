@@ -1,0 +1,62 @@
+import { Tabs } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { makeStyles } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+const TABS = [{ name: 'index', icon: 'home', label: 'common.home' }] as const;
+
+export function TabsLayout() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state, navigation }) => (
+        <View role="navigation">
+          <View role="tablist" style={[styles.bar, { paddingBottom: bottom }]}>
+            {TABS.map(({ name, icon, label }) => {
+              const isShown = state.routes[state.index]?.name === name;
+              const colour = isShown ? 'accent' : 'inkSoft';
+              return (
+                <Touchable
+                  key={name}
+                  role="tab"
+                  label={t(label)}
+                  aria-selected={isShown}
+                  style={styles.tab}
+                  onPress={() => navigation.navigate(name)}
+                >
+                  <Icon name={icon} size={24} colour={colour} />
+                  <Text
+                    variant="small"
+                    colour={colour}
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.2}
+                    style={styles.label}
+                  >
+                    {t(label)}
+                  </Text>
+                </Touchable>
+              );
+            })}
+          </View>
+        </View>
+      )}
+    >
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}
+
+const useStyles = makeStyles(({ card, line }) => ({
+  bar: { flexDirection: 'row', backgroundColor: card, borderTopWidth: 1, borderColor: line },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
+  label: { fontSize: 11 },
+}));

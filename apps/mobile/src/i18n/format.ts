@@ -1,0 +1,57 @@
+import {
+  daysBetween,
+  type LocalDate,
+  localDateAt,
+  monthsBetween,
+  noonOf,
+} from '@doglife/domain/local-date';
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export const today = (): LocalDate => localDateAt(Date.now());
+
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function createFormat(t: TFunction, language: string) {
+  /** A formatter is slow to make and keeps the zone it was made in, so it is kept per offset. */
+  const format = (at: Date, options: Intl.DateTimeFormatOptions) => {
+    const key = JSON.stringify([language, at.getTimezoneOffset(), options]);
+    const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(language, options);
+    formatters.set(key, formatter);
+    return formatter.format(at);
+  };
+  const date = (day: LocalDate) =>
+    format(noonOf(day), { year: 'numeric', month: 'long', day: 'numeric' });
+  return {
+    date,
+    time: (instant: number) => format(new Date(instant), { hour: 'numeric', minute: '2-digit' }),
+
+    /** A day as one would say it: today, yesterday, and the year only if it is another. */
+    day(day: LocalDate): string {
+      const ago = daysBetween(day, today());
+      if (ago === 0 || ago === 1) return t(ago === 0 ? 'common.today' : 'common.yesterday');
+      if (day.slice(0, 4) !== today().slice(0, 4)) return date(day);
+      return format(noonOf(day), { weekday: 'long', month: 'long', day: 'numeric' });
+    },
+
+    age(birthDate: LocalDate): string {
+      const days = Math.max(0, daysBetween(birthDate, today()));
+      const months = monthsBetween(birthDate, today());
+      if (months < 3)
+        return days < 14
+          ? t('common.days', { count: days })
+          : t('common.weeks', { count: Math.floor(days / 7) });
+      const parts = [
+        months >= 12 && t('common.years', { count: Math.floor(months / 12) }),
+        months % 12 > 0 && t('common.months', { count: months % 12 }),
+      ];
+      return parts.filter(Boolean).join(' ');
+    },
+  };
+}
+
+export function useFormat() {
+  const { t, i18n } = useTranslation();
+  return useMemo(() => createFormat(t, i18n.language), [t, i18n.language]);
+}

@@ -1,0 +1,3 @@
+import type * as Phone from './device-storage';
+
+export const deviceStorage: typeof Phone.deviceStorage = localStorage;

@@ -1,0 +1,35 @@
+import type { Files } from '@doglife/journal/ports';
+import { Directory, File, Paths } from 'expo-file-system';
+
+export interface PhotoFolder extends Files {
+  /** An address that an image can show, to be released when it no longer does. */
+  uriOf(name: string): Promise<string | null>;
+  release(uri: string): void;
+}
+
+const later = <Value>(work: () => Value | Promise<Value>) => Promise.resolve().then(work);
+
+/** Only names are ever stored: the folder's path changes when the app is updated. */
+export function openPhotoFolder(folderName: string): Promise<PhotoFolder> {
+  const folder = new Directory(Paths.document, 'photos', folderName);
+  folder.create({ intermediates: true, idempotent: true });
+  const existing = (name: string) =>
+    later(() => {
+      const file = new File(folder, name);
+      return file.exists ? file : null;
+    });
+  return Promise.resolve({
+    write: (name, bytes) =>
+      later(() => {
+        // Written aside and then moved, so that a kill never leaves half a photo under its name.
+        const part = new File(Paths.cache, `${name}.part`);
+        part.write(bytes);
+        part.moveSync(new File(folder, name), { overwrite: true });
+      }),
+    has: async (name) => !!(await existing(name)),
+    remove: async (name) => (await existing(name))?.delete(),
+    formPart: existing,
+    uriOf: async (name) => (await existing(name))?.uri ?? null,
+    release: () => undefined,
+  });
+}

@@ -1,0 +1,79 @@
+import { fitPhoto, type PhotoSize } from '@doglife/domain/photo';
+import { fail, ok, type Result } from '@doglife/domain/result';
+import { File } from 'expo-file-system';
+import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
+import * as Picker from 'expo-image-picker';
+import {
+  JPEG_QUALITY,
+  MAX_PICKED_BYTES,
+  MAX_PICKED_PIXELS,
+  type PhotoSource,
+  type PickedPhoto,
+} from './picked-photo';
+
+/** `limit` is at least 1: to the picker, 0 means no limit. */
+export async function pickPhotos(
+  source: PhotoSource,
+  limit: number,
+): Promise<Result<PickedPhoto[], { code: 'camera-denied' }>> {
+  if (source === 'camera') {
+    if (!(await Picker.requestCameraPermissionsAsync()).granted)
+      return fail({ code: 'camera-denied' });
+    return ok(photosOf(await Picker.launchCameraAsync({ mediaTypes: 'images' })));
+  }
+  const options = {
+    allowsMultipleSelection: limit > 1,
+    selectionLimit: limit,
+    orderedSelection: true,
+  };
+  return ok(photosOf(await Picker.launchImageLibraryAsync({ mediaTypes: 'images', ...options })));
+}
+
+/** What was picked while Android had the app destroyed. */
+export async function recoverPickedPhotos(): Promise<PickedPhoto[]> {
+  const pending = await Picker.getPendingResultAsync();
+  return pending && 'assets' in pending ? photosOf(pending) : [];
+}
+
+function photosOf({ assets }: Picker.ImagePickerResult): PickedPhoto[] {
+  return (assets ?? []).map((asset, index) => ({
+    name: asset.fileName ?? `#${index + 1}`,
+    prepare: () => prepare(asset),
+  }));
+}
+
+async function prepare(asset: Picker.ImagePickerAsset): ReturnType<PickedPhoto['prepare']> {
+  if ((asset.fileSize ?? 0) > MAX_PICKED_BYTES || asset.width * asset.height > MAX_PICKED_PIXELS) {
+    return fail({ code: 'photo-too-large' });
+  }
+  // Decoding also turns the picture upright.
+  const image = await render(asset.uri).catch(() => null);
+  if (!image) return fail({ code: 'not-a-photo' });
+  try {
+    const [full, medium, small] = [
+      await encode(image, 'full'),
+      await encode(image, 'medium'),
+      await encode(image, 'small'),
+    ];
+    return ok({ ...fitPhoto(image, 'full'), files: { full, medium, small } });
+  } catch {
+    return fail({ code: 'disk-full' });
+  } finally {
+    image.release();
+  }
+}
+
+async function render(source: string | ImageRef, size?: { width: number; height: number }) {
+  const context = ImageManipulator.manipulate(source);
+  if (size) context.resize(size);
+  return context.renderAsync().finally(() => context.release());
+}
+
+async function encode(image: ImageRef, size: PhotoSize): Promise<Uint8Array> {
+  const resized = await render(image, fitPhoto(image, size));
+  const { uri } = await resized
+    .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY[size] })
+    .finally(() => resized.release());
+  const file = new File(uri);
+  return file.bytes().finally(() => file.delete());
+}

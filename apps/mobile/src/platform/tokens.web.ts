@@ -1,0 +1,3 @@
+import type * as Phone from './tokens';
+
+export const tokenStore: typeof Phone.tokenStore = () => null;

@@ -1,0 +1,35 @@
+import { getLocales } from 'expo-localization';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { deviceStorage } from '@/platform/device-storage';
+
+interface Preferences {
+  language: 'system' | 'en' | 'ko';
+  theme: 'system' | 'light' | 'dark';
+  distanceUnit: 'km' | 'mi';
+  /** The dog that Home shows. */
+  dogId: string | null;
+  /** Whether the owner has been told where private entries are kept. */
+  knowsPrivate: boolean;
+}
+
+export const usePreferences = create<Preferences>()(
+  persist(
+    (): Preferences => ({
+      language: 'system',
+      theme: 'system',
+      distanceUnit: 'km',
+      dogId: null,
+      knowsPrivate: false,
+    }),
+    { name: 'preferences', storage: createJSONStorage(() => deviceStorage) },
+  ),
+);
+
+export function languageOf({ language }: Preferences): 'en' | 'ko' {
+  if (language !== 'system') return language;
+  const known = getLocales().find(
+    ({ languageCode }) => languageCode === 'en' || languageCode === 'ko',
+  );
+  return known?.languageCode === 'ko' ? 'ko' : 'en';
+}

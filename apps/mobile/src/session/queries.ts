@@ -1,0 +1,43 @@
+import type { Kind } from '@doglife/domain/records/kinds';
+import type { Journal } from '@doglife/journal/journal';
+import { getRecord } from '@doglife/journal/records/read';
+import type { MomentPage, Place } from '@doglife/journal/timeline/timeline';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useJournal } from './journal-provider';
+
+/** Reads from the journal, and again whenever one of the topics changes. */
+export function useJournalQuery<Data>(
+  queryKey: unknown[],
+  topics: string[],
+  read: (journal: Journal) => Promise<Data>,
+) {
+  const journal = useJournal();
+  return useQuery({ queryKey, queryFn: () => read(journal), meta: { topics }, throwOnError: true });
+}
+
+/** Undefined while it loads, and null if there is no such record. */
+export function useRecord<K extends Kind>(kind: K, id: string) {
+  return useJournalQuery([kind, id], [kind], (journal) => getRecord(journal, kind, id)).data;
+}
+
+export function useMoments<Page extends MomentPage>(
+  queryKey: unknown[],
+  topics: string[],
+  read: (journal: Journal, before: Place | null) => Promise<Page>,
+) {
+  const journal = useJournal();
+  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => read(journal, pageParam),
+    initialPageParam: null as Place | null,
+    getNextPageParam: (page) => page.next,
+    meta: { topics },
+    throwOnError: true,
+  });
+  const moments = useMemo(
+    () => data?.pages.flatMap((page): Page['moments'] => page.moments),
+    [data],
+  );
+  return { moments, loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })) };
+}

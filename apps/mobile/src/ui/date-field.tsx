@@ -1,0 +1,86 @@
+import { localDateAt, noonOf } from '@doglife/domain/local-date';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform } from 'react-native';
+import { useFormat } from '@/i18n/format';
+import { Button } from './button';
+import { SelectField } from './select-field';
+import { Sheet } from './sheet';
+import { useColours } from './theme';
+
+export interface DateFieldProps {
+  label: string;
+  /** `YYYY-MM-DD` for a date, which cannot be in the future, and `HH:MM` for a time. */
+  value: string | null;
+  mode?: 'date' | 'time';
+  optional?: boolean;
+  error?: string;
+  onChange: (value: string | null) => void;
+}
+
+/** The system's own picker: a dialog on Android, and in a sheet on iOS. */
+export function DateField({
+  label,
+  value,
+  mode = 'date',
+  optional,
+  error,
+  onChange,
+}: DateFieldProps) {
+  const { t, i18n } = useTranslation();
+  const format = useFormat();
+  const { accent } = useColours();
+  const [picked, setPicked] = useState<Date | null>(null);
+  const isDate = mode === 'date';
+  const stored =
+    value === null ? null : isDate ? noonOf(value) : new Date(`2001-01-01T${value}:00`);
+
+  const close = () => setPicked(null);
+  const finish = (date: Date | null) => {
+    close();
+    onChange(date && (isDate ? localDateAt(date.getTime()) : date.toTimeString().slice(0, 5)));
+  };
+  const shared = { mode, maximumDate: isDate ? new Date() : undefined };
+  return (
+    <>
+      <SelectField
+        label={label}
+        value={value && stored && (isDate ? format.date(value) : format.time(stored.getTime()))}
+        placeholder={t('common.notSet')}
+        error={error}
+        onPress={() => {
+          Keyboard.dismiss();
+          setPicked(stored ?? new Date());
+        }}
+      />
+      {picked && Platform.OS === 'android' && (
+        <DateTimePicker
+          {...shared}
+          value={picked}
+          neutralButton={optional ? { label: t('common.clear') } : undefined}
+          onValueChange={(_, date) => finish(date)}
+          onNeutralButtonPress={() => finish(null)}
+          onDismiss={close}
+        />
+      )}
+      {picked && Platform.OS === 'ios' && (
+        <Sheet title={label} onClose={close}>
+          <DateTimePicker
+            {...shared}
+            value={picked}
+            display={isDate ? 'inline' : 'spinner'}
+            locale={i18n.language}
+            accentColor={accent}
+            style={{ alignSelf: 'center' }}
+            onValueChange={(_, date) => setPicked(date)}
+          />
+          <Button label={t('common.done')} onPress={() => finish(picked)} />
+          {optional && (
+            <Button look="plain" label={t('common.clear')} onPress={() => finish(null)} />
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}

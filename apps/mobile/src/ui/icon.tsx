@@ -1,0 +1,86 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Check from 'lucide-react-native/icons/check';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Droplet from 'lucide-react-native/icons/droplet';
+import FileInput from 'lucide-react-native/icons/file-input';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Globe from 'lucide-react-native/icons/globe';
+import House from 'lucide-react-native/icons/house';
+import HouseHeart from 'lucide-react-native/icons/house-heart';
+import Image from 'lucide-react-native/icons/image';
+import Images from 'lucide-react-native/icons/images';
+import Leaf from 'lucide-react-native/icons/leaf';
+import Lock from 'lucide-react-native/icons/lock';
+import Pause from 'lucide-react-native/icons/pause';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Route from 'lucide-react-native/icons/route';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
+import Signal from 'lucide-react-native/icons/signal';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Square from 'lucide-react-native/icons/square';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Users from 'lucide-react-native/icons/users';
+import X from 'lucide-react-native/icons/x';
+import { useColours } from './theme';
+import type { Colour } from './tokens';
+
+/** Imported one by one: the library's index would put every icon into the bundle. */
+const ICONS = {
+  add: Plus,
+  album: Images,
+  alert: CircleAlert,
+  back: ChevronLeft,
+  camera: Camera,
+  check: Check,
+  close: X,
+  device: Smartphone,
+  edit: Pencil,
+  forward: ChevronRight,
+  friends: Users,
+  home: House,
+  household: HouseHeart,
+  image: Image,
+  offline: CloudOff,
+  pause: Pause,
+  pee: Droplet,
+  pending: Clock,
+  play: Play,
+  poop: Leaf,
+  private: Lock,
+  public: Globe,
+  remove: Trash2,
+  retry: RotateCw,
+  route: Route,
+  search: Search,
+  settings: Settings,
+  share: Share,
+  signal: Signal,
+  stop: Square,
+  trim: Scissors,
+  upload: FileInput,
+  walk: Footprints,
+};
+export type IconName = keyof typeof ICONS;
+
+export function Icon({
+  name,
+  size = 22,
+  colour = 'ink',
+}: {
+  name: IconName;
+  size?: number;
+  colour?: Colour;
+}) {
+  const Drawing = ICONS[name];
+  return <Drawing size={size} color={useColours()[colour]} aria-hidden />;
+}

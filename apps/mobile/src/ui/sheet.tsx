@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, IconButton } from './button';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { COLUMN_WIDTH, SCRIM, SPACE } from './tokens';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** Takes most of the screen, for content that scrolls by itself. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+/** Shown while it is rendered. */
+export function Sheet({ title, onClose, tall, children }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const padding = {
+    padding: SPACE.l,
+    paddingTop: 0,
+    gap: SPACE.m,
+    paddingBottom: SPACE.l + useSafeAreaInsets().bottom,
+  };
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        <View style={[styles.sheet, tall && styles.tall]}>
+          <Row style={styles.header}>
+            <Text variant="title" role="heading" style={{ flex: 1 }}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} colour="inkSoft" onPress={onClose} />
+          </Row>
+          {tall ? (
+            <Column grow style={padding}>
+              {children}
+            </Column>
+          ) : (
+            <ScrollView contentContainerStyle={padding}>{children}</ScrollView>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmProps extends Pick<Props, 'title' | 'onClose'> {
+  message: string;
+  action: string;
+  /** The way out, where "Cancel" would be unclear. */
+  keep?: string;
+  destructive?: boolean;
+  onConfirm: () => void;
+}
+
+export function Confirm({
+  title,
+  message,
+  action,
+  keep,
+  destructive,
+  onConfirm,
+  onClose,
+}: ConfirmProps) {
+  const { t } = useTranslation();
+  const confirm = () => {
+    onClose();
+    onConfirm();
+  };
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Text colour="inkSoft">{message}</Text>
+      <Button large look={destructive ? 'danger' : 'primary'} label={action} onPress={confirm} />
+      <Button look="plain" label={keep ?? t('common.cancel')} onPress={onClose} />
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles(({ card }) => ({
+  backdrop: { flex: 1, backgroundColor: SCRIM },
+  outside: { flex: 1, minHeight: 64 },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    backgroundColor: card,
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+  },
+  tall: { flexBasis: '88%' },
+  header: { padding: SPACE.s, paddingLeft: SPACE.l, paddingTop: SPACE.m },
+}));
