@@ -1,9 +1,20 @@
 import { defineConfig } from 'vitest/config';
 
+const limits = { testTimeout: 60_000, hookTimeout: 60_000 };
+
 export default defineConfig({
   test: {
-    include: ['packages/**/*.test.ts', 'apps/server/**/*.test.ts', 'test/**/*.test.ts'],
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    projects: [
+      // The shared packages run on the phone, so they are tested without what Hermes lacks.
+      {
+        test: {
+          ...limits,
+          name: 'packages',
+          include: ['packages/**/*.test.ts'],
+          setupFiles: 'test/support/like-hermes.ts',
+        },
+      },
+      { test: { ...limits, name: 'server', include: ['test/**/*.test.ts'] } },
+    ],
   },
 });

@@ -52,7 +52,7 @@ async function buildServer() {
     external: ['better-sqlite3', 'sharp', 'pg-native'],
     // The CommonJS packages in the bundle call `require`.
     banner: {
-      js: "import { createRequire as __require } from 'node:module'; const require = __require(import.meta.url);",
+      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
     },
   });
 }

@@ -28,7 +28,12 @@ export async function createDevice(world, signIn) {
     );
 
   async function network(url, { signal: _, ...init }) {
-    if (typeof init.body === 'string') world.onSent(device, init.body);
+    // A photo that was uploaded while it was shared may still be confirmed by its id.
+    if (init.body)
+      world.onSent(
+        device,
+        JSON.stringify([url, typeof init.body === 'string' && JSON.parse(init.body).mutations]),
+      );
     const deliver = (body = init.body) => world.server.app.request(url, { ...init, body });
     const lost = () => Promise.reject(new TypeError('Network request failed'));
     const faults = {

@@ -46,6 +46,7 @@ export function JournalProvider({ open, children }: { open: OpenAccount; childre
       if (changed.has('wake')) sync.wake();
       const predicate = ({ meta, state }: { meta?: JournalMeta; state: { data: unknown } }) =>
         !!meta?.topics.some((topic) => changed.has(topic)) && !meta.isFinal?.(state.data);
+      queries.removeQueries({ predicate, type: 'inactive' });
       // Cancelled first, because a first read in flight would otherwise end with the old answer.
       void queries
         .cancelQueries({ predicate })

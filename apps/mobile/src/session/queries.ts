@@ -16,9 +16,9 @@ export function useJournalQuery<Data>(
   return useQuery({ queryKey, queryFn: () => read(journal), meta: { topics }, throwOnError: true });
 }
 
-/** Undefined while it loads, and null if there is no such record. */
+/** Its data is null if there is no such record. */
 export function useRecord<K extends Kind>(kind: K, id: string) {
-  return useJournalQuery([kind, id], [kind], (journal) => getRecord(journal, kind, id)).data;
+  return useJournalQuery([kind, id], [kind], (journal) => getRecord(journal, kind, id));
 }
 
 export function useMoments<Page extends MomentPage>(

@@ -3,7 +3,12 @@ import { PHOTOS_MAX } from '@doglife/domain/records/moment';
 import { mayWrite, parseFields, parseWritten } from '@doglife/domain/records/rules';
 import { fail, ok, type Result } from '@doglife/domain/result';
 import { applyEdit, type Copy, type Edit, reconcile } from '@doglife/domain/sync/merge';
-import { extendTrail, missedByWithdrawal, stampOf, stampsOf } from '@doglife/domain/sync/trail';
+import {
+  descendsFrom,
+  extendTrail,
+  holdsMutation,
+  missedByWithdrawal,
+} from '@doglife/domain/sync/trail';
 import type { Mutation, Refusal, Row } from '@doglife/domain/sync/wire';
 import { readPhotos } from '../photos/links';
 import type { Commit } from './commit';
@@ -51,11 +56,11 @@ function nextCopy({ fields, trail }: Row, mutation: Write): Result<Copy | null, 
     return ok(next.trail === trail ? null : next);
   }
   // After a restore the receipt may be lost while another device has brought the change back.
-  if (stampsOf(trail).includes(stampOf(id))) return ok(null);
+  if (holdsMutation(trail, id)) return ok(null);
   if (mutation.op === 'create') {
     if (fields) return ok(null);
     const written = parseShared(parseWritten, kind, mutation.fields);
-    return written ? ok({ fields: written, trail: stampOf(id) }) : fail('invalid');
+    return written ? ok({ fields: written, trail: extendTrail('', id) }) : fail('invalid');
   }
   if (!fields) return fail('missing');
   const edit = parseEdit(kind, fields, mutation);
@@ -103,25 +108,22 @@ async function checkReferences(
   if (dogs.some((dog) => dog?.kind !== 'dog' || dog.householdId !== row.householdId))
     return fail('missing');
   const dogIds = dogs.flatMap((dog) => (dog?.fields ? dog.id : []));
-  return dogIds.length > 0 ? ok({ ...fields, dogIds }) : fail('dog-gone');
+  // A change that names only deleted dogs leaves the record with the dogs that it has.
+  const kept = dogIds.length > 0 ? dogIds : row.fields?.dogIds;
+  return kept ? ok({ ...fields, dogIds: kept }) : fail('dog-gone');
 }
 
 async function remove(
   commit: Commit,
   row: Row,
-  { seen, trail = '' }: { seen?: string[]; trail?: string },
+  { seen, trail = '' }: { seen?: string; trail?: string },
 ): Promise<Refusal | null> {
-  if (
-    seen &&
-    row.kind === 'entry' &&
-    row.fields &&
-    stampsOf(row.trail).some((stamp) => !seen.includes(stamp))
-  ) {
+  if (seen && row.kind === 'entry' && row.fields && !descendsFrom(seen, row.trail)) {
     // It is being made private: close it to others now, and delete it once the phone has the rest.
     commit.put({ ...row, fields: { ...row.fields, visibility: 'household' } });
     return 'changed';
   }
-  commit.put({ ...row, trail: seen ? seen.reduce(extendTrail, '') : trail, fields: null });
+  commit.put({ ...row, trail: seen ?? trail, fields: null });
   if (row.kind !== 'dog') return null;
   for (const record of await commit.recordsOfDog(row.id)) {
     const dogIds = record.fields?.dogIds?.filter((id) => id !== row.id) ?? [];

@@ -83,3 +83,12 @@ test('of two copies the descendant wins, and diverged ones merge once', () => {
   expect(reconcile(merged, goose, '0000000a')).toBe(merged);
   expect(reconcile(duck, merged, '0000000a')).toBe(merged);
 });
+
+test('one edit applied to two pasts gives two versions, neither taken for the other', () => {
+  const [withDuck, without] = [extendTrail('00000001', '00000002'), '00000001'].map((trail) =>
+    extendTrail(trail, '00000003'),
+  );
+  const theirs = { fields: { ...base, text: 'Goose', otherTexts: ['Duck'] }, trail: withDuck };
+  const ours = { fields: { ...base, text: 'Goose' }, trail: without };
+  expect(reconcile(ours, theirs, '00000009').fields.otherTexts).toEqual(['Duck']);
+});

@@ -4,31 +4,40 @@ const STAMP_LENGTH = 8;
 const MAX_STAMPS = 16;
 
 /**
- * A record's last changes, oldest first, each stamped with the end of its mutation's id. It
- * tells without a clock whether one copy of a record descends from another.
+ * A stamp for each of a record's last versions, oldest first. It tells without a clock whether one
+ * copy descends from another. Each stamp mixes the one before it with its mutation's id, because
+ * after a restore the same mutation can be applied to two different pasts.
  */
 export const Trail = v.pipe(v.string(), v.regex(/^([0-9a-f]{8}){1,16}$/));
 
-export const Stamp = v.pipe(v.string(), v.regex(/^[0-9a-f]{8}$/));
+const headOf = (trail: string) => trail.slice(-STAMP_LENGTH);
+const stampsOf = (trail: string): string[] => trail.match(/.{8}/g) ?? [];
 
-export const stampOf = (mutationId: string): string => mutationId.slice(-STAMP_LENGTH);
-
-export function stampsOf(trail: string): string[] {
-  return trail.match(/.{8}/g) ?? [];
+function nextStamp(trail: string, mutationId: string): string {
+  const before = parseInt(headOf(trail) || '0', 16);
+  const mixed = Math.imul(before ^ (before >>> 15), 0x9e3779b1) + parseInt(headOf(mutationId), 16);
+  return (mixed >>> 0).toString(16).padStart(STAMP_LENGTH, '0');
 }
 
+/** A new record's trail extends the empty one. */
 export function extendTrail(trail: string, mutationId: string): string {
-  return (trail + stampOf(mutationId)).slice(-STAMP_LENGTH * MAX_STAMPS);
+  return (trail + nextStamp(trail, mutationId)).slice(-STAMP_LENGTH * MAX_STAMPS);
+}
+
+export function holdsMutation(trail: string, mutationId: string): boolean {
+  return stampsOf(trail).some(
+    (stamp, index, stamps) => stamp === nextStamp(stamps[index - 1] ?? '', mutationId),
+  );
 }
 
 /** Whether the copy with `trail` is the one with `earlier`, or came from it. */
 export function descendsFrom(trail: string, earlier: string): boolean {
-  return stampsOf(trail).includes(earlier.slice(-STAMP_LENGTH));
+  return stampsOf(trail).includes(headOf(earlier));
 }
 
 /** The trail of a copy that was merged from two others, and so descends from both. */
 export function joinTrails(a: string, b: string, mutationId: string): string {
-  const heads = [a, b].map((trail) => trail.slice(-STAMP_LENGTH));
+  const heads = [headOf(a), headOf(b)];
   const older = [...new Set(stampsOf(a + b))].filter((stamp) => !heads.includes(stamp));
   return extendTrail([...older, ...heads].join(''), mutationId);
 }

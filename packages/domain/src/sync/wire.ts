@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { Account, Nickname } from '../account';
 import { type Fields, Kind } from '../records/kinds';
 import { Id } from '../values';
-import { Stamp, Trail } from './trail';
+import { Trail } from './trail';
 
 export const MAX_MUTATIONS_PER_SYNC = 100;
 export const MAX_ROWS_PER_PAGE = 500;
@@ -20,11 +20,11 @@ export const Mutation = v.variant('op', [
   v.object({ ...target, op: v.literal('create'), fields: SomeFields }),
   /** `replaced` holds what the writer saw in each changed field. */
   v.object({ ...target, op: v.literal('edit'), changes: SomeFields, replaced: SomeFields }),
-  /** With `seen`, the deletion is refused if the record has a change that is not listed. */
+  /** With `seen`, the deletion is refused if the record has a change that this trail lacks. */
   v.object({
     ...target,
     op: v.literal('delete'),
-    seen: v.optional(v.pipe(v.array(Stamp), v.maxLength(1000))),
+    seen: v.optional(Trail),
     /** The trail of a tombstone that is offered again. */
     trail: v.optional(Trail),
   }),

@@ -3,7 +3,7 @@ import { type Fields, photosOf } from '@doglife/domain/records/kinds';
 import { parseFields } from '@doglife/domain/records/rules';
 import { fail, ok } from '@doglife/domain/result';
 import { applyEdit, textsBeside } from '@doglife/domain/sync/merge';
-import { stampOf, stampsOf } from '@doglife/domain/sync/trail';
+
 import type { Row } from '@doglife/domain/sync/wire';
 import type { Journal, Writer } from '../journal';
 import { ensureWholePhotos } from '../photos/files';
@@ -15,6 +15,7 @@ import { prepareEdit, type Saved } from '../records/write';
 import { dropDraft } from '../store/drafts';
 import { enqueue, purgeQueued, queuedFor } from '../sync/outbox';
 import { serverRowsOf } from '../sync/server-rows';
+import { replay } from '../sync/replay';
 
 /** The texts and photo ids of the shared entry that this device has already taken into account. */
 type Known = string[];
@@ -56,16 +57,13 @@ export async function makePrivate(
     const copy = { id: tx.newId(), householdId, kind: 'entry', trail: '', fields: null } as const;
     await storePrivateRecords(tx, [revise(tx, copy, fields.value)]);
     const [row] = await serverRowsOf(tx, [id]);
-    const queue = (await queuedFor(tx, [id])).map(({ mutation }) => mutation);
-    const known = [
-      row?.fields,
-      ...queue.map((m) => ('changes' in m ? m.changes : 'fields' in m ? m.fields : null)),
-    ];
-    const stamps = queue.flatMap((m) => (m.op === 'offer' ? stampsOf(m.trail) : stampOf(m.id)));
-    await withdraw(tx, current, copy.id, known.flatMap(contentOf), [
-      ...stampsOf(row?.trail ?? ''),
-      ...stamps,
-    ]);
+    const queue = await queuedFor(tx, [id]);
+    const written = queue.map(({ mutation }) =>
+      mutation.op === 'edit' ? mutation.changes : 'fields' in mutation ? mutation.fields : null,
+    );
+    const shared = replay(row, queue, tx.userId);
+    if (!shared) throw new Error('A shared record has a row or a queued mutation.');
+    await withdraw(tx, shared, copy.id, [row?.fields, ...written].flatMap(contentOf));
     await dropDraft(tx, draftKey);
     return ok(copy.id);
   });
@@ -135,15 +133,14 @@ async function takeIn(tx: Writer, row: Row, privateId: string, known: Known) {
     await storePrivateRecords(tx, [revise(tx, copy, fields)]);
     privateId = copy.id;
   }
-  await withdraw(tx, row, privateId, [...known, ...contentOf(row.fields)], stampsOf(row.trail));
+  await withdraw(tx, row, privateId, [...known, ...contentOf(row.fields)]);
 }
 
 async function withdraw(
   tx: Writer,
-  { id, householdId }: Pick<Row, 'id' | 'householdId'>,
+  { id, householdId, trail }: Row,
   privateId: string,
   known: Known,
-  seen: string[],
 ) {
   await purgeQueued(tx, [id]);
   await enqueue(tx, [
@@ -153,7 +150,7 @@ async function withdraw(
       householdId,
       kind: 'entry',
       recordId: id,
-      seen: seen.slice(-1000),
+      seen: trail,
     },
   ]);
   await tx.run('REPLACE INTO withdrawals VALUES (?, ?, ?)', [id, privateId, JSON.stringify(known)]);

@@ -1,5 +1,5 @@
 import { applyEdit, reconcile } from '@doglife/domain/sync/merge';
-import { stampOf } from '@doglife/domain/sync/trail';
+import { extendTrail } from '@doglife/domain/sync/trail';
 import type { Row } from '@doglife/domain/sync/wire';
 import type { Queued } from './outbox';
 
@@ -12,7 +12,7 @@ export function replay(row: Row | undefined, queue: Queued[], userId: string): R
       householdId: mutation.householdId,
       kind: mutation.kind,
       authorId: userId,
-      trail: stampOf(mutation.id),
+      trail: extendTrail('', mutation.id),
     };
     switch (mutation.op) {
       case 'create':
@@ -26,7 +26,12 @@ export function replay(row: Row | undefined, queue: Queued[], userId: string): R
         break;
       }
       case 'edit':
-        if (row?.fields) row = { ...row, fields: applyEdit(row.fields, mutation) };
+        if (!row?.fields) break;
+        row = {
+          ...row,
+          fields: applyEdit(row.fields, mutation),
+          trail: extendTrail(row.trail, mutation.id),
+        };
         break;
       case 'delete':
         // An entry made private stays away while its deletion is being settled.

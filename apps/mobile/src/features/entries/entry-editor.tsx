@@ -82,7 +82,7 @@ function EntryForm({ draft, unsentId }: { draft: Draft<Values>; unsentId?: strin
   const [isAsking, setAsking] = useState(false);
   const { values, change } = draft;
   const { seen, dogIds, date, text, photos, visibility } = values;
-  const isGone = useRecord('entry', seen?.id ?? '') === null && !!seen && !action.isBusy;
+  const isGone = useRecord('entry', seen?.id ?? '').data === null && !!seen && !action.isBusy;
 
   async function write() {
     if (date > today() && date !== seen?.date) return fail({ code: 'future-date', field: 'date' });

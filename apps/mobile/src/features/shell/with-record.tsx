@@ -14,10 +14,11 @@ interface Props<K extends Kind> {
 
 /** Shows the record that the route's `id` names. */
 export function WithRecord<K extends Kind>({ kind, isEditor, children }: Props<K>) {
-  const record = useRecord(kind, useLocalSearchParams<{ id: string }>().id);
-  const [first, setFirst] = useState(record);
-  if (record && !first) setFirst(record);
-  const shown = record ?? (isEditor ? first : null);
+  const { data: record, isFetching } = useRecord(kind, useLocalSearchParams<{ id: string }>().id);
+  const [first, setFirst] = useState<JournalRecord<K> | null>(null);
+  // An editor must not start from a copy that is about to be replaced.
+  if (record && !first && !isFetching) setFirst(record);
+  const shown = isEditor ? first : record;
   if (shown) return children(shown);
   return record === null ? <GoneScreen /> : null;
 }

@@ -1,0 +1,124 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import ExifReader from 'exifreader';
+import sharp from 'sharp';
+import { addDog, addEntry, cards, signUp, tap, text } from './support/steps';
+import { expect, review, test } from './support/test';
+
+const filesIn = (folder) =>
+  readdirSync(folder, { recursive: true })
+    .filter((name) => /\.(jpg|png|webp|heic)$/i.test(name))
+    .map((name) => join(folder, name))
+    .sort();
+
+const hasPosition = (bytes) =>
+  Object.keys(ExifReader.load(bytes)).some((tag) => tag.startsWith('GPS'));
+
+const sketch = (bytes) =>
+  sharp(bytes)
+    .autoOrient()
+    .flatten({ background: 'white' })
+    .toColourspace('srgb')
+    .resize(16, 16, { fit: 'fill' })
+    .greyscale()
+    .raw()
+    .toBuffer();
+const distance = (a, b) =>
+  a.reduce((sum, value, index) => sum + Math.abs(value - b[index]), 0) / a.length;
+
+/** Closer to the upright original than to any of its seven turned or mirrored forms. */
+async function expectUpright(bytes, path) {
+  const tags = ExifReader.load(readFileSync(path));
+  const { width, height } = await sharp(bytes).metadata();
+  if (/heic$/i.test(path)) {
+    // Nothing here but the app can decode it, so only its shape is compared with its tags.
+    const isTurned = tags.Orientation.value > 4;
+    return expect(width > height, path).toBe(
+      tags.PixelXDimension.value > tags.PixelYDimension.value !== isTurned,
+    );
+  }
+  const [shown, upright] = [await sketch(bytes), await sketch(path)];
+  const raw = { width: 16, height: 16, channels: 1 };
+  for (let form = 1; form < 8; form++) {
+    const turned = await sharp(upright, { raw })
+      .flop(form > 3)
+      .rotate(90 * form)
+      .greyscale()
+      .raw()
+      .toBuffer();
+    expect(distance(shown, upright), path).toBeLessThan(distance(shown, turned));
+  }
+}
+
+for (const folder of ['photos', 'dogs']) {
+  test(`every picture in ${folder}/ is added, shows upright and loses its position`, async ({
+    openDevice,
+    server,
+  }) => {
+    const paths = filesIn(join(process.env.FIELD_DATA, folder));
+    if (folder === 'photos')
+      expect(paths.filter((path) => hasPosition(readFileSync(path))).length).toBeGreaterThanOrEqual(
+        2,
+      );
+    const page = await openDevice({ serviceWorkers: 'block' });
+    // The browser does not report a request body that is a file, so the page hands it over.
+    const uploads = [];
+    await page.exposeFunction('noteUpload', (url, base64) =>
+      uploads.push({ url, bytes: Buffer.from(base64, 'base64') }),
+    );
+    await page.evaluate(() => {
+      const send = window.fetch;
+      window.fetch = async (url, init) => {
+        if (init?.body instanceof FormData) {
+          const bytes = new Uint8Array(await init.body.get('file').arrayBuffer());
+          await window.noteUpload(
+            url,
+            btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join('')),
+          );
+        }
+        return send(url, init);
+      };
+    });
+    await signUp(page, server);
+    await addDog(page, 'Bori');
+
+    for (
+      let start = 0, size = 1;
+      start < paths.length;
+      start += size, size = Math.min(10, size + 1)
+    ) {
+      const photos = paths.slice(start, start + size);
+      await addEntry(page, `From ${basename(photos[0])}`, { photos });
+      await expect(cards(page).getByText('Pending')).toHaveCount(0, { timeout: 90_000 });
+      const shown = await cards(page)
+        .first()
+        .locator('img')
+        .first()
+        .evaluate(async ({ src }) => [...new Uint8Array(await (await fetch(src)).arrayBuffer())]);
+      await expectUpright(Buffer.from(shown), photos[0]);
+      if (size <= 3) await review(page, `field-${folder}-${size}`);
+    }
+
+    expect(uploads).toHaveLength(paths.length);
+    for (const [index, { url, bytes }] of uploads.entries()) {
+      const served = await Promise.all(
+        ['full', 'medium', 'small'].map(async (size) =>
+          (await page.request.get(`${url}/${size}`)).body(),
+        ),
+      );
+      for (const copy of [bytes, ...served]) {
+        expect(hasPosition(copy), paths[index]).toBe(false);
+        await expectUpright(copy, paths[index]);
+      }
+    }
+    const stored = filesIn(join(server.dataDir, 'photos'));
+    expect(stored.length).toBeGreaterThanOrEqual(paths.length * 3);
+    expect(stored.filter((path) => hasPosition(readFileSync(path)))).toEqual([]);
+
+    await tap(page, 'Album');
+    await expect(text(page, 'Bori’s album')).toBeVisible();
+    await review(page, `field-${folder}-album`);
+    await page.getByRole('button', { name: 'Photo 2 of' }).first().click();
+    await review(page, `field-${folder}-viewer`);
+  });
+}

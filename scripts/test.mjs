@@ -1,0 +1,45 @@
+// Runs one set of suites by name, after installing and building what they need.
+import { resolve } from 'node:path';
+import { installBrowser } from './browser.mjs';
+import { build } from './build.mjs';
+import { installPackages } from './install.mjs';
+import { run } from './run.mjs';
+
+const [name, ...words] = process.argv.slice(2);
+const npx = (command, env) => run('npx', command, { env });
+
+async function inBrowser(flags, env) {
+  await build();
+  await installBrowser();
+  npx(['playwright', 'test', ...flags], env);
+}
+
+async function onPhone(flags) {
+  await build({ app: false });
+  npx(['jest', '--config', 'apps/mobile/jest.config.js', ...flags]);
+}
+
+const SUITES = {
+  async all() {
+    npx(['vitest', 'run']);
+    await onPhone([]);
+    await inBrowser([]);
+  },
+  phone: () => onPhone(words),
+  browser: () => inBrowser(words),
+  acceptance: () => inBrowser(['--grep', 'acceptance']),
+  postgres: () =>
+    run('node', ['scripts/with-postgres.mjs', 'npx', 'vitest', 'run', '--project', 'server'], {
+      env: { SEEDS: '5' },
+    }),
+  simulation: () =>
+    npx(['vitest', 'run', '--reporter=dot', 'test/sync/simulation'], { SEEDS: words[0] ?? '2000' }),
+  async field() {
+    if (!words[0])
+      throw new Error('Name the folder of public test data: npm run test:field -- FOLDER');
+    await inBrowser(words.slice(1), { FIELD_DATA: resolve(process.env.INIT_CWD ?? '.', words[0]) });
+  },
+};
+
+installPackages();
+await SUITES[name]();

@@ -1,0 +1,46 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+
+/** The built server as its own process, on a free loopback port, with its terminal read. */
+export async function startServerProcess() {
+  const dataDir = mkdtempSync(join(tmpdir(), 'doglife-'));
+  const env = {
+    PATH: process.env.PATH,
+    PORT: '0',
+    DOGLIFE_DATA_DIR: dataDir,
+    DOGLIFE_TILE_URL: 'off',
+  };
+  const child = spawn(process.execPath, ['dist/doglife.js', 'serve'], {
+    env,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const terminal = createInterface(child.stdout);
+  const ended = new AbortController();
+  child.on('exit', () => ended.abort());
+  const unread = [];
+  terminal.on('line', (line) => unread.push(line));
+
+  /** The rest of the next line that starts this way. */
+  async function nextLine(start) {
+    for (;;) {
+      const index = unread.findIndex((line) => line.startsWith(start));
+      if (index >= 0) return unread.splice(index, 1)[0].slice(start.length);
+      await once(terminal, 'line', { signal: ended.signal });
+    }
+  }
+
+  return {
+    dataDir,
+    url: await nextLine('Dog Life is running at '),
+    nextCodeFor: (email) => nextLine(`Sign-in code for ${email}: `),
+    async close() {
+      child.kill();
+      await once(child, 'exit');
+      rmSync(dataDir, { recursive: true });
+    },
+  };
+}
