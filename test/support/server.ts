@@ -25,6 +25,7 @@ export async function startServer(settings = {}) {
   if (POSTGRES_URL) await onPostgres(`CREATE DATABASE ${database}`);
   const config = readConfig({
     PORT: '0',
+    DOGLIFE_TILE_URL: 'off',
     DOGLIFE_DATA_DIR: dataDir,
     DATABASE_URL: POSTGRES_URL && new URL(database, POSTGRES_URL).href,
     ...settings,

@@ -24,6 +24,11 @@ const Settings = v.pipe(
       v.transform((path) => resolve(path)),
     ),
     DOGLIFE_WEB_DIR: v.optional(v.string()),
+    DOGLIFE_TILE_URL: v.pipe(
+      v.optional(v.string(), 'https://tile.openstreetmap.org/{z}/{x}/{y}.png'),
+      v.regex(/^(off$|https?:.*\{z\})/, 'Set it to "off", or an address with {z}, {x} and {y}.'),
+    ),
+    DOGLIFE_TILE_CREDIT: v.optional(v.string(), '© OpenStreetMap contributors'),
     DOGLIFE_SECRET: v.optional(
       v.pipe(v.string(), v.minLength(32, 'Use 32 random characters or more.')),
     ),

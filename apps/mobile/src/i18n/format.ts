@@ -25,6 +25,9 @@ function createFormat(t: TFunction, language: string) {
     format(noonOf(day), { year: 'numeric', month: 'long', day: 'numeric' });
   return {
     date,
+    month: (day: LocalDate) => format(noonOf(day), { year: 'numeric', month: 'long' }),
+    shortDate: (day: LocalDate) => format(noonOf(day), { month: 'numeric', day: 'numeric' }),
+    weekday: (day: LocalDate) => format(noonOf(day), { weekday: 'narrow' }),
     time: (instant: number) => format(new Date(instant), { hour: 'numeric', minute: '2-digit' }),
 
     /** A day as one would say it: today, yesterday, and the year only if it is another. */

@@ -6,9 +6,10 @@ import * as common from './locales/common';
 import * as dogs from './locales/dogs';
 import * as entries from './locales/entries';
 import * as problems from './locales/problems';
+import * as walks from './locales/walks';
 
 /** Each file holds a feature's text in both languages. The Korean is model-made. */
-const FEATURES = { common, problems, account, dogs, entries };
+const FEATURES = { common, problems, account, dogs, entries, walks };
 
 type Catalogue = { [Name in keyof typeof FEATURES]: (typeof FEATURES)[Name]['en'] };
 

@@ -9,6 +9,8 @@ interface Preferences {
   distanceUnit: 'km' | 'mi';
   /** The dog that Home shows. */
   dogId: string | null;
+  /** The dogs of the last walk, which the next one starts with. */
+  walkDogIds: string[];
   /** Whether the owner has been told where private entries are kept. */
   knowsPrivate: boolean;
 }
@@ -20,6 +22,7 @@ export const usePreferences = create<Preferences>()(
       theme: 'system',
       distanceUnit: 'km',
       dogId: null,
+      walkDogIds: [],
       knowsPrivate: false,
     }),
     { name: 'preferences', storage: createJSONStorage(() => deviceStorage) },

@@ -72,9 +72,10 @@ const useStyles = makeStyles(({ card, line, accent, accentWash }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACE.s,
     maxWidth: 260,
-    paddingHorizontal: SPACE.l,
+    paddingHorizontal: SPACE.m,
     borderRadius: RADIUS.pill,
     borderWidth: 1.5,
     borderColor: line,

@@ -27,7 +27,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import Signal from 'lucide-react-native/icons/signal';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import Square from 'lucide-react-native/icons/square';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
@@ -65,7 +65,7 @@ const ICONS = {
   settings: Settings,
   share: Share,
   signal: Signal,
-  stop: Square,
+  undo: Undo2,
   trim: Scissors,
   upload: FileInput,
   walk: Footprints,

@@ -47,7 +47,7 @@ export function Screen({ title, left, right, notice, footer, hasList, isTab, chi
                 variant={isTab ? 'title' : 'heading'}
                 role="heading"
                 numberOfLines={1}
-                style={isTab && styles.tabTitle}
+                style={(isTab ?? left === null) && styles.tabTitle}
               >
                 {title}
               </Text>

@@ -17,7 +17,7 @@ const variants = StyleSheet.create({
   label: { fontSize: 16, lineHeight: 21, fontWeight: '600' },
   caption: { fontSize: 14, lineHeight: 19 },
   small: { fontSize: 13, lineHeight: 17, fontWeight: '600' },
-  figure: { fontSize: 44, lineHeight: 52, fontWeight: '700', fontVariant: ['tabular-nums'] },
+  figure: { fontSize: 40, lineHeight: 48, fontWeight: '700', fontVariant: ['tabular-nums'] },
 });
 
 /** Already large, so the system's text size enlarges these less. */

@@ -1,4 +1,4 @@
-import { health, openApi } from '@doglife/domain/api/server';
+import { appSettings, health, openApi } from '@doglife/domain/api/server';
 import { sql } from 'kysely';
 import { authRoutes } from '../auth/routes';
 import { photoRoutes } from '../photos/routes';
@@ -15,6 +15,10 @@ export const ROUTES: Route[] = [
   route(health, async ({ services }) => {
     await sql`SELECT 1`.execute(services.db);
     return { status: 'ok' as const };
+  }),
+  route(appSettings, ({ services: { config } }) => {
+    const tiles = { url: config.DOGLIFE_TILE_URL, credit: config.DOGLIFE_TILE_CREDIT };
+    return Promise.resolve({ tiles: tiles.url === 'off' ? null : tiles });
   }),
   route(openApi, () =>
     Promise.resolve((document ??= describeApi(ROUTES.map(({ endpoint }) => endpoint)))),

@@ -18,3 +18,12 @@ export const openApi = endpoint({
   input: Nothing,
   output: v.looseObject({ openapi: v.string() }),
 });
+
+export const appSettings = endpoint({
+  method: 'GET',
+  path: '/api/settings',
+  summary: 'What the operator has set for the browser app',
+  access: 'anyone',
+  input: Nothing,
+  output: v.object({ tiles: v.nullable(v.object({ url: v.string(), credit: v.string() })) }),
+});

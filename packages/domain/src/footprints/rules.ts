@@ -1,12 +1,10 @@
 import type { EntryFields } from '../records/entry';
 import type { FriendshipFields } from '../records/friendship';
-import type { WalkFields } from '../records/walk';
+import type { WalkTotals } from '../walks/rules';
 
 export const LONG_WALK_SECONDS = 600;
 export const WALK_FOOTPRINTS_PER_DAY = 5;
 export const FRIENDSHIP_FOOTPRINTS = 2;
-
-type WalkTotals = Pick<WalkFields, 'activeSeconds' | 'distanceM'>;
 
 export type Activity = { id: string; at: number } & (
   | ({ kind: 'walk' } & WalkTotals)

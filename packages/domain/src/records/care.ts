@@ -1,8 +1,11 @@
 import * as v from 'valibot';
 import { momentFields } from './moment';
+import { Id } from '../values';
 
 export const CareFields = v.object({
   ...momentFields,
   type: v.picklist(['meal', 'pee', 'poop', 'medicine']),
+  /** The walk on which it was marked. */
+  outingId: v.nullable(Id),
 });
 export type CareFields = v.InferOutput<typeof CareFields>;

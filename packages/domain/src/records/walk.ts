@@ -2,7 +2,9 @@ import * as v from 'valibot';
 import { Id, Instant, wholeNumber } from '../values';
 import { momentFields, storyFields } from './moment';
 
-const Seconds = wholeNumber(0, 7 * 86_400);
+export const MAX_WALK_SECONDS = 7 * 86_400;
+
+const Seconds = wholeNumber(0, MAX_WALK_SECONDS);
 
 /** A walk's totals. `at` is its start and `text` its note; the path never leaves the phone. */
 export const WalkFields = v.object({
@@ -13,6 +15,6 @@ export const WalkFields = v.object({
   endedAt: Instant,
   activeSeconds: Seconds,
   sniffSeconds: Seconds,
-  distanceM: wholeNumber(0, 1_000_000),
+  distanceM: wholeNumber(0, 5_000_000),
 });
 export type WalkFields = v.InferOutput<typeof WalkFields>;

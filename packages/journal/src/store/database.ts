@@ -1,4 +1,5 @@
 import type { SqlDriver, SqlValue } from '../ports';
+import { createQueue } from './queue';
 
 export interface Reader {
   all<Row>(statement: string, values?: readonly SqlValue[]): Promise<Row[]>;
@@ -26,13 +27,7 @@ export const LIST = '(SELECT value FROM json_each(?))';
 /** Every call goes through one queue, because transactions on one connection would interleave. */
 export function createDatabase(driver: SqlDriver): Database {
   const listeners = new Set<(topics: ReadonlySet<string>) => void>();
-  let queue: Promise<unknown> = Promise.resolve();
-
-  function enqueue<Value>(task: () => Promise<Value>): Promise<Value> {
-    const result = queue.then(task);
-    queue = result.catch(() => undefined);
-    return result;
-  }
+  const enqueue = createQueue();
 
   function announce(...topics: string[]) {
     const changed = new Set(topics);

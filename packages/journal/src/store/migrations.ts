@@ -4,6 +4,7 @@ import { RECORD_TABLES } from '../records/tables';
 import { SYNC_TABLES } from '../sync/tables';
 import { DRAFT_TABLES } from './drafts';
 import { STATE_TABLES } from './state';
+import { WALK_TABLES } from '../walks/tables';
 
 /** Each migration is a list of scripts, run in one transaction. */
 export const MIGRATIONS: string[][] = [
@@ -15,5 +16,6 @@ export const MIGRATIONS: string[][] = [
     PHOTO_TABLES,
     SYNC_TABLES,
     FOOTPRINT_TABLES,
+    WALK_TABLES,
   ],
 ];

@@ -18,8 +18,7 @@ export interface MomentPage {
 
 export const MOMENT_TOPICS = ['entry', 'walk'];
 
-/** The place from which a list starts with this day. */
-export const endOfDay = (date: LocalDate): Place => ({ date, at: Number.MAX_SAFE_INTEGER, id: '' });
+export const END_OF_TIME: Place = { date: '9999-12-31', at: 0, id: '' };
 
 export function listTimeline(
   db: Reader,
@@ -48,7 +47,7 @@ async function listMoments(
   before: Place | null | undefined,
   limit: number,
 ): Promise<MomentPage> {
-  const { date, at, id } = before ?? endOfDay('9999-12-31');
+  const { date, at, id } = before ?? END_OF_TIME;
   const found = await selectRecords<'entry' | 'walk'>(
     db,
     `record_dogs d INDEXED BY ${index} CROSS JOIN records r ON r.id = d.record_id
@@ -56,6 +55,11 @@ async function listMoments(
      ORDER BY d.date DESC, d.at DESC, d.record_id DESC LIMIT ?`,
     [dogId, date, at, id, limit + 1],
   );
+  return pageOf(found, limit);
+}
+
+/** `found` holds one more than the limit if there is a next page. */
+export function pageOf<Item extends Place>(found: Item[], limit: number) {
   const last = found.length > limit ? found[limit - 1] : undefined;
   return {
     moments: found.slice(0, limit),

@@ -38,6 +38,13 @@ export function SettingsScreen() {
         value={preferences.theme}
         onChange={(theme) => usePreferences.setState({ theme })}
       />
+      <Choice
+        label={t('walks.units')}
+        options={['km', 'mi'] as const}
+        labelOf={(unit) => t(`walks.units-${unit}`)}
+        value={preferences.distanceUnit}
+        onChange={(distanceUnit) => usePreferences.setState({ distanceUnit })}
+      />
       <Text variant="caption" colour="inkSoft">
         {t('account.signedInAs', { email: account?.email })}
       </Text>

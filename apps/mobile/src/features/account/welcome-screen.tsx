@@ -22,7 +22,7 @@ export function WelcomeScreen() {
             {t('common.appName')}
           </Text>
         </Row>
-        <Text variant="display" role="heading" centred>
+        <Text variant="display" role="heading" centred style={{ fontSize: 28, lineHeight: 36 }}>
           {t('account.tagline')}
         </Text>
         <Text colour="inkSoft" centred style={{ maxWidth: 320 }}>

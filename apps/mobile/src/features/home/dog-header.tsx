@@ -32,7 +32,7 @@ export function DogHeader({ dog }: { dog: Dog }) {
             {dog.name}
           </Text>
           <Text variant="caption" colour="inkSoft">
-            {facts.filter(Boolean).join(' · ')}
+            {facts.filter(Boolean).join('\n')}
           </Text>
           <SyncBadge record={dog} />
         </Column>

@@ -3,17 +3,15 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { DogChip } from '@/features/dogs/dog-picker';
+import { addDog, NoDogs } from '@/features/dogs/no-dogs';
 import { selectDog, useDogs, useSelectedDog } from '@/features/dogs/use-dogs';
-import { SyncNotices, useSyncStatus } from '@/features/sync/sync-notices';
+import { SyncNotices } from '@/features/sync/sync-notices';
 import { useSession } from '@/session/session';
-import { Button, IconButton } from '@/ui/button';
-import { EmptyState, Loading } from '@/ui/empty-state';
+import { IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { SPACE } from '@/ui/tokens';
 import { Timeline } from './timeline';
-
-const addDog = () => router.push('/dogs/new');
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -64,18 +62,5 @@ export function HomeScreen() {
     >
       {dog ? <Timeline key={dog.id} dog={dog} /> : dogs && <NoDogs />}
     </Screen>
-  );
-}
-
-function NoDogs() {
-  const { t } = useTranslation();
-  const status = useSyncStatus();
-  // Until the first pull, or its failure, an empty journal may only mean a new phone.
-  if (!status || (status.pulled === 'nothing' && !status.problem))
-    return <Loading message={t('dogs.fetching')} />;
-  return (
-    <EmptyState drawing="dog" title={t('dogs.noneTitle')} message={t('dogs.noneMessage')}>
-      <Button large icon="add" label={t('dogs.add')} onPress={addDog} />
-    </EmptyState>
   );
 }

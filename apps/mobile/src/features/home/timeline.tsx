@@ -13,6 +13,7 @@ import { Button, Fab, FAB_CLEARANCE } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { SPACE } from '@/ui/tokens';
 import { DogHeader } from './dog-header';
+import { WalkLine } from '@/features/walks/walk-figures';
 
 const Gap = () => <View style={{ height: SPACE.l }} />;
 const write = () => router.push('/entries/new');
@@ -30,7 +31,11 @@ export function Timeline({ dog }: { dog: Dog }) {
         data={moments}
         keyExtractor={({ id }) => id}
         getItemType={({ kind, photos }) => `${kind} ${Math.min(photos.length, 4)}`}
-        renderItem={({ item }) => <MomentCard moment={item} dogId={dog.id} />}
+        renderItem={({ item }) => (
+          <MomentCard moment={item} dogId={dog.id}>
+            {item.kind === 'walk' && <WalkLine walk={item} />}
+          </MomentCard>
+        )}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={<DogHeader dog={dog} />}
         ListEmptyComponent={

@@ -15,7 +15,7 @@ export function usePhotoPicker({
 }: {
   max: number;
   taken: number;
-  onAdd: (photo: PhotoRef) => void;
+  onAdd: (photo: PhotoRef) => void | Promise<void>;
 }) {
   const { t } = useTranslation();
   const problemText = useProblemText();
@@ -35,7 +35,7 @@ export function usePhotoPicker({
       const prepared = await file.prepare();
       const added = prepared.ok ? await addPhoto(journal, prepared.value) : prepared;
       if (added.ok) {
-        onAdd(added.value);
+        await onAdd(added.value);
         room--;
       } else
         problems.push(

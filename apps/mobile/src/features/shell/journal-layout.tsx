@@ -6,7 +6,15 @@ import { type OpenAccount, openAccount } from '@/session/open-account';
 import { useSession } from '@/session/session';
 import { useStackOptions } from './themed';
 
-const EDITORS = ['dogs/new', 'dogs/[id]/edit', 'entries/new', 'entries/[id]/edit'];
+const EDITORS = [
+  'dogs/new',
+  'dogs/[id]/edit',
+  'entries/new',
+  'entries/[id]/edit',
+  'walks/new',
+  'walks/[id]/edit',
+  'walks/[id]/summary',
+];
 
 /** Everything that needs a signed-in account. */
 export function JournalLayout() {

@@ -8,6 +8,7 @@ import { useSession } from '@/session/session';
 import { finishSignOuts } from '@/session/sign-in';
 import { EmptyState } from '@/ui/empty-state';
 import { Themed, useStackOptions } from './themed';
+import { followSignIn } from '@/features/walks/recording';
 
 export function RootLayout() {
   return (
@@ -26,6 +27,7 @@ function Routes() {
     finish();
     return watchNetwork(finish);
   }, []);
+  useEffect(followSignIn, []);
   return (
     <Stack screenOptions={useStackOptions()}>
       <Stack.Protected guard={isSignedIn}>

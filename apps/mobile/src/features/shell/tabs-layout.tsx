@@ -6,8 +6,12 @@ import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { LiveWalkBar } from '@/features/walks/live-walk-bar';
 
-const TABS = [{ name: 'index', icon: 'home', label: 'common.home' }] as const;
+const TABS = [
+  { name: 'index', icon: 'home', label: 'common.home' },
+  { name: 'walk', icon: 'walk', label: 'walks.walk' },
+] as const;
 
 export function TabsLayout() {
   const { t } = useTranslation();
@@ -18,6 +22,7 @@ export function TabsLayout() {
       screenOptions={{ headerShown: false }}
       tabBar={({ state, navigation }) => (
         <View role="navigation">
+          {state.routes[state.index]?.name !== 'walk' && <LiveWalkBar />}
           <View role="tablist" style={[styles.bar, { paddingBottom: bottom }]}>
             {TABS.map(({ name, icon, label }) => {
               const isShown = state.routes[state.index]?.name === name;

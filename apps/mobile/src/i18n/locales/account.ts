@@ -1,5 +1,5 @@
 export const en = {
-  tagline: 'Every walk, every nap, every muddy paw.',
+  tagline: 'Every walk, every nap,\nevery muddy paw.',
   promise: 'A journal of your dog’s life that works offline and keeps where you live to itself.',
   start: 'Continue with e-mail',
   emailTitle: 'What’s your e-mail?',
@@ -36,7 +36,7 @@ export const en = {
 };
 
 export const ko: typeof en = {
-  tagline: '산책도, 낮잠도, 흙 묻은 발바닥도.',
+  tagline: '산책도, 낮잠도,\n흙 묻은 발바닥도.',
   promise: '오프라인에서도 쓸 수 있고, 사는 곳은 드러내지 않는 우리 강아지의 일기장이에요.',
   start: '이메일로 시작하기',
   emailTitle: '이메일을 알려 주세요',

@@ -40,6 +40,16 @@ export const en = {
   'photo-too-large': 'It is over 150 MB or 210 megapixels.',
   'camera-denied': 'Allow the camera for Dog Life in the phone’s Settings.',
   'disk-full': 'This device is full. Free some space and try again; nothing was lost.',
+  'invalid-time': 'Choose a time.',
+  'activeSeconds/not-a-number': 'Enter the minutes as a number from 1 to 1440.',
+  'distanceM/not-a-number': 'Enter the distance as a number, like 1.4.',
+  'too-fast': 'That is faster than 25 km/h. Check the distance and the minutes.',
+  'not-gpx': 'This is not a GPX file, or it is cut short.',
+  'gpx-no-track': 'This file has no recorded track, only places or a planned route.',
+  'gpx-no-times': 'This track has no times, so it cannot be dated or measured.',
+  'gpx-too-long': 'This track lasts more than 7 days. Split it and import each walk.',
+  'gpx-too-large': 'This file is over 30 MB.',
+  'walk-exists': 'You already have a walk at that time, so nothing was added.',
 };
 
 export const ko: typeof en = {
@@ -85,4 +95,14 @@ export const ko: typeof en = {
   'camera-denied': '휴대폰 설정에서 Dog Life의 카메라 사용을 허용해 주세요.',
   'disk-full':
     '기기 저장 공간이 부족해요. 공간을 비운 뒤 다시 시도해 주세요. 사라진 내용은 없어요.',
+  'invalid-time': '시각을 선택해 주세요.',
+  'activeSeconds/not-a-number': '걸은 시간을 1~1440 사이의 숫자로 입력해 주세요.',
+  'distanceM/not-a-number': '거리를 1.4처럼 숫자로 입력해 주세요.',
+  'too-fast': '시속 25km보다 빨라요. 거리와 시간을 확인해 주세요.',
+  'not-gpx': 'GPX 파일이 아니거나 파일이 손상되었어요.',
+  'gpx-no-track': '기록된 경로가 없고 장소나 계획한 경로만 있는 파일이에요.',
+  'gpx-no-times': '시간 정보가 없는 경로라 산책으로 가져올 수 없어요.',
+  'gpx-too-long': '7일이 넘는 경로예요. 산책별로 나눠서 가져와 주세요.',
+  'gpx-too-large': '30MB가 넘는 파일이에요.',
+  'walk-exists': '같은 시간의 산책이 이미 있어서 추가하지 않았어요.',
 };

@@ -1,0 +1,1 @@
+export { WalkTab as default } from '@/features/walks/walk-tab';

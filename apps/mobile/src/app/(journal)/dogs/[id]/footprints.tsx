@@ -1,0 +1,1 @@
+export { FootprintsScreen as default } from '@/features/footprints/footprints-screen';

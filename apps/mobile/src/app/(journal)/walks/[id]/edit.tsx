@@ -1,0 +1,1 @@
+export { EditWalkScreen as default } from '@/features/walks/walk-editor';

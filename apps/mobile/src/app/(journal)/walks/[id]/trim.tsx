@@ -1,0 +1,1 @@
+export { TrimScreen as default } from '@/features/walks/trim-screen';

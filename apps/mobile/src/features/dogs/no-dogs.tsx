@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useSyncStatus } from '@/features/sync/sync-notices';
+import { Button } from '@/ui/button';
+import { EmptyState, Loading } from '@/ui/empty-state';
+
+export const addDog = () => router.push('/dogs/new');
+
+export function NoDogs() {
+  const { t } = useTranslation();
+  const status = useSyncStatus();
+  // Until the first pull, or its failure, an empty journal may only mean a new phone.
+  if (!status || (status.pulled === 'nothing' && !status.problem))
+    return <Loading message={t('dogs.fetching')} />;
+  return (
+    <EmptyState drawing="dog" title={t('dogs.noneTitle')} message={t('dogs.noneMessage')}>
+      <Button large icon="add" label={t('dogs.add')} onPress={addDog} />
+    </EmptyState>
+  );
+}

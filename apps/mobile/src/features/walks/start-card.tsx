@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { DogPicker } from '@/features/dogs/dog-picker';
+import { useDogs } from '@/features/dogs/use-dogs';
+import { openLocationSettings } from '@/platform/location';
+import { allowQuietNotifications } from '@/platform/notifications';
+import { usePreferences } from '@/preferences/preferences';
+import { useAction } from '@/session/use-action';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/layout';
+import { ErrorBanner } from '@/ui/notice';
+import { withRecorder } from './use-live-walk';
+import { useLocationAccess } from './use-location-access';
+
+/** The dogs of the last walk, or all of them before the first. */
+export function useWalkDogIds(): string[] {
+  const lastIds = usePreferences((preferences) => preferences.walkDogIds);
+  const ids = useDogs()?.map(({ id }) => id) ?? [];
+  const chosen = ids.filter((id) => lastIds.includes(id));
+  return chosen.length > 0 ? chosen : ids;
+}
+
+export function StartCard() {
+  const { t } = useTranslation();
+  const action = useAction();
+  const dogIds = useWalkDogIds();
+  const { access, ask } = useLocationAccess();
+  const obstacle = access === 'granted' || access === 'undecided' ? null : access;
+
+  async function start() {
+    if ((await ask()) !== 'granted') return;
+    await withRecorder((recorder) => recorder.start(dogIds));
+    allowQuietNotifications().catch(console.warn);
+  }
+
+  return (
+    <Card padded gap="l">
+      <DogPicker
+        label={t('walks.who')}
+        dogIds={dogIds}
+        onChange={(walkDogIds) => walkDogIds.length > 0 && usePreferences.setState({ walkDogIds })}
+      />
+      {obstacle && (
+        <>
+          <ErrorBanner
+            text={[t(`walks.${obstacle}`), !openLocationSettings && t('walks.browserSettings')]
+              .filter(Boolean)
+              .join(' ')}
+          />
+          <Button
+            look="secondary"
+            label={t(openLocationSettings ? 'walks.openSettings' : 'walks.checkAgain')}
+            onPress={() => action.run(async () => void (await (openLocationSettings ?? ask)()))}
+          />
+        </>
+      )}
+      <ErrorBanner text={action.error} />
+      <Button
+        large
+        icon="play"
+        label={t('walks.start')}
+        disabled={!!obstacle}
+        busy={action.isBusy}
+        onPress={() => action.run(start)}
+      />
+    </Card>
+  );
+}

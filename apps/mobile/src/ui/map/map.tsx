@@ -1,0 +1,67 @@
+import type { Position } from '@doglife/domain/geo/position';
+import Constants from 'expo-constants';
+import { memo } from 'react';
+import { Platform, View } from 'react-native';
+import NativeMap, { Marker, Polyline } from 'react-native-maps';
+import { Text } from '../text';
+import { useColours } from '../theme';
+import { RADIUS } from '../tokens';
+import { type MapProps, piecesOf, viewOf } from './shapes';
+import { Sketch } from './sketch';
+
+const coordinateOf = ({ lat, lng }: Position) => ({ latitude: lat, longitude: lng });
+
+/** Its key changes whenever its points do. */
+const Piece = memo(
+  function Piece({ points, colour }: { points: () => Position[]; colour: string }) {
+    return (
+      <Polyline coordinates={points().map(coordinateOf)} strokeColor={colour} strokeWidth={5} />
+    );
+  },
+  (before, after) => before.colour === after.colour,
+);
+
+export function RouteMap(props: MapProps) {
+  const { accent, card, wash } = useColours();
+  const view = viewOf(props);
+  // Without a key, Google's map crashes the app.
+  const hasMap = Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasAndroidMapsKey === true;
+  return (
+    <View aria-label={props.label} style={{ flex: 1, backgroundColor: wash }}>
+      {!hasMap && <Sketch {...props} />}
+      {hasMap && view && (
+        <NativeMap
+          style={{ flex: 1 }}
+          region={{
+            ...coordinateOf(view),
+            latitudeDelta: view.latSpan,
+            longitudeDelta: view.lngSpan,
+          }}
+          showsUserLocation={!!props.follow}
+          showsMyLocationButton={false}
+          toolbarEnabled={false}
+          pitchEnabled={false}
+        >
+          {piecesOf(props.lines).map(({ key, points }) => (
+            <Piece key={key} points={points} colour={accent} />
+          ))}
+          {props.pins?.map(({ at, text }, index) => (
+            <Marker key={index} coordinate={coordinateOf(at)}>
+              <View
+                style={{
+                  backgroundColor: card,
+                  borderColor: accent,
+                  borderWidth: 1.5,
+                  borderRadius: RADIUS.pill,
+                  paddingHorizontal: 6,
+                }}
+              >
+                <Text variant="small">{text}</Text>
+              </View>
+            </Marker>
+          ))}
+        </NativeMap>
+      )}
+    </View>
+  );
+}

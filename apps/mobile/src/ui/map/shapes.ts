@@ -1,0 +1,54 @@
+import { METRES_PER_DEGREE, offsetM, type Position } from '@doglife/domain/geo/position';
+
+export interface MapProps {
+  label: string;
+  /** A line may grow at its end between renders. */
+  lines: Position[][];
+  pins?: { at: Position; text: string }[];
+  /** Keeps the map on this position, where otherwise it shows all the lines. */
+  follow?: Position | null;
+}
+
+const PIECE_POINTS = 200;
+const MIN_SPAN_M = 150;
+
+/** Lines cut into short pieces, so that a new point redraws one piece and not the whole walk. */
+export function piecesOf(lines: Position[][]) {
+  return lines.flatMap((line, index) =>
+    Array.from({ length: Math.ceil((line.length - 1) / PIECE_POINTS) }, (_, piece) => {
+      const [from, to] = [
+        piece * PIECE_POINTS,
+        Math.min(line.length, (piece + 1) * PIECE_POINTS + 1),
+      ];
+      return {
+        key: `${index} ${from} ${to} ${line[from]?.lat}`,
+        points: () => line.slice(from, to),
+      };
+    }),
+  );
+}
+
+/** The area to show, with a margin, as a centre and spans in degrees. */
+export function viewOf({ lines, follow }: MapProps) {
+  const points = follow ? [follow] : lines.flat();
+  const [origin] = points;
+  if (!origin) return null;
+  const offsets = points.map((point) => offsetM(origin, point));
+  const extent = (axis: 'x' | 'y', metresPerDegree: number) => {
+    const [min, max] = [Math.min, Math.max].map((pick) =>
+      offsets.reduce((most, offset) => pick(most, offset[axis]), 0),
+    ) as [number, number];
+    return {
+      middle: (min + max) / 2 / metresPerDegree,
+      span: Math.max((max - min) * 1.3, MIN_SPAN_M * (follow ? 3 : 1)) / metresPerDegree,
+    };
+  };
+  const north = extent('y', METRES_PER_DEGREE);
+  const east = extent('x', METRES_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180));
+  return {
+    lat: origin.lat + north.middle,
+    lng: origin.lng + east.middle,
+    latSpan: north.span,
+    lngSpan: east.span,
+  };
+}

@@ -1,0 +1,56 @@
+import { METRES_PER_DEGREE } from '@doglife/domain/geo/position';
+import { addDog, signUp, tap, text } from './steps';
+import { expect } from './test';
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+/** An owner with a dog on the Walk tab, whose clock and position the test moves. */
+export async function walker({ openDevice, server }, { accuracy = 5 } = {}) {
+  const at = { north: 0, east: 0, t: Date.now() };
+  const position = () => ({
+    latitude: 37.5 + at.north / METRES_PER_DEGREE,
+    longitude: 127 + at.east / METRES_PER_DEGREE / Math.cos((37.5 * Math.PI) / 180),
+    accuracy,
+  });
+  const page = await openDevice({ permissions: ['geolocation'], geolocation: position() });
+  await signUp(page, server);
+  await addDog(page, 'Bori');
+  await page.clock.setFixedTime(at.t);
+  await openTab(page, 'Walk');
+
+  const fixesSeen = () => page.evaluate(() => window.fixesSeen);
+  return {
+    page,
+    async start(label = 'Start') {
+      await tap(page, label);
+      await expect(text(page, /^GPS (good|fair)/)).toBeVisible();
+    },
+    /** Moves evenly, with a fix every `stepSeconds`. */
+    async move({ north = 0, east = 0, seconds, stepSeconds = 10 }) {
+      await page.evaluate(() => {
+        window.watch ??= navigator.geolocation.watchPosition(
+          () => (window.fixesSeen = (window.fixesSeen ?? 0) + 1),
+        );
+      });
+      await expect.poll(fixesSeen).toBeGreaterThan(0);
+      const steps = seconds / stepSeconds;
+      for (let step = 0; step < steps; step++) {
+        Object.assign(at, {
+          north: at.north + north / steps,
+          east: at.east + east / steps,
+          t: at.t + stepSeconds * 1000,
+        });
+        const before = await fixesSeen();
+        await page.clock.setFixedTime(at.t);
+        await page.context().setGeolocation(position());
+        await expect.poll(fixesSeen, { intervals: [5] }).toBeGreaterThan(before);
+      }
+    },
+  };
+}
+
+export async function finish(page) {
+  await tap(page, 'Finish');
+  await tap(page, 'Finish and save');
+  await expect(text(page, 'Walk saved')).toBeVisible();
+}

@@ -1,0 +1,32 @@
+import { addDays, type LocalDate } from '@doglife/domain/local-date';
+import { weeklyTotals, weekOf } from '@doglife/domain/walks/rules';
+import { selectRecords } from '../records/read';
+import type { Reader } from '../store/database';
+import { END_OF_TIME, pageOf, type Place } from '../timeline/timeline';
+
+/** Every dog's walks, newest first. One that spans two households is listed once. */
+export async function listWalks(db: Reader, before?: Place | null, limit = 20) {
+  const { date, at, id } = before ?? END_OF_TIME;
+  const found = await selectRecords<'walk'>(
+    db,
+    `records r WHERE kind = 'walk' AND (date, at) <= (?, ?) AND (date, at, id) < (?, ?, ?)
+       AND NOT EXISTS (
+         SELECT 1 FROM records twin INDEXED BY records_by_outing
+         WHERE twin.kind IN ('walk', 'care') AND twin.fields ->> 'outingId' = r.fields ->> 'outingId'
+           AND twin.kind = r.kind AND twin.id < r.id)
+     ORDER BY date DESC, at DESC, id DESC LIMIT ?`,
+    [date, at, date, at, id, limit + 1],
+  );
+  return pageOf(found, limit);
+}
+
+/** The last weeks' totals, oldest first, ending with the week of `today`. */
+export async function listWeeks(db: Reader, today: LocalDate, count = 8) {
+  const weeks = Array.from({ length: count }, (_, index) =>
+    addDays(weekOf(today), (index + 1 - count) * 7),
+  );
+  const walks = await selectRecords<'walk'>(db, `records r WHERE kind = 'walk' AND date >= ?`, [
+    weeks[0] ?? today,
+  ]);
+  return weeklyTotals(walks, weeks);
+}
