@@ -1,7 +1,7 @@
 import type { Kind } from '@doglife/domain/records/kinds';
 import type { Journal } from '@doglife/journal/journal';
 import { getRecord } from '@doglife/journal/records/read';
-import type { MomentPage, Place } from '@doglife/journal/timeline/timeline';
+import type { Place } from '@doglife/journal/timeline/timeline';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useJournal } from './journal-provider';
@@ -21,10 +21,13 @@ export function useRecord<K extends Kind>(kind: K, id: string) {
   return useJournalQuery([kind, id], [kind], (journal) => getRecord(journal, kind, id));
 }
 
-export function useMoments<Page extends MomentPage>(
+export function useMoments<Item>(
   queryKey: unknown[],
   topics: string[],
-  read: (journal: Journal, before: Place | null) => Promise<Page>,
+  read: (
+    journal: Journal,
+    before: Place | null,
+  ) => Promise<{ moments: Item[]; next: Place | null }>,
 ) {
   const journal = useJournal();
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
@@ -35,9 +38,6 @@ export function useMoments<Page extends MomentPage>(
     meta: { topics },
     throwOnError: true,
   });
-  const moments = useMemo(
-    () => data?.pages.flatMap((page): Page['moments'] => page.moments),
-    [data],
-  );
+  const moments = useMemo(() => data?.pages.flatMap((page) => page.moments), [data]);
   return { moments, loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })) };
 }

@@ -127,7 +127,8 @@ export class Line {
       y: stay.y + offset.y,
       outside: fromCentre > circleM ? stay.outside + 1 : 0,
     };
-    return (this.isWalking && lengthM(offset) >= legM) || this.stay.outside >= fixesToTrust(fix);
+    const hasLeft = this.stay.outside >= fixesToTrust(fix) || fromCentre > FAR_CIRCLES * circleM;
+    return hasLeft || (this.isWalking && lengthM(offset) >= legM);
   }
 
   private walkTo(fix: Fix): void {

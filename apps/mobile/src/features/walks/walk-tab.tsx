@@ -43,7 +43,9 @@ function History() {
   const format = useFormat();
   const { totals } = useWalkFormat();
   const namesOf = useDogNames();
-  const { moments: walks, loadMore } = useMoments(['walks'], ['walk'], listWalks);
+  const { moments: walks, loadMore } = useMoments(['walks'], ['walk'], (journal, before) =>
+    listWalks(journal, before),
+  );
   return (
     <FlashList
       data={walks}
