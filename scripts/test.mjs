@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import { installBrowser } from './browser.mjs';
 import { build } from './build.mjs';
 import { installPackages } from './install.mjs';
-import { run } from './run.mjs';
+import { ROOT, run } from './run.mjs';
 
 const [name, ...words] = process.argv.slice(2);
 const npx = (command, env) => run('npx', command, { env });
@@ -16,7 +16,7 @@ async function inBrowser(flags, env) {
 
 async function onPhone(flags) {
   await build({ app: false });
-  npx(['jest', '--config', 'apps/mobile/jest.config.js', ...flags]);
+  run('npx', ['jest', ...flags], { cwd: resolve(ROOT, 'apps/mobile') });
 }
 
 const SUITES = {

@@ -16,7 +16,7 @@ export default {
   ios: {
     bundleIdentifier: id,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: { CFBundleAllowMixedLocalizations: true, ...en.ios },
   },
   android: {
     package: id,

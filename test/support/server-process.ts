@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
 /** The built server as its own process, on a free loopback port, with its terminal read. */
-export async function startServerProcess() {
+export async function startServerProcess(root = '.') {
   const dataDir = mkdtempSync(join(tmpdir(), 'doglife-'));
   const env = {
     PATH: process.env.PATH,
@@ -14,7 +14,7 @@ export async function startServerProcess() {
     DOGLIFE_DATA_DIR: dataDir,
     DOGLIFE_TILE_URL: 'off',
   };
-  const child = spawn(process.execPath, ['dist/doglife.js', 'serve'], {
+  const child = spawn(process.execPath, [join(root, 'dist/doglife.js'), 'serve'], {
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -1,0 +1,18 @@
+const preset = require('jest-expo/ios/jest-preset');
+
+const babel = Object.entries(preset.transform).find(([pattern]) => pattern.includes('[jt]sx'))[1];
+
+module.exports = {
+  preset: 'jest-expo/ios',
+  testMatch: ['<rootDir>/test/*.test.{ts,tsx}'],
+  testEnvironment: '<rootDir>/test/support/environment.js',
+  setupFilesAfterEnv: ['<rootDir>/test/support/stand-ins.tsx'],
+  testTimeout: 300_000,
+  maxWorkers: 2,
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transform: { '\\.mjs$': babel },
+  // These ship only as ES modules.
+  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(@noble|@shopify|lucide|'),
+  ),
+};

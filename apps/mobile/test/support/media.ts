@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { phone } from './phone';
+
+const pathOf = (uri) => uri.replace('file://', '');
+
+function cached(bytes) {
+  const path = join(phone.folder, 'cache', randomUUID());
+  writeFileSync(path, bytes);
+  return `file://${path}`;
+}
+
+/** Pickers return the original bytes, tags included, in a folder that the system purges. */
+async function pick() {
+  const assets = phone.picked
+    .splice(0)
+    .map(({ name, bytes }) => ({ uri: cached(bytes), fileName: name, width: 0, height: 0 }));
+  return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
+}
+
+export const imagePicker = {
+  launchImageLibraryAsync: ({ selectionLimit }) =>
+    selectionLimit > 0 ? pick() : Promise.reject(new Error('No limit was set.')),
+  launchCameraAsync: pick,
+  requestCameraPermissionsAsync: async () => ({ granted: phone.mayUseCamera }),
+  getPendingResultAsync: async () => null,
+};
+
+export const documentPicker = { getDocumentAsync: pick };
+
+export const sharing = {
+  shareAsync: async (uri) => void phone.shared.push(readFileSync(pathOf(uri))),
+};
+
+export const imageManipulator = {
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate(source) {
+      const image = host.sharp(source.pixels ?? pathOf(source)).autoOrient();
+      return {
+        resize: ({ width, height }) => image.resize(width, height),
+        release: () => undefined,
+        async renderAsync() {
+          const { data, info } = await image.png().toBuffer({ resolveWithObject: true });
+          const saveAsync = async () => ({ uri: cached(await host.sharp(data).jpeg().toBuffer()) });
+          return {
+            pixels: data,
+            width: info.width,
+            height: info.height,
+            saveAsync,
+            release: () => undefined,
+          };
+        },
+      };
+    },
+  },
+};

@@ -1,0 +1,29 @@
+import { mkdirSync, mkdtempSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+/** The device under the app. It outlives each run of the app, and tests set its switches. */
+export const phone = (globalThis.phone ??= {});
+
+export function unboxPhone() {
+  const folder = mkdtempSync(join(tmpdir(), 'doglife-phone-'));
+  for (const name of ['documents', 'cache']) mkdirSync(join(folder, name));
+  Object.assign(phone, {
+    folder,
+    isOnline: true,
+    isLocked: false,
+    isFull: false,
+    keychain: new Map(),
+    /** Files that the next picker returns. */
+    picked: [],
+    mayUseCamera: true,
+    location: { status: 'undetermined', answer: 'granted', accuracy: 'full', servicesOn: true },
+    /** The location task's options while it is registered, which a kill does not end. */
+    tracking: null,
+    notifications: [],
+    shared: [],
+    requests: [],
+    /** What belongs to the running app. */
+    run: null,
+  });
+}

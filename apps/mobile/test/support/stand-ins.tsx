@@ -1,0 +1,36 @@
+// The native modules, behaving as their source does where that is easy to get wrong.
+jest.mock('expo-sqlite', () => require('./storage').sqlite);
+jest.mock('expo-sqlite/kv-store', () => require('./storage').keyValueStore);
+jest.mock('expo-file-system', () => require('./storage').fileSystem);
+jest.mock('expo-secure-store', () => require('./storage').secureStore);
+jest.mock('expo-image-picker', () => require('./media').imagePicker);
+jest.mock('expo-image-manipulator', () => require('./media').imageManipulator);
+jest.mock('expo-document-picker', () => require('./media').documentPicker);
+jest.mock('expo-sharing', () => require('./media').sharing);
+jest.mock('expo-location', () => require('./sensors').location);
+jest.mock('expo-task-manager', () => require('./sensors').taskManager);
+jest.mock('expo-notifications', () => require('./sensors').notifications);
+jest.mock('expo-network', () => require('./network').network);
+jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-image', () => ({ Image: 'Image' }));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'Map',
+  Marker: 'Marker',
+  Polyline: 'Polyline',
+}));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DatePicker',
+}));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(100),
+  };
+});
+
+require('../../../../test/support/like-hermes');

@@ -1,0 +1,81 @@
+import * as fs from 'node:fs';
+import { basename, join } from 'node:path';
+import { phone } from './phone';
+
+const { run } = phone;
+
+/** A killed app's calls never return. */
+export const whileAlive =
+  (work) =>
+  (...values) =>
+    new Promise((resolve) =>
+      setImmediate(() => run.isAlive && resolve((async () => work(...values))())),
+    );
+
+export const sqlite = {
+  async openDatabaseAsync(name) {
+    const db = new host.Sqlite(join(phone.folder, name));
+    run.databases.push(db);
+    return {
+      execAsync: whileAlive((script) => void db.exec(script)),
+      getAllAsync: whileAlive((text, values) => {
+        const statement = db.prepare(text);
+        return statement.reader
+          ? statement.all(...values).map((row) => ({ ...row }))
+          : (statement.run(...values), []);
+      }),
+    };
+  },
+};
+
+const settingPath = (key) => join(phone.folder, `setting-${encodeURIComponent(key)}`);
+
+export const keyValueStore = {
+  getItemSync: (key) =>
+    fs.existsSync(settingPath(key)) ? fs.readFileSync(settingPath(key), 'utf8') : null,
+  setItemSync: (key, value) => fs.writeFileSync(settingPath(key), value),
+};
+
+class Entry {
+  constructor(...parts) {
+    this.path = join(...parts.map((part) => part.path ?? part.replace('file://', '')));
+    this.uri = `file://${this.path}`;
+    this.name = basename(this.path);
+  }
+  get exists() {
+    return fs.existsSync(this.path);
+  }
+  get size() {
+    return fs.statSync(this.path).size;
+  }
+  create = () => void fs.mkdirSync(this.path, { recursive: true });
+  delete = () => fs.rmSync(this.path);
+  bytes = async () => new Uint8Array(fs.readFileSync(this.path));
+  text = async () => fs.readFileSync(this.path, 'utf8');
+  moveSync = (to) => fs.renameSync(this.path, to.path);
+  write(content) {
+    fs.writeFileSync(this.path, phone.isFull ? content.slice(0, 10) : content);
+    if (phone.isFull) throw new Error('The volume is out of space.');
+  }
+}
+
+export const fileSystem = {
+  File: Entry,
+  Directory: Entry,
+  Paths: { document: join(phone.folder, 'documents'), cache: join(phone.folder, 'cache') },
+};
+
+function keychainFor(key) {
+  if (!/^[\w.-]+$/.test(key)) throw new Error('Invalid key provided to SecureStore.');
+  if (phone.isLocked) throw new Error('User interaction is not allowed.');
+  return phone.keychain;
+}
+
+export const secureStore = {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after-first-unlock-this-device',
+  getItemAsync: whileAlive((key) => keychainFor(key).get(key)?.value ?? null),
+  setItemAsync: whileAlive(
+    (key, value, options) => void keychainFor(key).set(key, { value, ...options }),
+  ),
+  deleteItemAsync: whileAlive((key) => void keychainFor(key).delete(key)),
+};
