@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, type PostgresPool, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
 import pg from 'pg';
 import type { Db } from './db';
 
@@ -56,7 +56,7 @@ export function openPostgres(connectionString: string, onError: (error: Error) =
   // Without listeners, a connection that the database drops would end the process.
   pool.on('error', onError);
   pool.on('connect', (client) => client.on('error', onError));
-  return new Kysely({ dialect: new PostgresDialect({ pool: pool as PostgresPool }) });
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
 
 export function isDiskFull(error: unknown): boolean {

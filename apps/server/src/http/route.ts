@@ -1,5 +1,5 @@
 import type { Endpoint, OutputOf, ParsedInputOf } from '@doglife/domain/api/endpoint';
-import type { Context, Hono } from 'hono';
+import type { Context, Env, Hono } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import * as v from 'valibot';
 import { accessTokenOf } from '../auth/credentials';
@@ -30,7 +30,7 @@ export function route<E extends Endpoint>(
   const tooLarge = new Refusal(413, 'too-large', `The request is over ${maxSize} bytes.`);
   const limitBody = bodyLimit({ maxSize, onError: (c) => tooLarge.answer(c) });
 
-  async function answer(c: Context, services: Services) {
+  async function answer(c: Context<Env, string>, services: Services) {
     const viewer = endpoint.access === 'anyone' ? null : await authenticate(c, services);
     if (viewer instanceof Refusal) return viewer;
     const oversized = c.req.method !== 'GET' && (await limitBody(c, () => Promise.resolve()));

@@ -69,10 +69,13 @@ export async function relinkPhotos(
     const dropped = await tx
       .deleteFrom('photos')
       .where('id', 'in', part)
-      .where(({ not, exists, selectFrom }) =>
-        not(
-          exists(
-            selectFrom('record_photos').select('photo_id').whereRef('photo_id', '=', 'photos.id'),
+      .where((eb) =>
+        eb.not(
+          eb.exists(
+            eb
+              .selectFrom('record_photos')
+              .select('photo_id')
+              .whereRef('photo_id', '=', 'photos.id'),
           ),
         ),
       )

@@ -135,11 +135,11 @@ async function writeRows(tx: Db, households: Map<string, HouseholdRow>, rows: Ro
       .onConflict((conflict) =>
         conflict
           .column('id')
-          .doUpdateSet(({ ref }) => ({
-            version: ref('excluded.version'),
-            pull_order: ref('excluded.pull_order'),
-            trail: ref('excluded.trail'),
-            fields: ref('excluded.fields'),
+          .doUpdateSet((eb) => ({
+            version: eb.ref('excluded.version'),
+            pull_order: eb.ref('excluded.pull_order'),
+            trail: eb.ref('excluded.trail'),
+            fields: eb.ref('excluded.fields'),
           }))
           .whereRef('records.household_id', '=', 'excluded.household_id'),
       )
