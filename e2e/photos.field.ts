@@ -4,6 +4,7 @@ import ExifReader from 'exifreader';
 import sharp from 'sharp';
 import { addDog, addEntry, cards, signUp, tap, text } from './support/steps';
 import { expect, review, test } from './support/test';
+import { recordRequests } from './support/requests';
 
 const filesIn = (folder) =>
   readdirSync(folder, { recursive: true })
@@ -58,24 +59,7 @@ for (const folder of ['photos', 'dogs']) {
         2,
       );
     const page = await openDevice({ serviceWorkers: 'block' });
-    // The browser does not report a request body that is a file, so the page hands it over.
-    const uploads = [];
-    await page.exposeFunction('noteUpload', (url, base64) =>
-      uploads.push({ url, bytes: Buffer.from(base64, 'base64') }),
-    );
-    await page.evaluate(() => {
-      const send = window.fetch;
-      window.fetch = async (url, init) => {
-        if (init?.body instanceof FormData) {
-          const bytes = new Uint8Array(await init.body.get('file').arrayBuffer());
-          await window.noteUpload(
-            url,
-            btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join('')),
-          );
-        }
-        return send(url, init);
-      };
-    });
+    const requests = await recordRequests(page);
     await signUp(page, server);
     await addDog(page, 'Bori');
 
@@ -96,14 +80,17 @@ for (const folder of ['photos', 'dogs']) {
       if (size <= 3) await review(page, `field-${folder}-${size}`);
     }
 
+    const uploads = requests.filter(
+      ({ url, body }) => url.includes('/api/photos/') && body.length > 0,
+    );
     expect(uploads).toHaveLength(paths.length);
-    for (const [index, { url, bytes }] of uploads.entries()) {
+    for (const [index, { url, body }] of uploads.entries()) {
       const served = await Promise.all(
         ['full', 'medium', 'small'].map(async (size) =>
           (await page.request.get(`${url}/${size}`)).body(),
         ),
       );
-      for (const copy of [bytes, ...served]) {
+      for (const copy of [body, ...served]) {
         expect(hasPosition(copy), paths[index]).toBe(false);
         await expectUpright(copy, paths[index]);
       }

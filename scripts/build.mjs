@@ -49,7 +49,7 @@ async function buildServer() {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    external: ['better-sqlite3', 'sharp', 'pg-native'],
+    external: ['better-sqlite3', 'sharp', 'expo-server-sdk', 'pg-native'],
     // The CommonJS packages in the bundle call `require`.
     banner: {
       js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",

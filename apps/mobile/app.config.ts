@@ -32,6 +32,7 @@ export default {
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
     'expo-router',
+    'expo-notifications',
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
@@ -64,5 +65,8 @@ export default {
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.DOGLIFE_ANDROID_MAPS_KEY }],
   ],
-  extra: { hasAndroidMapsKey: !!process.env.DOGLIFE_ANDROID_MAPS_KEY },
+  extra: {
+    eas: { projectId: process.env.DOGLIFE_EXPO_PROJECT_ID },
+    hasAndroidMapsKey: !!process.env.DOGLIFE_ANDROID_MAPS_KEY,
+  },
 } satisfies ExpoConfig;

@@ -5,12 +5,12 @@ import { expect } from './test';
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 /** An owner with a dog on the Walk tab, whose clock and position the test moves. */
-export async function walker({ openDevice, server }, { accuracy = 5 } = {}) {
+export async function walker({ openDevice, server }, { lat, lng } = { lat: 37.5, lng: 127 }) {
   const at = { north: 0, east: 0, t: Date.now() };
   const position = () => ({
-    latitude: 37.5 + at.north / METRES_PER_DEGREE,
-    longitude: 127 + at.east / METRES_PER_DEGREE / Math.cos((37.5 * Math.PI) / 180),
-    accuracy,
+    latitude: lat + at.north / METRES_PER_DEGREE,
+    longitude: lng + at.east / METRES_PER_DEGREE / Math.cos((lat * Math.PI) / 180),
+    accuracy: 5,
   });
   const page = await openDevice({ permissions: ['geolocation'], geolocation: position() });
   await signUp(page, server);

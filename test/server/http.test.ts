@@ -35,8 +35,8 @@ test.each(
     '[1]',
     'null',
     '"x"',
-    '{"email":7,"refreshToken":7}',
-    '{"mutations":[{}],"cursors":{}}',
+    '{"email":7,"refreshToken":7,"before":7}',
+    '{"mutations":[{}],"cursors":{},"before":{}}',
     'x'.repeat(4_000_001),
   ].map((body) => [body.slice(0, 40), body]),
 )('no route fails on the body %s', async (_, body) => {

@@ -4,11 +4,14 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { startPushService } from './push-service';
 
 /** The built server as its own process, on a free loopback port, with its terminal read. */
 export async function startServerProcess(root = '.') {
   const dataDir = mkdtempSync(join(tmpdir(), 'doglife-'));
+  const pushService = await startPushService();
   const env = {
+    EXPO_BASE_URL: pushService.url,
     PATH: process.env.PATH,
     PORT: '0',
     DOGLIFE_DATA_DIR: dataDir,
@@ -21,8 +24,8 @@ export async function startServerProcess(root = '.') {
   const terminal = createInterface(child.stdout);
   const ended = new AbortController();
   child.on('exit', () => ended.abort());
-  const unread = [];
-  terminal.on('line', (line) => unread.push(line));
+  const [printed, unread] = [[], []];
+  terminal.on('line', (line) => [printed, unread].forEach((lines) => lines.push(line)));
 
   /** The rest of the next line that starts this way. */
   async function nextLine(start) {
@@ -34,10 +37,13 @@ export async function startServerProcess(root = '.') {
   }
 
   return {
+    pushService,
+    printed,
     dataDir,
     url: await nextLine('Dog Life is running at '),
     nextCodeFor: (email) => nextLine(`Sign-in code for ${email}: `),
     async close() {
+      pushService.close();
       child.kill();
       await once(child, 'exit');
       rmSync(dataDir, { recursive: true });

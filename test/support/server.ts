@@ -9,6 +9,11 @@ import { inParts } from '../../apps/server/src/db/db';
 import { readConfig } from '../../apps/server/src/config';
 import { serve } from '../../apps/server/src/serve';
 import { must } from '../../packages/journal/test/support/device';
+import { startPushService } from './push-service';
+
+/** One for all the servers of a test file: the SDK reads its address once. */
+export const pushService = await startPushService();
+process.env.EXPO_BASE_URL = pushService.url;
 
 const POSTGRES_URL = process.env.DOGLIFE_TEST_DATABASE_URL;
 

@@ -92,6 +92,7 @@ test('woken in the background, the app records with no screens and asks about a 
   await startWalking(app);
   await walk(300, 200);
   launch('background');
+  now += 5000;
   await deliver(fix());
   await walk(300, 200);
   await walk(0, 600);
@@ -117,6 +118,7 @@ test('each obstacle to location has its own explanation, and a discarded walk le
   await app.see(/may not use your location/);
   app.screen.getByRole('button', { name: 'Start', disabled: true });
   const { AppState, Linking } = require('react-native');
+  Linking.openSettings.mockResolvedValue();
   await app.tap('Open Settings');
   expect(Linking.openSettings).toHaveBeenCalled();
 

@@ -33,6 +33,7 @@ const Settings = v.pipe(
       v.pipe(v.string(), v.minLength(32, 'Use 32 random characters or more.')),
     ),
     DOGLIFE_CODES_PER_CLIENT_HOUR: count(100, 1_000_000),
+    EXPO_ACCESS_TOKEN: v.optional(v.string()),
     DATABASE_URL: address(/^postgres(ql)?:\/\//, 'Write it as postgres://USER:PASSWORD@HOST/NAME.'),
     SMTP_URL: address(/^smtps?:\/\//, 'Write it as smtps://USER:PASSWORD@HOST:465.'),
     MAIL_FROM: address(/@/, 'Write it as "Dog Life <hello@example.com>".'),

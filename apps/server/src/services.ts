@@ -19,7 +19,7 @@ export interface Services {
   mailer: Mailer;
   photos: PhotoStore;
   limits: ReturnType<typeof createLimits>;
-  /** Emits a household's id after each commit to it, and a sign-in's id when it ends. */
+  /** Emits a household's id after each commit to it, a sign-in's id when it ends, and `push`. */
   wakeups: EventEmitter;
   now: () => number;
 }

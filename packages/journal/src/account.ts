@@ -10,10 +10,16 @@ export const storedAccount = storedValue<Account>('account');
 export const storedHouseholds = storedValue<Household[]>('households');
 export const unsentNickname = storedValue<string>('unsent-nickname');
 
+export const unsentLeave = storedValue<true>('unsent-leave');
+
 export async function readAccount(db: Reader): Promise<Account> {
   const account = await storedAccount.read(db);
   if (!account) throw new Error('A journal is always opened with its account.');
-  return { ...account, nickname: (await unsentNickname.read(db)) ?? account.nickname };
+  return {
+    ...account,
+    nickname: (await unsentNickname.read(db)) ?? account.nickname,
+    showInNeighbourhood: account.showInNeighbourhood && !(await unsentLeave.read(db)),
+  };
 }
 
 /** Before the first pull this is the user's own household alone. */

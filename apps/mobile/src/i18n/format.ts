@@ -23,8 +23,16 @@ function createFormat(t: TFunction, language: string) {
   };
   const date = (day: LocalDate) =>
     format(noonOf(day), { year: 'numeric', month: 'long', day: 'numeric' });
+  const inMonths = (months: number) =>
+    [
+      months >= 12 && t('common.years', { count: Math.floor(months / 12) }),
+      months % 12 > 0 && t('common.months', { count: months % 12 }),
+    ]
+      .filter(Boolean)
+      .join(' ');
   return {
     date,
+    months: inMonths,
     month: (day: LocalDate) => format(noonOf(day), { year: 'numeric', month: 'long' }),
     shortDate: (day: LocalDate) => format(noonOf(day), { month: 'numeric', day: 'numeric' }),
     weekday: (day: LocalDate) => format(noonOf(day), { weekday: 'narrow' }),
@@ -45,11 +53,7 @@ function createFormat(t: TFunction, language: string) {
         return days < 14
           ? t('common.days', { count: days })
           : t('common.weeks', { count: Math.floor(days / 7) });
-      const parts = [
-        months >= 12 && t('common.years', { count: Math.floor(months / 12) }),
-        months % 12 > 0 && t('common.months', { count: months % 12 }),
-      ];
-      return parts.filter(Boolean).join(' ');
+      return inMonths(months);
     },
   };
 }

@@ -7,9 +7,10 @@ import * as dogs from './locales/dogs';
 import * as entries from './locales/entries';
 import * as problems from './locales/problems';
 import * as walks from './locales/walks';
+import * as neighbours from './locales/neighbours';
 
 /** Each file holds a feature's text in both languages. The Korean is model-made. */
-const FEATURES = { common, problems, account, dogs, entries, walks };
+const FEATURES = { common, problems, account, dogs, entries, walks, neighbours };
 
 type Catalogue = { [Name in keyof typeof FEATURES]: (typeof FEATURES)[Name]['en'] };
 

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 /** Any file may be chosen: phones know no type for GPX, and would grey it out. */
 export async function pickDocument(): Promise<{ size: number; text(): Promise<string> } | null> {
@@ -13,4 +14,9 @@ export async function shareDocument(name: string, mimeType: string, text: string
   const file = new File(Paths.cache, name);
   file.write(text);
   await shareAsync(file.uri, { mimeType });
+}
+
+export async function shareLink(link: string): Promise<'shared' | 'copied'> {
+  await Share.share({ message: link });
+  return 'shared';
 }

@@ -10,3 +10,8 @@ export const shareDocument: typeof Phone.shareDocument = (name, type, text) => {
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
   return Promise.resolve();
 };
+
+export const shareLink: typeof Phone.shareLink = async (link) => {
+  await navigator.clipboard.writeText(link);
+  return 'copied';
+};

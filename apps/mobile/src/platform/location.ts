@@ -1,3 +1,4 @@
+import type { Position } from '@doglife/domain/geo/position';
 import type { Fix } from '@doglife/domain/walks/line';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
@@ -6,6 +7,7 @@ import { Linking } from 'react-native';
 export type LocationAccess = 'undecided' | 'granted' | 'denied' | 'approximate' | 'services-off';
 
 const TASK = 'walk';
+const POSITION_TIMEOUT_MS = 10_000;
 
 /** With `ask`, an undecided permission is asked for. While-in-use is all that a walk needs. */
 export async function locationAccess(ask = false): Promise<LocationAccess> {
@@ -52,4 +54,20 @@ export async function startTracking(notice: { title: string; body: string }): Pr
 
 export async function stopTracking(): Promise<void> {
   if (await TaskManager.isTaskRegisteredAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
+}
+
+/** Roughly where the phone is, or null. It never asks for permission. */
+export async function currentPosition(): Promise<Position | null> {
+  if (!['granted', 'approximate'].includes(await locationAccess())) return null;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  // The library's call has no time-out of its own.
+  const tooLate = new Promise<null>(
+    (resolve) => (timer = setTimeout(resolve, POSITION_TIMEOUT_MS, null)),
+  );
+  const found = await Promise.race([
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }).catch(() => null),
+    tooLate,
+  ]);
+  clearTimeout(timer);
+  return found && { lat: found.coords.latitude, lng: found.coords.longitude };
 }

@@ -42,3 +42,14 @@ export const stopTracking: typeof Phone.stopTracking = () => {
   watchId = undefined;
   return Promise.resolve();
 };
+
+export const currentPosition: typeof Phone.currentPosition = async () => {
+  if ((await locationAccess()) !== 'granted') return null;
+  return new Promise((resolve) =>
+    navigator.geolocation.getCurrentPosition(
+      ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
+      () => resolve(null),
+      { timeout: 10_000, maximumAge: 60_000 },
+    ),
+  );
+};

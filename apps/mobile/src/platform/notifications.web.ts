@@ -4,3 +4,7 @@ import type * as Phone from './notifications';
 export const allowQuietNotifications: typeof Phone.allowQuietNotifications = () =>
   Promise.resolve();
 export const notifyNow: typeof Phone.notifyNow = () => Promise.resolve();
+
+// The browser has the list of alerts, and no push.
+export const pushToken: typeof Phone.pushToken = () => Promise.resolve(null);
+export const onNotificationTap: typeof Phone.onNotificationTap = () => () => undefined;

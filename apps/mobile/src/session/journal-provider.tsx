@@ -5,6 +5,7 @@ import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { watchNetwork } from '@/platform/network';
 import type { OpenAccount } from './open-account';
+import { keepRemoteCache } from './remote-cache';
 
 /** How a query follows the journal. */
 export interface JournalMeta extends Record<string, unknown> {
@@ -38,6 +39,7 @@ export function JournalProvider({ open, children }: { open: OpenAccount; childre
 
   useEffect(() => {
     const sync = startAutoSync(journal);
+    const stopKeeping = keepRemoteCache(journal, queries);
     const appState = AppState.addEventListener('change', (state) =>
       sync.setActive(state !== 'background'),
     );
@@ -54,6 +56,7 @@ export function JournalProvider({ open, children }: { open: OpenAccount; childre
     });
     return () => {
       sync.stop();
+      stopKeeping();
       appState.remove();
       stopWatching();
       unsubscribe();

@@ -5,6 +5,7 @@ import type { Place } from '@doglife/journal/timeline/timeline';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useJournal } from './journal-provider';
+import { readSyncStatus, SYNC_STATUS_TOPICS } from '@doglife/journal/sync/status';
 
 /** Reads from the journal, and again whenever one of the topics changes. */
 export function useJournalQuery<Data>(
@@ -41,3 +42,6 @@ export function useMoments<Item>(
   const moments = useMemo(() => data?.pages.flatMap((page) => page.moments), [data]);
   return { moments, loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })) };
 }
+
+export const useSyncStatus = () =>
+  useJournalQuery(['sync-status'], SYNC_STATUS_TOPICS, readSyncStatus).data;

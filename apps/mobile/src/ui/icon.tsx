@@ -20,9 +20,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import Route from 'lucide-react-native/icons/route';
+
 import Scissors from 'lucide-react-native/icons/scissors';
-import Search from 'lucide-react-native/icons/search';
+
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import Signal from 'lucide-react-native/icons/signal';
@@ -33,13 +33,20 @@ import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import { useColours } from './theme';
 import type { Colour } from './tokens';
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import Eye from 'lucide-react-native/icons/eye';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import QrCode from 'lucide-react-native/icons/qr-code';
 
 /** Imported one by one: the library's index would put every icon into the bundle. */
 const ICONS = {
   add: Plus,
   album: Images,
   alert: CircleAlert,
+  alerts: Bell,
   back: ChevronLeft,
+  block: Ban,
   camera: Camera,
   check: Check,
   close: X,
@@ -47,21 +54,23 @@ const ICONS = {
   edit: Pencil,
   forward: ChevronRight,
   friends: Users,
+  hello: QrCode,
   home: House,
   household: HouseHeart,
   image: Image,
+  neighbourhood: MapPinned,
   offline: CloudOff,
   pause: Pause,
   pee: Droplet,
   pending: Clock,
   play: Play,
   poop: Leaf,
+  preview: Eye,
   private: Lock,
   public: Globe,
   remove: Trash2,
   retry: RotateCw,
-  route: Route,
-  search: Search,
+
   settings: Settings,
   share: Share,
   signal: Signal,

@@ -8,6 +8,8 @@ const PATIENCE = { timeout: 30_000, interval: 20 };
 const { setTimeout: realTimeout, setInterval: realInterval } = globalThis;
 let server;
 
+export const theServer = () => server;
+
 /** Gives each test of a file a new phone, and all of them the real server. */
 export function setUpPhones() {
   beforeAll(async () => {
@@ -52,7 +54,7 @@ export function launch(state = 'active') {
     Object.assign((...values) => (run.timers.push(start(...values)), run.timers.at(-1)), start);
   // Loading Expo installs its own fetch, so the stand-in comes after it.
   require('expo');
-  const { installFormDataPatch } = require('expo/src/winter/FormData');
+  const { installFormDataPatch } = jest.requireActual('expo/src/winter/FormData');
   Object.assign(globalThis, {
     setTimeout: owned(realTimeout),
     setInterval: owned(realInterval),

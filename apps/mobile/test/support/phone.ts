@@ -1,6 +1,7 @@
 import { mkdirSync, mkdtempSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { randomUUID } from 'node:crypto';
 
 /** The device under the app. It outlives each run of the app, and tests set its switches. */
 export const phone = (globalThis.phone ??= {});
@@ -21,6 +22,10 @@ export function unboxPhone() {
     /** The location task's options while it is registered, which a kill does not end. */
     tracking: null,
     notifications: [],
+    notificationAccess: { status: 'undetermined' },
+    pushToken: `ExpoPushToken[${randomUUID()}]`,
+    /** The notification whose tap starts the app. */
+    tappedNotification: null,
     shared: [],
     requests: [],
     /** What belongs to the running app. */

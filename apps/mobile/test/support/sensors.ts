@@ -18,6 +18,8 @@ export const location = {
     if (phone.location.status === 'undetermined') phone.location.status = phone.location.answer;
     return permission();
   },
+  getCurrentPositionAsync: async () =>
+    phone.location.position ? { coords: phone.location.position } : new Promise(() => undefined),
   async startLocationUpdatesAsync(_, options) {
     if (phone.location.status !== 'granted') throw new Error('Location permission is required.');
     phone.tracking = { pausesUpdatesAutomatically: true, ...options };
@@ -35,7 +37,24 @@ export const taskManager = {
 
 export const notifications = {
   PermissionStatus,
-  getPermissionsAsync: async () => ({ status: 'undetermined' }),
-  requestPermissionsAsync: async () => ({ status: 'granted' }),
+  AndroidImportance: { DEFAULT: 5 },
+  IosAuthorizationStatus: { AUTHORIZED: 2, PROVISIONAL: 3 },
+  setNotificationChannelAsync: async () => null,
+  getPermissionsAsync: async () => phone.notificationAccess,
+  /** A provisional permission does not report "granted". */
+  requestPermissionsAsync: async (wanted) =>
+    (phone.notificationAccess = wanted?.ios.allowProvisional
+      ? { status: 'undetermined', granted: false, ios: { status: 3 } }
+      : { status: 'granted', granted: true, ios: { status: 2 } }),
+  getExpoPushTokenAsync: async ({ projectId }) =>
+    projectId && phone.isOnline
+      ? { data: phone.pushToken }
+      : Promise.reject(new Error('No token.')),
+  getLastNotificationResponse: () =>
+    phone.tappedNotification && {
+      notification: { request: { content: phone.tappedNotification } },
+    },
+  clearLastNotificationResponse: () => void (phone.tappedNotification = null),
+  addNotificationResponseReceivedListener: () => ({ remove: () => undefined }),
   scheduleNotificationAsync: async ({ content }) => void phone.notifications.push(content),
 };

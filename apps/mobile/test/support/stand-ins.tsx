@@ -12,11 +12,17 @@ jest.mock('expo-task-manager', () => require('./sensors').taskManager);
 jest.mock('expo-notifications', () => require('./sensors').notifications);
 jest.mock('expo-network', () => require('./network').network);
 jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { scheme: 'doglife', extra: { eas: { projectId: 'project' } } } },
+}));
 jest.mock('expo-image', () => ({ Image: 'Image' }));
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: 'Map',
   Marker: 'Marker',
+  Polygon: 'Polygon',
   Polyline: 'Polyline',
 }));
 jest.mock('@react-native-community/datetimepicker', () => ({

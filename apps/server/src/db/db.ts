@@ -4,9 +4,19 @@ import type { AuthTables } from '../auth/tables';
 import type { HouseholdTables } from '../households/tables';
 import type { PhotoTables } from '../photos/tables';
 import type { SyncTables } from '../sync/tables';
+import type { AlertTables } from '../alerts/tables';
+import type { FriendTables } from '../friends/tables';
+import type { NeighbourTables } from '../neighbours/tables';
 
 /** In both databases booleans are 0 or 1, times are milliseconds, and JSON is text. */
-export type Tables = AccountTables & AuthTables & HouseholdTables & PhotoTables & SyncTables;
+export type Tables = AccountTables &
+  AuthTables &
+  HouseholdTables &
+  PhotoTables &
+  SyncTables &
+  NeighbourTables &
+  FriendTables &
+  AlertTables;
 export type Db = Kysely<Tables>;
 
 /** Both databases limit a statement's parameters, so long lists go in parts. */

@@ -13,6 +13,7 @@ export function openSqlite(path: string): Db {
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('secure_delete = ON');
+  file.pragma('foreign_keys = ON');
   const statements = new Map<string, Sqlite.Statement>();
   const database = {
     close: () => void file.close(),

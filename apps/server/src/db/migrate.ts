@@ -5,6 +5,9 @@ import { HOUSEHOLD_TABLES } from '../households/tables';
 import { PHOTO_TABLES } from '../photos/tables';
 import { SYNC_TABLES } from '../sync/tables';
 import type { Db } from './db';
+import { ALERT_TABLES } from '../alerts/tables';
+import { FRIEND_TABLES } from '../friends/tables';
+import { NEIGHBOUR_TABLES } from '../neighbours/tables';
 
 /** Runs statements in SQL that both databases read alike, all or none. */
 const migration = (...statements: string[]): Migration => ({
@@ -23,6 +26,9 @@ const MIGRATIONS = {
     ...HOUSEHOLD_TABLES,
     ...PHOTO_TABLES,
     ...SYNC_TABLES,
+    ...NEIGHBOUR_TABLES,
+    ...FRIEND_TABLES,
+    ...ALERT_TABLES,
   ),
 };
 

@@ -18,5 +18,6 @@ export const HOUSEHOLD_TABLES = [
   `CREATE TABLE members (
     household_id text NOT NULL, user_id text NOT NULL, PRIMARY KEY (household_id, user_id)
   )`,
+  'CREATE INDEX households_by_keeper ON households (keeper_id)',
   'CREATE INDEX members_by_user ON members (user_id)',
 ];

@@ -6,6 +6,7 @@ const HOUR_SECONDS = 3600;
 
 export function createLimits(config: Config) {
   return {
+    friendRequests: new RateLimiterMemory({ points: 60, duration: HOUR_SECONDS }),
     codesPerAddress: new RateLimiterMemory({ points: 10, duration: HOUR_SECONDS }),
     codesPerClient: new RateLimiterMemory({
       points: config.DOGLIFE_CODES_PER_CLIENT_HOUR,

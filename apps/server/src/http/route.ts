@@ -66,8 +66,9 @@ async function readInput(c: Context, endpoint: Endpoint): Promise<unknown> {
   if (endpoint.method !== 'GET' && !endpoint.filePart) {
     try {
       given = JSON.parse((await c.req.text()) || '{}');
+      if (typeof given !== 'object' || !given || Array.isArray(given)) throw new TypeError();
     } catch {
-      return new Refusal(400, 'invalid', 'The body is not JSON.');
+      return new Refusal(400, 'invalid', 'The body is not a JSON object.');
     }
   }
   const parsed = v.safeParse(

@@ -5,6 +5,9 @@ import { photoRoutes } from '../photos/routes';
 import { syncRoutes } from '../sync/routes';
 import { describeApi } from './openapi';
 import { type Route, route } from './route';
+import { alertRoutes } from '../alerts/routes';
+import { friendRoutes } from '../friends/routes';
+import { neighbourRoutes } from '../neighbours/routes';
 
 let document: ReturnType<typeof describeApi> | undefined;
 
@@ -12,6 +15,9 @@ export const ROUTES: Route[] = [
   ...authRoutes,
   ...syncRoutes,
   ...photoRoutes,
+  ...neighbourRoutes,
+  ...friendRoutes,
+  ...alertRoutes,
   route(health, async ({ services }) => {
     await sql`SELECT 1`.execute(services.db);
     return { status: 'ok' as const };

@@ -9,26 +9,31 @@ import {
   holdsMutation,
   missedByWithdrawal,
 } from '@doglife/domain/sync/trail';
-import type { Mutation, Refusal, Row } from '@doglife/domain/sync/wire';
+import type { Household, Mutation, Refusal, Row } from '@doglife/domain/sync/wire';
 import { readPhotos } from '../photos/links';
 import type { Commit } from './commit';
+import { dropSides, sidesOfDogs } from '../friends/sides';
 
 type Write = Exclude<Mutation, { op: 'delete' }>;
+
+export interface Writer {
+  id: string;
+  households: Household[];
+}
 
 /** Applies one mutation, whose record is loaded. Null means that it is done. */
 export async function applyMutation(
   commit: Commit,
-  writerId: string,
+  { id: writerId, households }: Writer,
   mutation: Mutation,
 ): Promise<Refusal | null> {
   const { recordId: id, householdId, kind } = mutation;
-  const household = commit.households.get(householdId);
+  const household = households.find((each) => each.id === householdId);
   if (!household) return 'not-a-member';
   const stored = commit.get(id);
   if (stored && (stored.householdId !== householdId || stored.kind !== kind)) return 'forbidden';
   const row: Row = stored ?? { id, householdId, kind, authorId: writerId, trail: '', fields: null };
-  if (!mayWrite(writerId, { kind, authorId: row.authorId }, household.keeper_id))
-    return 'forbidden';
+  if (!mayWrite(writerId, { kind, authorId: row.authorId }, household.keeperId)) return 'forbidden';
 
   const isTombstone = stored && !stored.fields;
   if (mutation.op === 'delete') return isTombstone ? null : remove(commit, row, mutation);
@@ -125,6 +130,7 @@ async function remove(
   }
   commit.put({ ...row, trail: seen ?? trail, fields: null });
   if (row.kind !== 'dog') return null;
+  await dropSides(commit, await sidesOfDogs(commit.tx, [row.id]));
   for (const record of await commit.recordsOfDog(row.id)) {
     const dogIds = record.fields?.dogIds?.filter((id) => id !== row.id) ?? [];
     commit.put(

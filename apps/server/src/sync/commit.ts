@@ -5,12 +5,12 @@ import { type Db, inParts } from '../db/db';
 import type { HouseholdRow } from '../households/tables';
 import { relinkPhotos } from '../photos/links';
 import type { Services } from '../services';
+import { pullOrderOf } from './pull-order';
 
 /** Records being changed in locked households. They are written together when the work ends. */
 export interface Commit {
   tx: Db;
-  /** Those of the households asked for that the writer belongs to. */
-  households: Map<string, HouseholdRow>;
+
   /** Reads records, so that `get` has them. */
   load(ids: Iterable<string>): Promise<void>;
   get(id: string): Row | undefined;
@@ -28,8 +28,8 @@ export async function commitTo<Value>(
 ): Promise<Value> {
   const changed = new Map<string, Row>();
   const { value, unusedKeys } = await services.db.transaction().execute(async (tx) => {
-    const households = await lockHouseholds(tx, writerId, householdIds);
-    const value = await work(openCommit(tx, households, changed));
+    const households = await lockHouseholds(tx, householdIds);
+    const value = await work(openCommit(tx, changed));
     const rows = [...changed.values()];
     await writeRows(tx, households, rows);
     return { value, unusedKeys: await relinkPhotos(tx, rows, writerId, services.now()) };
@@ -41,18 +41,14 @@ export async function commitTo<Value>(
 }
 
 /** Lock the households first, in id order: versions must become visible in order, or a pull can skip one. */
-async function lockHouseholds(tx: Db, writerId: string, ids: string[]) {
+async function lockHouseholds(tx: Db, ids: string[]) {
   const locked = new Map<string, HouseholdRow>();
   for (const id of [...new Set(ids)].sort()) {
     const household = await tx
       .updateTable('households')
       .set((row) => ({ version: row.ref('version') }))
       .where('id', '=', id)
-      .where(
-        'id',
-        'in',
-        tx.selectFrom('members').select('household_id').where('user_id', '=', writerId),
-      )
+
       .returningAll()
       .executeTakeFirst();
     if (household) locked.set(id, household);
@@ -60,11 +56,7 @@ async function lockHouseholds(tx: Db, writerId: string, ids: string[]) {
   return locked;
 }
 
-function openCommit(
-  tx: Db,
-  households: Map<string, HouseholdRow>,
-  changed: Map<string, Row>,
-): Commit {
+function openCommit(tx: Db, changed: Map<string, Row>): Commit {
   const loaded = new Map<string, Row>();
   async function load(ids: Iterable<string>) {
     for (const part of inParts([...new Set(ids)].filter((id) => !loaded.has(id)))) {
@@ -86,7 +78,6 @@ function openCommit(
   }
   return {
     tx,
-    households,
     load,
     get: (id) => loaded.get(id),
     put(row) {
@@ -105,10 +96,9 @@ function openCommit(
   };
 }
 
-/** Digits only before the id, so that every collation sorts it alike. */
-function pullOrderOf({ id, fields }: Row): string {
-  const day = fields ? (fields.dogIds ? (fields.date ?? '') : '9999-99-99') : '0000-00-00';
-  return `${day}${id}`.replaceAll('-', '');
+function audienceOf({ kind, fields }: Row): string | null {
+  const visibility = kind === 'entry' ? fields?.visibility : null;
+  return visibility === 'friends' || visibility === 'public' ? visibility : null;
 }
 
 async function writeRows(tx: Db, households: Map<string, HouseholdRow>, rows: Row[]) {
@@ -154,7 +144,12 @@ async function writeRows(tx: Db, households: Map<string, HouseholdRow>, rows: Ro
       .execute();
   }
   const links = rows.flatMap((row) =>
-    (row.fields?.dogIds ?? []).map((id) => ({ dog_id: id, record_id: row.id })),
+    (row.fields?.dogIds ?? []).map((id) => ({
+      dog_id: id,
+      record_id: row.id,
+      pull_order: pullOrderOf(row),
+      audience: audienceOf(row),
+    })),
   );
   for (const part of inParts(links)) await tx.insertInto('record_dogs').values(part).execute();
 

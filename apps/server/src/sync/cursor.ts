@@ -1,5 +1,6 @@
 import type { Db } from '../db/db';
 import type { HouseholdHead } from '../households/households';
+import { FIRST_IN_PULL } from './pull-order';
 
 export interface Cursor {
   /** The newest commit that the phone can have seen anything of. */
@@ -16,7 +17,7 @@ export const firstCursor = ({ version, token }: HouseholdHead): Cursor => ({
   head: version,
   token,
   since: version,
-  before: '99999999z',
+  before: `${FIRST_IN_PULL}z`,
 });
 
 export const formatCursor = ({ head, token, since, before }: Cursor): string =>

@@ -2,8 +2,9 @@ import { photosOf } from '@doglife/domain/records/kinds';
 import type { Mutation, Outcome, Row, SyncRequest } from '@doglife/domain/sync/wire';
 import { readPhotos, recordIdsNaming } from '../photos/links';
 import type { Services } from '../services';
-import { applyMutation } from './apply';
+import { applyMutation, type Writer } from './apply';
 import { type Commit, commitTo } from './commit';
+import { sidesOfDogs } from '../friends/sides';
 
 export interface Pushed {
   outcomes: Outcome[];
@@ -13,48 +14,61 @@ export interface Pushed {
 }
 
 /** Applies a request's mutations in order, each with its receipt, in one transaction. */
-export function push(
+export async function push(
   services: Services,
-  writerId: string,
-  householdIds: string[],
+  writer: Writer,
   { mutations, uploadedPhotoIds }: SyncRequest,
 ): Promise<Pushed> {
-  return commitTo(services, writerId, householdIds, async (commit) => {
-    const own = (id: string) => {
-      const row = commit.get(id);
-      return row && commit.households.has(row.householdId) ? [row] : [];
-    };
-    const outcomes = await applyOnce(commit, writerId, mutations);
+  const householdIds = writer.households.map(({ id }) => id);
+  // Deleting a dog ends its friendships, which are records of other households too.
+  const dogIds = mutations
+    .filter(({ op, kind }) => op === 'delete' && kind === 'dog')
+    .map(({ recordId }) => recordId);
+  const sides = (await sidesOfDogs(services.db, dogIds)).filter(
+    (side) =>
+      householdIds.includes(side.household_id) || householdIds.includes(side.other_household_id),
+  );
+  return commitTo(
+    services,
+    writer.id,
+    [...householdIds, ...sides.map((side) => side.household_id)],
+    async (commit) => {
+      const own = (id: string) => {
+        const row = commit.get(id);
+        return row && householdIds.includes(row.householdId) ? [row] : [];
+      };
+      const outcomes = await applyOnce(commit, writer, mutations);
 
-    // A new version tells other devices that the photo is there, and puts it behind a cursor.
-    const photoHolderIds = await recordIdsNaming(commit.tx, uploadedPhotoIds);
-    await commit.load(photoHolderIds);
-    const holders = photoHolderIds.flatMap(own).filter(({ authorId }) => authorId === writerId);
-    for (const row of holders) commit.put(row);
+      // A new version tells other devices that the photo is there, and puts it behind a cursor.
+      const photoHolderIds = await recordIdsNaming(commit.tx, uploadedPhotoIds);
+      await commit.load(photoHolderIds);
+      const holders = photoHolderIds.flatMap(own).filter(({ authorId }) => authorId === writer.id);
+      for (const row of holders) commit.put(row);
 
-    const rows = [...new Set(mutations.map(({ recordId }) => recordId))].flatMap(own);
-    const named = [...rows, ...holders].flatMap(({ fields }) =>
-      photosOf(fields).map(({ id }) => id),
-    );
-    const photos = await readPhotos(commit.tx, named);
-    return {
-      outcomes,
-      rows,
-      missingPhotoIds: [...new Set(named)].filter((id) => !photos.get(id)?.isStored),
-    };
-  });
+      const rows = [...new Set(mutations.map(({ recordId }) => recordId))].flatMap(own);
+      const named = [...rows, ...holders].flatMap(({ fields }) =>
+        photosOf(fields).map(({ id }) => id),
+      );
+      const photos = await readPhotos(commit.tx, named);
+      return {
+        outcomes,
+        rows,
+        missingPhotoIds: [...new Set(named)].filter((id) => !photos.get(id)?.isStored),
+      };
+    },
+  );
 }
 
 async function applyOnce(
   commit: Commit,
-  writerId: string,
+  writer: Writer,
   mutations: Mutation[],
 ): Promise<Outcome[]> {
   if (mutations.length === 0) return [];
   const receipts = await commit.tx
     .selectFrom('receipts')
     .select(['id', 'refusal'])
-    .where('user_id', '=', writerId)
+    .where('user_id', '=', writer.id)
     .where(
       'id',
       'in',
@@ -67,14 +81,14 @@ async function applyOnce(
   const fresh: Outcome[] = [];
   for (const mutation of mutations) {
     if (known.has(mutation.id)) continue;
-    const outcome = { id: mutation.id, refusal: await applyMutation(commit, writerId, mutation) };
+    const outcome = { id: mutation.id, refusal: await applyMutation(commit, writer, mutation) };
     known.set(mutation.id, outcome);
     fresh.push(outcome);
   }
   if (fresh.length > 0) {
     await commit.tx
       .insertInto('receipts')
-      .values(fresh.map((outcome) => ({ user_id: writerId, ...outcome })))
+      .values(fresh.map((outcome) => ({ user_id: writer.id, ...outcome })))
       .execute();
   }
   return mutations.flatMap(({ id }) => known.get(id) ?? []);

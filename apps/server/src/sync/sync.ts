@@ -5,6 +5,7 @@ import type { Services } from '../services';
 import { type Cursor, firstCursor, formatCursor, readCursor } from './cursor';
 import { pull, rowJson } from './pull';
 import { push } from './push';
+import { leaveNeighbourhood } from '../neighbours/presence';
 
 /** Answers one sync request, as JSON. */
 export async function answerSync(
@@ -21,6 +22,10 @@ export async function answerSync(
       .where('id', '=', viewer.id)
       .execute();
     account.nickname = request.nickname;
+  }
+  if (request.leaveNeighbourhood) {
+    await leaveNeighbourhood(services, viewer.id);
+    account.showInNeighbourhood = false;
   }
   let households = await householdsOf(db, viewer.id);
   const answer: Omit<SyncResponse, 'rows'> = {
@@ -46,12 +51,7 @@ export async function answerSync(
 
   const pushedJson = new Set<string>();
   if (request.mutations.length + request.uploadedPhotoIds.length > 0) {
-    const pushed = await push(
-      services,
-      viewer.id,
-      households.map(({ id }) => id),
-      request,
-    );
+    const pushed = await push(services, { id: viewer.id, households }, request);
     answer.outcomes = pushed.outcomes;
     answer.missingPhotoIds = pushed.missingPhotoIds;
     for (const row of pushed.rows) pushedJson.add(JSON.stringify(row));

@@ -6,7 +6,7 @@ export interface RecordRow {
   kind: string;
   author_id: string;
   version: number;
-  /** Orders a first pull, highest first: dogs, then moments by date, then tombstones. */
+
   pull_order: string;
   trail: string;
   fields: string | null;
@@ -14,7 +14,8 @@ export interface RecordRow {
 
 export interface SyncTables {
   records: RecordRow;
-  record_dogs: { dog_id: string; record_id: string };
+  /** `audience` is set for an entry that is shared beyond its household. */
+  record_dogs: { dog_id: string; record_id: string; pull_order: string; audience: string | null };
   /** The token of every commit, by the version that it ended on. */
   commits: { household_id: string; version: number; token: string };
   receipts: { user_id: string; id: string; refusal: Refusal | null };
@@ -28,8 +29,11 @@ export const SYNC_TABLES = [
   'CREATE INDEX records_by_version ON records (household_id, version)',
   'CREATE INDEX records_by_pull_order ON records (household_id, pull_order)',
   `CREATE TABLE record_dogs (
-    dog_id text NOT NULL, record_id text NOT NULL, PRIMARY KEY (dog_id, record_id)
+    dog_id text NOT NULL, record_id text NOT NULL, pull_order text NOT NULL, audience text,
+    PRIMARY KEY (dog_id, record_id)
   )`,
+  'CREATE INDEX shared_entries ON record_dogs (dog_id, pull_order) WHERE audience IS NOT NULL',
+  "CREATE INDEX public_entries ON record_dogs (dog_id, pull_order) WHERE audience = 'public'",
   'CREATE INDEX record_dogs_by_record ON record_dogs (record_id)',
   `CREATE TABLE commits (
     household_id text NOT NULL, version bigint NOT NULL, token text NOT NULL,

@@ -73,6 +73,7 @@ export type Household = v.InferOutput<typeof Household>;
 
 export const SyncRequest = v.object({
   nickname: v.optional(Nickname),
+  leaveNeighbourhood: v.optional(v.boolean()),
   mutations: v.pipe(v.array(Mutation), v.maxLength(MAX_MUTATIONS_PER_SYNC)),
   /** Photos uploaded since the last sync. An upload counts once a cursor has passed it. */
   uploadedPhotoIds: v.optional(v.pipe(v.array(Id), v.maxLength(MAX_MUTATIONS_PER_SYNC)), []),

@@ -71,9 +71,7 @@ function toRequest({ endpoint, input, file, headers }: Sending<unknown>): {
   init: RequestInit;
 } {
   const { method, filePart } = endpoint;
-  const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
-    encodeURIComponent(String((input as Record<string, unknown>)[name])),
-  );
+  const path = pathOf(endpoint, input);
   if (method === 'GET') return { path, init: { method, headers } };
   if (filePart && file) {
     const body = new FormData();
@@ -85,4 +83,10 @@ function toRequest({ endpoint, input, file, headers }: Sending<unknown>): {
     path,
     init: { method, headers: { ...headers, 'Content-Type': 'application/json' }, body },
   };
+}
+
+export function pathOf(endpoint: Endpoint, input: object): string {
+  return endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(String((input as Record<string, unknown>)[name])),
+  );
 }

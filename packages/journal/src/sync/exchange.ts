@@ -8,7 +8,7 @@ import {
   type SyncRequest,
   type SyncResponse,
 } from '@doglife/domain/sync/wire';
-import { storedAccount, storedHouseholds, unsentNickname } from '../account';
+import { storedAccount, storedHouseholds, unsentLeave, unsentNickname } from '../account';
 import type { Journal, Writer } from '../journal';
 import { confirmUploads, sentUploadIds } from '../photos/uploads';
 import type { ApiResult } from '../ports';
@@ -55,6 +55,7 @@ async function readRequest(db: Reader): Promise<SyncRequest> {
   return {
     mutations,
     nickname: (await unsentNickname.read(db)) ?? undefined,
+    leaveNeighbourhood: (await unsentLeave.read(db)) ?? undefined,
     uploadedPhotoIds: await sentUploadIds(db),
     cursors: (await storedCursors.read(db)) ?? {},
   };
@@ -64,7 +65,8 @@ async function storeResponse(tx: Writer, request: SyncRequest, response: SyncRes
   if (request.nickname && request.nickname === (await unsentNickname.read(tx))) {
     await unsentNickname.write(tx, null);
   }
-  await keepMissedWords(tx, response.rows);
+  if (request.leaveNeighbourhood) await unsentLeave.write(tx, null);
+  await keepMissedWords(tx, response);
   await storeServerRows(tx, response.rows);
   await storeOutcomes(tx, request.mutations, response);
   await confirmUploads(tx, request.uploadedPhotoIds, response.missingPhotoIds);

@@ -1,6 +1,6 @@
 import type { PhotoRef } from '@doglife/domain/photo';
 import { type Fields, type Kind, photosOf } from '@doglife/domain/records/kinds';
-import { textsBeside } from '@doglife/domain/sync/merge';
+import { applyEdit, textsBeside } from '@doglife/domain/sync/merge';
 import type { Journal } from '../journal';
 import { selectRecords } from '../records/read';
 import { rebuild } from '../records/rebuild';
@@ -36,7 +36,11 @@ export async function listFailedWrites(db: Reader): Promise<FailedWrite[]> {
     refused.set(mutation.recordId, {
       kind: mutation.kind,
       reason: earlier?.reason ?? refusal ?? '',
-      fields: { ...earlier?.fields, ...written },
+      // Merged like any edits, so that a text which no later one replaced is still shown.
+      fields: applyEdit(earlier?.fields ?? {}, {
+        changes: written,
+        replaced: earlier && mutation.op === 'edit' ? mutation.replaced : {},
+      }),
     });
   }
   const stranded = await selectRecords<'entry'>(

@@ -1,17 +1,23 @@
 import { missedByWithdrawal } from '@doglife/domain/sync/trail';
-import type { Row } from '@doglife/domain/sync/wire';
+import type { SyncResponse } from '@doglife/domain/sync/wire';
 import type { Writer } from '../journal';
-import { enqueue } from './outbox';
+import { enqueue, queuedFor } from './outbox';
 import { serverRowsOf } from './server-rows';
+import { replay } from './replay';
 
 /**
  * After a restore, an entry can be made private by a device that never saw this one's edit. Before
  * its tombstone is stored, the copy here becomes a failed write, so that the owner decides.
  */
-export async function keepMissedWords(tx: Writer, rows: Row[]): Promise<void> {
+export async function keepMissedWords(tx: Writer, { rows, outcomes }: SyncResponse): Promise<void> {
   const withdrawn = rows.filter((row) => !row.fields && row.trail && row.authorId === tx.userId);
   for (const tombstone of withdrawn) {
-    const [row] = await serverRowsOf(tx, [tombstone.id]);
+    const [stored] = await serverRowsOf(tx, [tombstone.id]);
+    // Edits that were accepted, but whose answer only comes now, are about to leave the outbox.
+    const accepted = (await queuedFor(tx, [tombstone.id])).filter(({ mutation }) =>
+      outcomes.some(({ id, refusal }) => id === mutation.id && !refusal),
+    );
+    const row = replay(stored, accepted, tx.userId);
     const isOwnDoing = await tx.get('SELECT 1 FROM withdrawals WHERE record_id = ?', [
       tombstone.id,
     ]);

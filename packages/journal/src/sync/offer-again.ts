@@ -7,6 +7,7 @@ import type { Writer } from '../journal';
 import { enqueue } from './outbox';
 import { storedCursors } from './progress';
 import { selectServerRows } from './server-rows';
+import { rebuild } from '../records/rebuild';
 
 const BATCH = 500;
 
@@ -23,6 +24,16 @@ export async function offerAgain(tx: Writer, householdIds: string[]): Promise<vo
 
   for (const { id: householdId, keeperId } of await listHouseholds(tx)) {
     if (!householdIds.includes(householdId)) continue;
+    // Only the server writes friendships, so the pull is the truth about them.
+    const friendships = await tx.all<{ id: string }>(
+      "DELETE FROM server_rows WHERE household_id = ? AND kind = 'friendship' RETURNING id",
+      [householdId],
+    );
+    await rebuild(
+      tx,
+      friendships.map(({ id }) => id),
+    );
+
     const rows = await selectServerRows(
       tx,
       `household_id = ? AND id NOT IN (SELECT record_id FROM outbox WHERE op = 'delete')

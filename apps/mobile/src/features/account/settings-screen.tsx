@@ -10,6 +10,7 @@ import { Screen } from '@/ui/screen';
 import { SelectField } from '@/ui/select-field';
 import { Confirm } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { VisibilityChoice } from '@/features/neighbours/opt-in';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -23,6 +24,13 @@ export function SettingsScreen() {
         value={account?.nickname ?? null}
         placeholder={t('common.notSet')}
         onPress={() => router.push('/nickname')}
+      />
+      <VisibilityChoice />
+      <Button
+        look="secondary"
+        icon="block"
+        label={t('neighbours.blocked')}
+        onPress={() => router.push('/friends/blocked')}
       />
       <Choice
         label={t('account.language')}

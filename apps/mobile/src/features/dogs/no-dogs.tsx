@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useSyncStatus } from '@/features/sync/sync-notices';
+import { useSyncStatus } from '@/session/queries';
 import { Button } from '@/ui/button';
 import { EmptyState, Loading } from '@/ui/empty-state';
 

@@ -14,6 +14,7 @@ import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { RADIUS, SPACE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { OptInCard } from '@/features/neighbours/opt-in';
 
 export function DogHeader({ dog }: { dog: Dog }) {
   const { t } = useTranslation();
@@ -62,6 +63,7 @@ export function DogHeader({ dog }: { dog: Dog }) {
           onPress={() => router.push(`/dogs/${dog.id}/edit`)}
         />
       </Row>
+      <OptInCard once />
     </Column>
   );
 }

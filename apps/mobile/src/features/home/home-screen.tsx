@@ -12,6 +12,7 @@ import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { SPACE } from '@/ui/tokens';
 import { Timeline } from './timeline';
+import { AlertsButton } from '@/features/alerts/alerts-button';
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -51,12 +52,15 @@ export function HomeScreen() {
       title={dogs?.length === 0 ? t('common.appName') : undefined}
       left={chips ?? null}
       right={
-        <IconButton
-          icon="settings"
-          colour="inkSoft"
-          label={t('account.settings')}
-          onPress={() => router.push('/settings')}
-        />
+        <>
+          <AlertsButton />
+          <IconButton
+            icon="settings"
+            colour="inkSoft"
+            label={t('account.settings')}
+            onPress={() => router.push('/settings')}
+          />
+        </>
       }
       notice={<SyncNotices />}
     >

@@ -7,7 +7,13 @@ import { Photo } from './photo';
 import { PhotoViewer } from './photo-viewer';
 
 /** A moment's photos, each opening the viewer. */
-export function PhotoCollage({ photos }: { photos: PhotoRef[] }) {
+export function PhotoCollage({
+  photos,
+  Picture = Photo,
+}: {
+  photos: PhotoRef[];
+  Picture?: typeof Photo;
+}) {
   const { t } = useTranslation();
   const [viewed, setViewed] = useState<number | null>(null);
   return (
@@ -20,7 +26,7 @@ export function PhotoCollage({ photos }: { photos: PhotoRef[] }) {
             style={{ flex: 1 }}
             onPress={() => setViewed(index)}
           >
-            <Photo photo={photo} size={isLarge ? 'medium' : 'small'} />
+            <Picture photo={photo} size={isLarge ? 'medium' : 'small'} />
           </Touchable>
         )}
       />
@@ -28,6 +34,7 @@ export function PhotoCollage({ photos }: { photos: PhotoRef[] }) {
         <PhotoViewer
           items={photos.map((photo) => ({ photo }))}
           start={viewed}
+          Picture={Picture}
           onClose={() => setViewed(null)}
         />
       )}

@@ -13,6 +13,7 @@ import { Photo } from './photo';
 interface Props<Item> {
   items: Item[];
   start: number;
+  Picture?: typeof Photo;
   captionOf?: (item: Item) => ReactNode;
   onEndReached?: () => void;
   onClose: () => void;
@@ -22,6 +23,7 @@ interface Props<Item> {
 export function PhotoViewer<Item extends { photo: PhotoRef }>({
   items,
   start,
+  Picture = Photo,
   captionOf,
   onEndReached,
   onClose,
@@ -80,7 +82,7 @@ export function PhotoViewer<Item extends { photo: PhotoRef }>({
                 style={{ width }}
                 contentContainerStyle={{ width, height }}
               >
-                <Photo photo={photo} size="full" whole />
+                <Picture photo={photo} size="full" whole />
               </ScrollView>
             )}
           />

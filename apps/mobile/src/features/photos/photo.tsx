@@ -1,7 +1,7 @@
 import { type PhotoRef, PhotoSize } from '@doglife/domain/photo';
 import { ensurePhoto, photoFileName } from '@doglife/journal/photos/files';
 import { useQuery } from '@tanstack/react-query';
-import { Image } from 'expo-image';
+import { Image, type ImageSource } from 'expo-image';
 import { View } from 'react-native';
 import { useOpenAccount } from '@/session/journal-provider';
 import { useColours } from '@/ui/theme';
@@ -35,7 +35,7 @@ function usePhotoUri(id: string, size: PhotoSize): string | null {
   return exact.data ?? standIn.data ?? null;
 }
 
-interface Props {
+export interface PhotoProps {
   photo: PhotoRef;
   size: PhotoSize;
   /** Shows the whole picture, where by default it covers its box. */
@@ -43,19 +43,29 @@ interface Props {
 }
 
 /** One of the journal's photos, filling its parent. The control around it gives it a name. */
-export function Photo({ photo, size, whole }: Props) {
-  const uri = usePhotoUri(photo.id, size);
+export function Photo(props: PhotoProps) {
+  const uri = usePhotoUri(props.photo.id, props.size);
+  return <PhotoFrame {...props} source={uri ? { uri } : null} />;
+}
+
+export function PhotoFrame({
+  photo,
+  size,
+  whole,
+  source,
+}: PhotoProps & { source: ImageSource | null }) {
   const { wash } = useColours();
   return (
     <View aria-hidden style={{ flex: 1, backgroundColor: whole ? undefined : wash }}>
-      {uri && (
+      {source && (
         <Image
-          source={{ uri }}
+          source={source}
           alt=""
           testID={`photo-${size}`}
           recyclingKey={photo.id}
           contentFit={whole ? 'contain' : 'cover'}
-          cachePolicy="memory"
+          // The journal's own files need no second copy on disk.
+          cachePolicy={source.headers ? 'memory-disk' : 'memory'}
           style={{ flex: 1 }}
         />
       )}

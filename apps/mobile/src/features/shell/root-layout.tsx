@@ -1,3 +1,4 @@
+import './use-kept-link';
 import '@/i18n/i18n';
 import { Stack } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';

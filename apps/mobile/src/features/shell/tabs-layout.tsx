@@ -7,16 +7,24 @@ import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { LiveWalkBar } from '@/features/walks/live-walk-bar';
+import { usePush } from '@/features/alerts/use-push';
+import { usePresence } from '@/features/neighbours/use-presence';
+import { useKeptLink } from './use-kept-link';
 
 const TABS = [
   { name: 'index', icon: 'home', label: 'common.home' },
   { name: 'walk', icon: 'walk', label: 'walks.walk' },
+  { name: 'neighbourhood', icon: 'neighbourhood', label: 'neighbours.tab' },
 ] as const;
 
 export function TabsLayout() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  // The tabs are always under whatever else is open.
+  usePresence();
+  usePush();
+  useKeptLink();
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
@@ -62,6 +70,6 @@ export function TabsLayout() {
 
 const useStyles = makeStyles(({ card, line }) => ({
   bar: { flexDirection: 'row', backgroundColor: card, borderTopWidth: 1, borderColor: line },
-  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
   label: { fontSize: 11 },
 }));

@@ -1,12 +1,9 @@
 import { FAILED_WRITE_TOPICS, listFailedWrites } from '@doglife/journal/sync/failed-writes';
-import { readSyncStatus, SYNC_STATUS_TOPICS } from '@doglife/journal/sync/status';
+
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useJournalQuery } from '@/session/queries';
+import { useJournalQuery, useSyncStatus } from '@/session/queries';
 import { Banner } from '@/ui/notice';
-
-export const useSyncStatus = () =>
-  useJournalQuery(['sync-status'], SYNC_STATUS_TOPICS, readSyncStatus).data;
 
 export const useFailedWrites = () =>
   useJournalQuery(['failed-writes'], FAILED_WRITE_TOPICS, listFailedWrites).data;

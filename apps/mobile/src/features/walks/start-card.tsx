@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { DogPicker } from '@/features/dogs/dog-picker';
 import { useDogs } from '@/features/dogs/use-dogs';
-import { openLocationSettings } from '@/platform/location';
+
 import { allowQuietNotifications } from '@/platform/notifications';
 import { usePreferences } from '@/preferences/preferences';
 import { useAction } from '@/session/use-action';
@@ -10,6 +10,7 @@ import { Card } from '@/ui/layout';
 import { ErrorBanner } from '@/ui/notice';
 import { withRecorder } from './use-live-walk';
 import { useLocationAccess } from './use-location-access';
+import { LocationSettingsButton } from './location-settings-button';
 
 /** The dogs of the last walk, or all of them before the first. */
 export function useWalkDogIds(): string[] {
@@ -41,16 +42,8 @@ export function StartCard() {
       />
       {obstacle && (
         <>
-          <ErrorBanner
-            text={[t(`walks.${obstacle}`), !openLocationSettings && t('walks.browserSettings')]
-              .filter(Boolean)
-              .join(' ')}
-          />
-          <Button
-            look="secondary"
-            label={t(openLocationSettings ? 'walks.openSettings' : 'walks.checkAgain')}
-            onPress={() => action.run(async () => void (await (openLocationSettings ?? ask)()))}
-          />
+          <ErrorBanner text={t(`walks.${obstacle}`)} />
+          <LocationSettingsButton ask={ask} />
         </>
       )}
       <ErrorBanner text={action.error} />

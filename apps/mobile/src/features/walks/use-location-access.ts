@@ -1,19 +1,22 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 import { type LocationAccess, locationAccess } from '@/platform/location';
 
-/** The permission, read again each time the owner comes back from Settings. */
+/** The permission, read again whenever the screen comes back into view, as from Settings. */
 export function useLocationAccess() {
   const [access, setAccess] = useState<LocationAccess>('undecided');
-  useEffect(() => {
-    const read = () => void locationAccess().then(setAccess, console.warn);
-    const subscription = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && read(),
-    );
-    read();
-    return () => subscription.remove();
-  }, []);
+  useFocusEffect(
+    useCallback(() => {
+      const read = () => void locationAccess().then(setAccess, console.warn);
+      const subscription = AppState.addEventListener(
+        'change',
+        (state) => state === 'active' && read(),
+      );
+      read();
+      return () => subscription.remove();
+    }, []),
+  );
 
   async function ask(): Promise<LocationAccess> {
     const answer = await locationAccess(true);

@@ -50,6 +50,12 @@ export const en = {
   'gpx-too-long': 'This track lasts more than 7 days. Split it and import each walk.',
   'gpx-too-large': 'This file is over 30 MB.',
   'walk-exists': 'You already have a walk at that time, so nothing was added.',
+  'not-found': 'That is no longer available.',
+  'no-position': 'Your position could not be found. Try again outdoors.',
+  'too-many-areas': 'You have looked at 30 areas today. Try again tomorrow.',
+  'own-dog': 'Your own dogs are family already.',
+  'private-dog': 'A private dog cannot make friends. Change who can see the profile first.',
+  'too-many-friends': 'A dog can have 300 friends and open requests.',
 };
 
 export const ko: typeof en = {
@@ -105,4 +111,10 @@ export const ko: typeof en = {
   'gpx-too-long': '7일이 넘는 경로예요. 산책별로 나눠서 가져와 주세요.',
   'gpx-too-large': '30MB가 넘는 파일이에요.',
   'walk-exists': '같은 시간의 산책이 이미 있어서 추가하지 않았어요.',
+  'not-found': '더 이상 볼 수 없는 항목이에요.',
+  'no-position': '위치를 찾지 못했어요. 밖에서 다시 시도해 주세요.',
+  'too-many-areas': '오늘은 30개 구역을 살펴봤어요. 내일 다시 시도해 주세요.',
+  'own-dog': '내 강아지끼리는 이미 가족이에요.',
+  'private-dog': '비공개 강아지는 친구를 사귈 수 없어요. 먼저 공개 범위를 바꿔 주세요.',
+  'too-many-friends': '친구와 보낸 요청은 합쳐서 300개까지예요.',
 };

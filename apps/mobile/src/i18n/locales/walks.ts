@@ -74,7 +74,6 @@ export const en = {
   import: 'Import GPX',
   thisWeek: 'This week',
   weekOf: 'Week of {{date}}',
-  history: 'History',
   emptyTitle: 'No walks yet',
   emptyMessage: 'Ten minutes earn a footprint, and so does every full kilometre.',
   footprintsOf: '{{name}}’s footprints',
@@ -82,7 +81,7 @@ export const en = {
   nextMonth: 'Next month',
   noFootprints: 'No footprints this month.',
   rules:
-    'A walk of 10 minutes earns 1, and each full kilometre 1 more, up to 5 a day. The day’s first entry earns 1.',
+    'A walk of 10 minutes earns 1, and each full kilometre 1 more, up to 5 a day. The day’s first entry earns 1, and a new friend 2.',
   'source-entry': 'First entry of the day',
   'source-walk': 'Walk, {{totals}}',
   'source-friendship': 'A new friend',
@@ -164,7 +163,6 @@ export const ko: typeof en = {
   import: 'GPX 가져오기',
   thisWeek: '이번 주',
   weekOf: '{{date}} 주',
-  history: '지난 산책',
   emptyTitle: '아직 산책 기록이 없어요',
   emptyMessage: '10분을 걸으면 발자국 하나, 1km마다 하나 더 받아요.',
   footprintsOf: '{{name}}의 발자국',
@@ -172,7 +170,7 @@ export const ko: typeof en = {
   nextMonth: '다음 달',
   noFootprints: '이번 달에는 발자국이 없어요.',
   rules:
-    '10분 이상 산책하면 1개, 1km마다 1개씩 하루 5개까지 받아요. 그날의 첫 기록으로 1개를 받아요.',
+    '10분 이상 산책하면 1개, 1km마다 1개씩 하루 5개까지 받아요. 그날의 첫 기록으로 1개, 새 친구가 생기면 2개를 받아요.',
   'source-entry': '그날의 첫 기록',
   'source-walk': '산책, {{totals}}',
   'source-friendship': '새 친구',

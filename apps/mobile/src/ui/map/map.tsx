@@ -2,14 +2,17 @@ import type { Position } from '@doglife/domain/geo/position';
 import Constants from 'expo-constants';
 import { memo } from 'react';
 import { Platform, View } from 'react-native';
-import NativeMap, { Marker, Polyline } from 'react-native-maps';
+import NativeMap, { Marker, Polygon, Polyline } from 'react-native-maps';
 import { Text } from '../text';
 import { useColours } from '../theme';
 import { RADIUS } from '../tokens';
-import { type MapProps, piecesOf, viewOf } from './shapes';
+import { type MapProps, outlinesOf, piecesOf, pinsOf, viewOf } from './shapes';
 import { Sketch } from './sketch';
 
-const coordinateOf = ({ lat, lng }: Position) => ({ latitude: lat, longitude: lng });
+const coordinateOf = ({ lat, lng }: Position) => ({
+  latitude: lat,
+  longitude: ((lng + 540) % 360) - 180,
+});
 
 /** Its key changes whenever its points do. */
 const Piece = memo(
@@ -45,7 +48,15 @@ export function RouteMap(props: MapProps) {
           {piecesOf(props.lines).map(({ key, points }) => (
             <Piece key={key} points={points} colour={accent} />
           ))}
-          {props.pins?.map(({ at, text }, index) => (
+          {outlinesOf(props).map(({ corners, text }, index) => (
+            <Polygon
+              key={index}
+              coordinates={corners.map(coordinateOf)}
+              strokeColor={`${accent}66`}
+              fillColor={`${accent}${text ? '40' : '00'}`}
+            />
+          ))}
+          {pinsOf(props).map(({ at, text }, index) => (
             <Marker key={index} coordinate={coordinateOf(at)}>
               <View
                 style={{

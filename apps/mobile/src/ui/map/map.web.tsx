@@ -5,7 +5,7 @@ import * as L from 'leaflet';
 import { useEffect, useRef, useState } from 'react';
 import { server } from '@/platform/server';
 import { useColours } from '../theme';
-import { type MapProps, piecesOf, viewOf } from './shapes';
+import { type MapProps, outlinesOf, piecesOf, pinsOf, viewOf } from './shapes';
 
 /** Leaflet takes strings as markup, so text is handed over as an element. */
 const asElement = (textContent: string) =>
@@ -66,7 +66,17 @@ export function RouteMap(props: MapProps) {
     const want = (key: string, make: () => L.Layer) => wanted.set(`${accent} ${key}`, make);
     for (const { key, points } of piecesOf(props.lines))
       want(key, () => L.polyline(points(), { color: accent, weight: 5, interactive: false }));
-    for (const { at, text } of props.pins ?? []) {
+    for (const { corners, text } of outlinesOf(props)) {
+      const style = {
+        color: accent,
+        weight: 1,
+        opacity: 0.4,
+        fillOpacity: text ? 0.25 : 0,
+        interactive: false,
+      };
+      want(JSON.stringify([corners, text]), () => L.polygon(corners, style));
+    }
+    for (const { at, text } of pinsOf(props)) {
       const html = asElement(text);
       html.style.cssText = `position:absolute;transform:translate(-50%,-50%);white-space:nowrap;padding:1px 7px;border-radius:12px;font:600 12px/18px sans-serif;background:${card};color:${ink};border:1.5px solid ${accent}`;
       want(JSON.stringify([at, text]), () =>

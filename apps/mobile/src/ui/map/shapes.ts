@@ -1,10 +1,19 @@
 import { METRES_PER_DEGREE, offsetM, type Position } from '@doglife/domain/geo/position';
 
+interface Bounds {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
+
 export interface MapProps {
   label: string;
   /** A line may grow at its end between renders. */
   lines: Position[][];
   pins?: { at: Position; text: string }[];
+  /** Rectangles in outline. Those with a text are shaded and labelled. */
+  areas?: { bounds: Bounds; text?: string }[];
   /** Keeps the map on this position, where otherwise it shows all the lines. */
   follow?: Position | null;
 }
@@ -28,9 +37,37 @@ export function piecesOf(lines: Position[][]) {
   );
 }
 
+/** Each area's corners. Past the antimeridian they go on counting, so the areas stay side by side. */
+export function outlinesOf({ areas = [] }: MapProps) {
+  const start = areas[0]?.bounds.west ?? 0;
+  return areas.map(({ bounds: { south, west, north, east }, text }) => {
+    const shift = Math.round((start - west) / 360) * 360;
+    const corners = [
+      [south, west],
+      [south, east],
+      [north, east],
+      [north, west],
+    ] as const;
+    return {
+      text,
+      corners: corners.map(([lat, lng]) => ({ lat, lng: lng + shift })),
+      centre: { lat: (south + north) / 2, lng: (west + east) / 2 + shift },
+    };
+  });
+}
+
+export const pinsOf = (props: MapProps) => [
+  ...(props.pins ?? []),
+  ...outlinesOf(props).flatMap(({ centre, text }) => (text ? [{ at: centre, text }] : [])),
+];
+
 /** The area to show, with a margin, as a centre and spans in degrees. */
-export function viewOf({ lines, follow }: MapProps) {
-  const points = follow ? [follow] : lines.flat();
+export function viewOf(props: MapProps) {
+  const { lines, follow } = props;
+  const margin = props.areas ? 1.05 : 1.3;
+  const points = follow
+    ? [follow]
+    : [...lines.flat(), ...outlinesOf(props).flatMap(({ corners }) => corners)];
   const [origin] = points;
   if (!origin) return null;
   const offsets = points.map((point) => offsetM(origin, point));
@@ -40,7 +77,7 @@ export function viewOf({ lines, follow }: MapProps) {
     ) as [number, number];
     return {
       middle: (min + max) / 2 / metresPerDegree,
-      span: Math.max((max - min) * 1.3, MIN_SPAN_M * (follow ? 3 : 1)) / metresPerDegree,
+      span: Math.max((max - min) * margin, MIN_SPAN_M * (follow ? 3 : 1)) / metresPerDegree,
     };
   };
   const north = extent('y', METRES_PER_DEGREE);

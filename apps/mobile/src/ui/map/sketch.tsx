@@ -1,9 +1,9 @@
-import { METRES_PER_DEGREE, offsetM } from '@doglife/domain/geo/position';
-import Svg, { Circle, Polyline } from 'react-native-svg';
+import { METRES_PER_DEGREE, offsetM, type Position } from '@doglife/domain/geo/position';
+import Svg, { Polygon, Polyline, Text } from 'react-native-svg';
 import { useColours } from '../theme';
-import { type MapProps, viewOf } from './shapes';
+import { type MapProps, outlinesOf, pinsOf, viewOf } from './shapes';
 
-/** The route on plain paper, for a phone that has no map. */
+/** The same shapes on plain paper, for a phone that has no map. */
 export function Sketch(props: MapProps) {
   const { accent, ink } = useColours();
   const view = viewOf(props);
@@ -11,13 +11,15 @@ export function Sketch(props: MapProps) {
   const [width, height] = [view.lngSpan * Math.cos((view.lat * Math.PI) / 180), view.latSpan].map(
     (span) => span * METRES_PER_DEGREE,
   ) as [number, number];
+  const flat = (points: Position[]) =>
+    points.map((point) => offsetM(view, point)).flatMap(({ x, y }) => [x, -y]);
   const unit = Math.max(width, height) / 100;
   return (
     <Svg width="100%" height="100%" viewBox={[-width / 2, -height / 2, width, height].join(' ')}>
       {props.lines.map((line, index) => (
         <Polyline
           key={index}
-          points={line.map((point) => offsetM(view, point)).flatMap(({ x, y }) => [x, -y])}
+          points={flat(line)}
           fill="none"
           stroke={accent}
           strokeWidth={unit * 1.5}
@@ -25,14 +27,27 @@ export function Sketch(props: MapProps) {
           strokeLinejoin="round"
         />
       ))}
-      {props.pins?.map(({ at }, index) => (
-        <Circle
+      {outlinesOf(props).map(({ corners, text }, index) => (
+        <Polygon
           key={index}
-          cx={offsetM(view, at).x}
-          cy={-offsetM(view, at).y}
-          r={unit * 2}
-          fill={ink}
+          points={flat(corners)}
+          stroke={accent}
+          strokeWidth={unit / 4}
+          fill={accent}
+          fillOpacity={text ? 0.25 : 0}
         />
+      ))}
+      {pinsOf(props).map(({ at, text }, index) => (
+        <Text
+          key={index}
+          x={offsetM(view, at).x}
+          y={-offsetM(view, at).y}
+          fontSize={unit * 4}
+          textAnchor="middle"
+          fill={ink}
+        >
+          {text}
+        </Text>
       ))}
     </Svg>
   );

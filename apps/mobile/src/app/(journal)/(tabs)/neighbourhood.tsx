@@ -1,0 +1,1 @@
+export { NeighbourhoodTab as default } from '@/features/neighbours/neighbourhood-tab';

@@ -1,0 +1,1 @@
+export { HelloScreen as default } from '@/features/friends/hello-screen';

@@ -1,0 +1,52 @@
+import { listBlocks, unblockOwner } from '@doglife/domain/api/friends';
+import { useTranslation } from 'react-i18next';
+import { RemoteList, StaleNotice } from '@/features/shell/remote-list';
+import { useJournal } from '@/session/journal-provider';
+import { useRemote } from '@/session/remote';
+import { useAction } from '@/session/use-action';
+import { Button } from '@/ui/button';
+import { ListRow } from '@/ui/list-row';
+import { ErrorBanner } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+export function BlockedScreen() {
+  const { t } = useTranslation();
+  const journal = useJournal();
+  const action = useAction();
+  const remote = useRemote(['blocks'], ({ api }) => api.call(listBlocks, {}));
+  const unblock = (id: string) =>
+    action.run(
+      () => journal.api.call(unblockOwner, { id }),
+      () => journal.announce('blocks'),
+    );
+  return (
+    <Screen
+      hasList
+      title={t('neighbours.blocked')}
+      notice={action.error ? <ErrorBanner text={action.error} /> : <StaleNotice remote={remote} />}
+    >
+      <RemoteList
+        remote={remote}
+        items={remote.data?.blocks}
+        empty={
+          <Text colour="inkSoft" centred>
+            {t('neighbours.noBlocks')}
+          </Text>
+        }
+        renderItem={({ item }) => (
+          <ListRow
+            title={t('neighbours.blockedOwner', { name: item.dogName })}
+            trailing={
+              <Button
+                look="secondary"
+                label={t('neighbours.unblock')}
+                onPress={() => unblock(item.id)}
+              />
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import type { DogCard } from '@doglife/domain/api/neighbours';
+import { dateParts } from '@doglife/domain/local-date';
+import type { DogFields } from '@doglife/domain/records/dog';
+import { type Db, inParts } from '../db/db';
+import { FIRST_IN_PULL } from '../sync/pull-order';
+
+export interface StoredDog extends DogFields {
+  id: string;
+  householdId: string;
+  keeperId: string;
+}
+
+/** Dogs that exist, with their keepers. Narrow it, then pass each row to `storedDogOf`. */
+export const selectDogs = (db: Db) =>
+  db
+    .selectFrom('records')
+    .innerJoin('households', 'households.id', 'records.household_id')
+    .select([
+      'records.id',
+      'records.household_id as householdId',
+      'households.keeper_id as keeperId',
+      'records.fields',
+    ])
+    .where('records.pull_order', '>=', FIRST_IN_PULL)
+    .where('records.kind', '=', 'dog');
+
+export function storedDogOf({
+  id,
+  householdId,
+  keeperId,
+  fields,
+}: Pick<StoredDog, 'id' | 'householdId' | 'keeperId'> & { fields: string | null }): StoredDog {
+  return { ...(JSON.parse(fields ?? '') as DogFields), id, householdId, keeperId };
+}
+
+export async function readDogs(db: Db, ids: Iterable<string>): Promise<Map<string, StoredDog>> {
+  const dogs = new Map<string, StoredDog>();
+  for (const part of inParts(new Set(ids))) {
+    for (const row of await selectDogs(db).where('records.id', 'in', part).execute())
+      dogs.set(row.id, storedDogOf(row));
+  }
+  return dogs;
+}
+
+export const readDog = async (db: Db, id: string): Promise<StoredDog | undefined> =>
+  (await readDogs(db, [id])).get(id);
+
+/** Built field by field, so that a new field of a dog is never shown by accident. */
+export function cardOf(
+  { id, name, breed, breedName, photo, birthDate }: StoredDog,
+  now: number,
+): DogCard {
+  const [born, today] = [birthDate && dateParts(birthDate), new Date(now)];
+  const ageMonths = born
+    ? Math.max(0, (today.getUTCFullYear() - born.year) * 12 + today.getUTCMonth() + 1 - born.month)
+    : null;
+  return { id, name, breed, breedName, photo, ageMonths };
+}

@@ -1,0 +1,77 @@
+import type { EntryPage, SharedEntry } from '@doglife/domain/api/neighbours';
+import type { EntryFields } from '@doglife/domain/records/entry';
+import { sql } from 'kysely';
+import type { Services } from '../services';
+import { FIRST_IN_PULL } from '../sync/pull-order';
+import { cardOf, readDogs, type StoredDog } from './dogs';
+import { maySeeEntry, reachOf, type Sight } from './sight';
+
+const PAGE = 20;
+
+/** The entries that reach the viewer through these dogs, newest first. */
+export async function listSharedEntries(
+  { db, now }: Services,
+  sight: Sight,
+  through: StoredDog[],
+  beforeId?: string | null,
+): Promise<EntryPage> {
+  const last = beforeId
+    ? await db
+        .selectFrom('records')
+        .select('pull_order')
+        .where('id', '=', beforeId)
+        .executeTakeFirst()
+    : null;
+  const newest = new Map<string, string>();
+  // A page from each dog's own index, so the cost follows the number of dogs and not their years.
+  for (const dog of through) {
+    const reach = reachOf(sight, dog);
+    if (!reach) continue;
+    const links = await db
+      .selectFrom('record_dogs')
+      .select(['record_id', 'pull_order'])
+      .where('dog_id', '=', dog.id)
+      .where(
+        reach === 'public' ? sql<boolean>`audience = 'public'` : sql<boolean>`audience IS NOT NULL`,
+      )
+      .where('pull_order', '<', last?.pull_order ?? FIRST_IN_PULL)
+      .orderBy('pull_order', 'desc')
+      .limit(PAGE + 1)
+      .execute();
+    for (const link of links) newest.set(link.record_id, link.pull_order);
+  }
+  const ids = [...newest]
+    .sort(([, a], [, b]) => (a < b ? 1 : -1))
+    .slice(0, PAGE)
+    .map(([id]) => id);
+  if (ids.length === 0) return { entries: [], next: null };
+
+  const rows = await db
+    .selectFrom('records')
+    .select(['id', 'author_id', 'fields'])
+    .where('id', 'in', ids)
+    .orderBy('pull_order', 'desc')
+    .execute();
+  const found = rows.flatMap(({ id, author_id: authorId, fields }) =>
+    fields ? [{ ...(JSON.parse(fields) as EntryFields), id, authorId }] : [],
+  );
+  const known = await readDogs(
+    db,
+    found.flatMap(({ dogIds }) => dogIds),
+  );
+  const entries = found.flatMap((entry): SharedEntry[] => {
+    const dogs = entry.dogIds.flatMap((id) => known.get(id) ?? []);
+    if (!maySeeEntry(sight, entry, dogs)) return [];
+    const { id, date, text, photos } = entry;
+    return [
+      {
+        id,
+        date,
+        text,
+        photos,
+        dogs: dogs.filter((dog) => reachOf(sight, dog)).map((dog) => cardOf(dog, now())),
+      },
+    ];
+  });
+  return { entries, next: newest.size > PAGE ? (ids.at(-1) ?? null) : null };
+}

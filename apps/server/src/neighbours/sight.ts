@@ -1,0 +1,75 @@
+import type { Db } from '../db/db';
+import type { SideRow } from '../friends/tables';
+import type { StoredDog } from './dogs';
+
+/** A viewer's ties to other owners and dogs, read afresh for each request. */
+export interface Sight {
+  householdIds: Set<string>;
+  friendDogIds: Set<string>;
+  /** Friends, and dogs with an open request either way. */
+  knownDogIds: Set<string>;
+  /** Blocked by the viewer, or blocking them. */
+  blockedIds: Set<string>;
+}
+
+export const STRANGER: Sight = {
+  householdIds: new Set(),
+  friendDogIds: new Set(),
+  knownDogIds: new Set(),
+  blockedIds: new Set(),
+};
+
+export async function sightOf(db: Db, userId: string): Promise<Sight> {
+  const sides = await db
+    .selectFrom('members')
+    .leftJoin('friendships', 'friendships.household_id', 'members.household_id')
+    .select(['members.household_id', 'other_dog_id', 'state'])
+    .where('members.user_id', '=', userId)
+    .execute();
+  const blocks = await db
+    .selectFrom('blocks')
+    .select('blocked_id as id')
+    .where('blocker_id', '=', userId)
+    .unionAll(db.selectFrom('blocks').select('blocker_id as id').where('blocked_id', '=', userId))
+    .execute();
+  const dogsThatAre = (...states: (SideRow['state'] | null)[]) =>
+    new Set(
+      sides.flatMap((side) => (states.includes(side.state) ? (side.other_dog_id ?? []) : [])),
+    );
+  return {
+    householdIds: new Set(sides.map((side) => side.household_id)),
+    friendDogIds: dogsThatAre('accepted'),
+    knownDogIds: dogsThatAre('accepted', 'sent', 'received'),
+    blockedIds: new Set(blocks.map(({ id }) => id)),
+  };
+}
+
+const isShutOff = (sight: Sight, dog: StoredDog) =>
+  dog.visibility === 'private' || sight.blockedIds.has(dog.keeperId);
+
+/** Which of a dog's entries reach the viewer through it: those for friends too, public ones, or none. */
+export function reachOf(sight: Sight, dog: StoredDog): 'friends' | 'public' | null {
+  if (sight.householdIds.has(dog.householdId)) return 'friends';
+  if (isShutOff(sight, dog)) return null;
+  if (sight.friendDogIds.has(dog.id)) return 'friends';
+  return dog.visibility === 'public' ? 'public' : null;
+}
+
+/** A request or a hello also shows a friends-only dog's card, or nobody could answer it. */
+export function maySeeCard(sight: Sight, dog: StoredDog, hasHello = false): boolean {
+  return (
+    !!reachOf(sight, dog) || (!isShutOff(sight, dog) && (hasHello || sight.knownDogIds.has(dog.id)))
+  );
+}
+
+/** The stricter of dog and entry applies. `dogs` are the entry's. */
+export function maySeeEntry(
+  sight: Sight,
+  entry: { authorId: string; visibility: unknown },
+  dogs: StoredDog[],
+): boolean {
+  if (sight.blockedIds.has(entry.authorId)) return false;
+  const reaches = dogs.map((dog) => reachOf(sight, dog));
+  if (entry.visibility === 'public') return reaches.some(Boolean);
+  return entry.visibility === 'friends' && reaches.includes('friends');
+}

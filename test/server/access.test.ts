@@ -1,0 +1,278 @@
+import { randomUUID } from 'node:crypto';
+import { listAlerts, markAlertsRead, registerPushToken } from '@doglife/domain/api/alerts';
+import { refreshSession, requestCode, signOut, verifyCode } from '@doglife/domain/api/auth';
+import * as friends from '@doglife/domain/api/friends';
+import * as neighbours from '@doglife/domain/api/neighbours';
+import { getPhoto, uploadPhoto } from '@doglife/domain/api/photos';
+import { appSettings, health, openApi } from '@doglife/domain/api/server';
+import { events, sync } from '@doglife/domain/api/sync';
+import { pathOf } from '@doglife/journal/api/transport';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { ROUTES } from '../../apps/server/src/http/routes';
+import { change, creation, ownerWithDog, syncAs } from '../support/requests';
+import { startServer } from '../support/server';
+import { act, befriend, today, withPhoto } from '../support/social';
+
+const HOME = ['owner', 'member'];
+const FRIENDLY = [...HOME, 'friend'];
+const UNBLOCKED = [...FRIENDLY, 'formerFriend', 'stranger', 'moderator'];
+const SIGNED_IN = [...UNBLOCKED, 'blocked'];
+const EVERYONE = [...SIGNED_IN, 'signedOut'];
+const CELL = 'wydm9q';
+
+let server;
+const world = { people: {}, dogs: {}, holders: {} };
+
+beforeAll(async () => {
+  server = await startServer();
+  const { people, dogs, holders } = world;
+  for (const name of SIGNED_IN) people[name] = await ownerWithDog(server);
+  const { owner } = people;
+  for (const visibility of ['public', 'friends', 'private']) {
+    const fields = {
+      name: `${visibility}-dog`,
+      visibility,
+      birthDate: '2020-03-14',
+      weightKg: 7.654,
+    };
+    dogs[visibility] = holders[fields.name] = await withPhoto(owner, (photo) =>
+      creation(owner, 'dog', { ...fields, photo }),
+    );
+  }
+  const entry = async (text, visibility, ...onDogs) => {
+    const dogIds = onDogs.map((dog) => dogs[dog].recordId);
+    holders[text] = await withPhoto(owner, (photo) =>
+      owner.entry({ text, visibility, dogIds, photos: [photo], otherTexts: ['other-version'] }),
+    );
+  };
+  await entry('public-entry', 'public', 'public', 'friends', 'private');
+  await entry('friends-entry', 'friends', 'public');
+  await entry('household-entry', 'household', 'public');
+  await entry('entry-of-quiet-dog', 'public', 'friends');
+  await entry('entry-of-hidden-dog', 'public', 'private');
+  const walk = {
+    dogIds: [dogs.public.recordId],
+    date: today(),
+    at: 1,
+    endedAt: 2,
+    activeSeconds: 1,
+    sniffSeconds: 0,
+    distanceM: 1,
+    outingId: randomUUID(),
+    otherTexts: [],
+  };
+  holders['walk-note'] = await withPhoto(owner, (photo) =>
+    creation(owner, 'walk', { ...walk, text: 'walk-note', photos: [photo] }),
+  );
+
+  const as = (visibility) => ({ ...owner, dog: dogs[visibility] });
+  for (const name of ['friend', 'formerFriend', 'blocked']) {
+    await befriend(as('public'), people[name]);
+    await befriend(as('friends'), people[name]);
+  }
+  for (const visibility of ['public', 'friends'])
+    await act(people.formerFriend, 'remove', as(visibility));
+  await owner.api.call(friends.blockOwner, { dogId: people.blocked.dog.recordId });
+  await owner.api.call(neighbours.reportPresence, { cell: CELL, join: true });
+  // No route grants these two yet.
+  const { db } = server.services;
+  await db
+    .insertInto('members')
+    .values({ household_id: owner.account.householdId, user_id: people.member.account.id })
+    .execute();
+  await db
+    .updateTable('users')
+    .set({ role: 'moderator' })
+    .where('id', '=', people.moderator.account.id)
+    .execute();
+  world.blockId = (await owner.api.call(friends.listBlocks, {})).value.blocks[0].id;
+  world.alertId = (await owner.api.call(listAlerts, {})).value.alerts[0].id;
+});
+afterAll(() => server.close());
+
+/** Who may ever be given each of these words, and the photo that goes with it. */
+const AUDIENCE = {
+  'public-dog': UNBLOCKED,
+  'friends-dog': FRIENDLY,
+  'private-dog': HOME,
+  'public-entry': UNBLOCKED,
+  'friends-entry': FRIENDLY,
+  'household-entry': HOME,
+  'entry-of-quiet-dog': FRIENDLY,
+  'entry-of-hidden-dog': HOME,
+  'walk-note': HOME,
+};
+
+/** What an answer must not contain, for this viewer. */
+function secretsFrom(viewer) {
+  const { account } = world.people.owner;
+  const hidden = Object.keys(AUDIENCE).filter((words) => !AUDIENCE[words].includes(viewer));
+  return [
+    ...hidden.flatMap((words) => [
+      `"${words}"`,
+      world.holders[words].photoId,
+      world.holders[words].recordId,
+    ]),
+    ...(HOME.includes(viewer)
+      ? []
+      : [account.id, account.householdId, '2020-03-14', '7.654', 'other-version']),
+    ...(viewer === 'owner' ? [] : [account.email, world.blockId, world.alertId]),
+  ];
+}
+
+const dogId = (visibility) => world.dogs[visibility].recordId;
+const open = (endpoint, input = () => ({})) => ({ endpoint, input, allowed: EVERYONE });
+const own = (endpoint, input = () => ({}), shows = {}) => ({
+  endpoint,
+  input,
+  allowed: SIGNED_IN,
+  shows,
+});
+
+/** `allowed` get 200, and the others a refusal. `shows` is what an answer must contain, and for whom. */
+const TABLE = [
+  open(health),
+  open(openApi),
+  open(appSettings),
+  open(requestCode, () => ({ email: 'someone@example.com' })),
+  {
+    endpoint: verifyCode,
+    input: () => ({ email: world.people.owner.account.email, code: '000000' }),
+    allowed: [],
+  },
+  { endpoint: refreshSession, input: () => ({}), allowed: [] },
+  own(events),
+  own(
+    sync,
+    () => ({ mutations: [], cursors: { [world.people.owner.account.householdId]: '0..0.' } }),
+    { 'walk-note': HOME, 'private-dog': HOME },
+  ),
+  {
+    endpoint: uploadPhoto,
+    input: () => ({ id: world.holders['public-entry'].photoId }),
+    allowed: ['owner'],
+  },
+  ...Object.entries(AUDIENCE).flatMap(([words, allowed]) =>
+    ['small', 'medium', 'full'].map((size) => ({
+      endpoint: getPhoto,
+      about: `${words} ${size}`,
+      input: () => ({ id: world.holders[words].photoId, size }),
+      allowed,
+      refusal: 404,
+    })),
+  ),
+  own(neighbours.searchNeighbourhood, () => ({ cell: CELL }), {
+    'public-dog': ['friend', 'formerFriend', 'stranger', 'moderator'],
+  }),
+  own(neighbours.reportPresence, () => ({ cell: CELL })),
+  ...['public', 'friends', 'private'].flatMap((kind) => [
+    {
+      endpoint: neighbours.getDogCard,
+      about: kind,
+      input: () => ({ id: dogId(kind) }),
+      allowed: AUDIENCE[`${kind}-dog`],
+      refusal: 404,
+    },
+    {
+      endpoint: neighbours.getDogCard,
+      about: `${kind} as a stranger`,
+      input: () => ({ id: dogId(kind), asStranger: true }),
+      allowed: kind === 'public' ? UNBLOCKED : [],
+    },
+    {
+      ...own(neighbours.listDogEntries, () => ({ id: dogId(kind) }), {
+        'public-entry': AUDIENCE[`${kind}-dog`],
+        'friends-entry': kind === 'public' ? FRIENDLY : [],
+      }),
+      about: kind,
+    },
+  ]),
+  own(friends.listFriendDogs, undefined, { 'friends-dog': ['friend'] }),
+  own(friends.listFriendEntries, undefined, {
+    'friends-entry': ['friend'],
+    'entry-of-quiet-dog': ['friend'],
+  }),
+  { endpoint: friends.createHello, input: () => ({ id: dogId('public') }), allowed: ['owner'] },
+  {
+    endpoint: friends.changeFriendship,
+    input: () => ({
+      action: 'cancel',
+      dogId: dogId('public'),
+      otherDogId: randomUUID(),
+      date: today(),
+    }),
+    allowed: ['owner'],
+  },
+  // Whoever is blocked already is told nothing new.
+  {
+    endpoint: friends.blockOwner,
+    input: () => ({ dogId: dogId('private') }),
+    allowed: ['blocked'],
+  },
+  own(friends.listBlocks),
+  own(listAlerts, undefined, { 'public-dog': ['friend'] }),
+  own(markAlertsRead, () => ({ ids: [randomUUID()] })),
+  own(registerPushToken, () => ({ token: `ExpoPushToken[${randomUUID()}]`, language: 'en' })),
+  own(friends.unblockOwner, () => ({ id: randomUUID() })),
+];
+
+async function ask(viewer, endpoint, input) {
+  const tokens = await world.people[viewer]?.store.read();
+  const headers = tokens ? { authorization: `Bearer ${tokens.accessToken}` } : {};
+  const response = await fetch(server.url + pathOf(endpoint, input), {
+    method: endpoint.method,
+    headers,
+    body: endpoint.method === 'GET' ? undefined : JSON.stringify(input),
+  });
+  const isStream = endpoint === events && response.ok;
+  const body = isStream
+    ? Buffer.from((await response.body.getReader().read()).value).toString()
+    : await response.text();
+  return { status: response.status, body };
+}
+
+test('every route is in the table', () => {
+  const covered = new Set([...TABLE.map(({ endpoint }) => endpoint), signOut]);
+  expect(
+    ROUTES.map(({ endpoint }) => endpoint).filter((endpoint) => !covered.has(endpoint)),
+  ).toEqual([]);
+});
+
+test.each(TABLE.map((row) => [row.endpoint.method, row.endpoint.path, row.about ?? '', row]))(
+  '%s %s %s',
+  async (_method, _path, _about, row) => {
+    for (const viewer of EVERYONE) {
+      const { status, body } = await ask(viewer, row.endpoint, row.input());
+      if (row.allowed.includes(viewer)) expect(status, viewer).toBe(200);
+      else if (viewer === 'signedOut' && row.endpoint.access !== 'anyone') expect(status).toBe(401);
+      else expect(row.refusal ? [row.refusal] : [400, 401, 404, 410], viewer).toContain(status);
+      expect(
+        secretsFrom(viewer).filter((secret) => body.includes(secret)),
+        viewer,
+      ).toEqual([]);
+      for (const [words, viewers] of Object.entries(row.shows ?? {}))
+        expect(body.includes(`"${words}"`), `${viewer} ${words}`).toBe(viewers.includes(viewer));
+    }
+  },
+);
+
+test("nobody else's call changes the owner's records, blocks, alerts or sign-in", async () => {
+  const { owner } = world.people;
+  const state = async () =>
+    JSON.stringify([
+      (await syncAs(owner)).rows,
+      await owner.api.call(friends.listBlocks, {}),
+      await owner.api.call(listAlerts, {}),
+    ]);
+  const before = await state();
+  for (const viewer of EVERYONE.filter((name) => name !== 'owner')) {
+    await ask(viewer, sync, {
+      mutations: Object.values(world.holders).map((record) => change(record, { op: 'delete' })),
+      cursors: {},
+    });
+    await ask(viewer, friends.unblockOwner, { id: world.blockId });
+    await ask(viewer, markAlertsRead, { ids: [world.alertId] });
+    expect((await ask(viewer, signOut, {})).status).toBe(200);
+  }
+  expect(await state()).toBe(before);
+});
