@@ -32,7 +32,7 @@ test("a request and its acceptance are pushed once, in each phone's language, an
   await expect.poll(b.received, { timeout: 20_000 }).toMatchObject([
     {
       body: '"$&<b>%s wants to be friends with Bori.',
-      data: { type: 'request', dogId: a.dog.recordId },
+      data: { type: 'request', id: a.dog.recordId },
     },
   ]);
   await act(b, 'accept', a);

@@ -1,6 +1,8 @@
 import { resolve } from 'node:path';
 import { fail, ok, type Result } from '@doglife/domain/result';
 import * as v from 'valibot';
+import { existsSync, readFileSync } from 'node:fs';
+import { foldForSearch } from '@doglife/domain/text';
 
 const address = (pattern: RegExp, remedy: string) =>
   v.optional(v.pipe(v.string(), v.regex(pattern, remedy)));
@@ -33,6 +35,20 @@ const Settings = v.pipe(
       v.pipe(v.string(), v.minLength(32, 'Use 32 random characters or more.')),
     ),
     DOGLIFE_CODES_PER_CLIENT_HOUR: count(100, 1_000_000),
+    DOGLIFE_CONTACT: v.optional(v.string()),
+    DOGLIFE_WORD_LIST: v.pipe(
+      v.optional(v.string(), ''),
+      v.check(
+        (path) => !path || existsSync(path),
+        'Name a text file with a word or phrase on each line.',
+      ),
+      v.transform((path) =>
+        (path ? new TextDecoder().decode(readFileSync(path)) : '')
+          .split(/[\r\n]/)
+          .map((line) => foldForSearch(line).trim())
+          .filter(Boolean),
+      ),
+    ),
     EXPO_ACCESS_TOKEN: v.optional(v.string()),
     DATABASE_URL: address(/^postgres(ql)?:\/\//, 'Write it as postgres://USER:PASSWORD@HOST/NAME.'),
     SMTP_URL: address(/^smtps?:\/\//, 'Write it as smtps://USER:PASSWORD@HOST:465.'),

@@ -1,31 +1,97 @@
 import { fileURLToPath } from 'node:url';
+import { fail, ok, type Result } from '@doglife/domain/result';
 import { program } from 'commander';
-import { readConfig } from './config';
+import { setSuspended } from './accounts/standing';
+import { type Config, readConfig } from './config';
+import { importPlaces } from './places/import';
 import { serve } from './serve';
+import { openServices, type Services } from './services';
 
-program.name('doglife').description("The server of a dog owner's journal");
+const surroundings = { now: Date.now, print: console.log };
+
+function settings(): Config {
+  const config = readConfig({
+    DOGLIFE_WEB_DIR: fileURLToPath(new URL('web', import.meta.url)),
+    ...process.env,
+  });
+  return config.ok ? config.value : program.error(config.problem);
+}
+
+function stopWith(error: NodeJS.ErrnoException): never {
+  if (error.code === 'EADDRINUSE')
+    program.error('PORT: it is in use. Stop what uses it, or choose another.');
+  return program.error(
+    [error.message, (error.cause as Error | undefined)?.message].filter(Boolean).join('\n'),
+  );
+}
+
+/** Runs a task on the server's data, which may be serving meanwhile, and prints what it says. */
+async function onData(task: (services: Services) => Promise<Result<string[], string>>) {
+  const services = await openServices(settings(), surroundings).catch(stopWith);
+  const result = await task(services).finally(() => services.db.destroy());
+  if (result.ok) console.log(result.value.join('\n'));
+  else program.error(result.problem);
+}
+
+const onAccount =
+  (done: string, change: (services: Services, userId: string) => Promise<unknown>) =>
+  (address: string) =>
+    onData(async (services) => {
+      const email = address.trim().toLowerCase();
+      const user = await services.db
+        .selectFrom('users')
+        .select('id')
+        .where('email', '=', email)
+        .executeTakeFirst();
+      if (!user) return fail(`No account has the address ${email}. It must sign in once first.`);
+      await change(services, user.id);
+      return ok([`${email} ${done}.`]);
+    });
+
+const setRole =
+  (role: 'owner' | 'moderator') =>
+  ({ db }: Services, id: string) =>
+    db.updateTable('users').set({ role }).where('id', '=', id).execute();
+
+program
+  .name('doglife')
+  .description("The server of a dog owner's journal. docs/server.md lists its settings.");
 
 program
   .command('serve')
-  .description('run the API and the browser app; docs/server.md lists the settings')
+  .description('run the API and the browser app')
   .action(async () => {
-    const builtApp = fileURLToPath(new URL('web', import.meta.url));
-    const config = readConfig({ DOGLIFE_WEB_DIR: builtApp, ...process.env });
-    if (!config.ok) return program.error(config.problem);
-
-    const server = await serve(config.value, { now: Date.now, print: console.log }).catch(
-      (error: NodeJS.ErrnoException) =>
-        program.error(
-          error.code === 'EADDRINUSE'
-            ? `PORT: ${config.value.PORT} is in use. Stop what uses it, or choose another.`
-            : [error.message, (error.cause as Error | undefined)?.message]
-                .filter(Boolean)
-                .join('\n'),
-        ),
-    );
+    const config = settings();
+    const server = await serve(config, surroundings).catch(stopWith);
     console.log(`Dog Life is running at ${server.url}`);
-    if (!config.value.SMTP_URL) console.log('No SMTP_URL is set, so sign-in codes appear here.');
+    if (!config.SMTP_URL) console.log('No SMTP_URL is set, so sign-in codes appear here.');
     for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
   });
+
+const moderator = program.command('moderator').description('grant or take back the moderator role');
+moderator
+  .command('add <address>')
+  .description('make an account a moderator')
+  .action(onAccount('is a moderator', setRole('moderator')));
+moderator
+  .command('remove <address>')
+  .description('make it an owner again')
+  .action(onAccount('is no moderator', setRole('owner')));
+
+program
+  .command('suspend <address>')
+  .description('sign an account out and keep it out')
+  .action(onAccount('is suspended', (services, id) => setSuspended(services, id, true)));
+program
+  .command('unsuspend <address>')
+  .description('let it sign in again')
+  .action(onAccount('may sign in', (services, id) => setSuspended(services, id, false)));
+
+program
+  .command('places')
+  .description('manage dog-friendly places')
+  .command('import <file>')
+  .description('add the places of a CSV or GeoJSON file that are not there yet')
+  .action((file: string) => onData((services) => importPlaces(services, file)));
 
 await program.parseAsync();

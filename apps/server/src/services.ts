@@ -10,6 +10,7 @@ import { migrate } from './db/migrate';
 import { createLimits } from './http/rate-limit';
 import { createMailer, type Mailer } from './mail/mailer';
 import { folderStore, type PhotoStore } from './photos/store';
+import { addStarterPlaces } from './places/load';
 
 export interface Services {
   config: Config;
@@ -19,7 +20,7 @@ export interface Services {
   mailer: Mailer;
   photos: PhotoStore;
   limits: ReturnType<typeof createLimits>;
-  /** Emits a household's id after each commit to it, a sign-in's id when it ends, and `push`. */
+  /** Emits a household's id after each commit to it, a sign-in's id when it ends, a user's id for a comment, and `push`. */
   wakeups: EventEmitter;
   now: () => number;
 }
@@ -41,6 +42,7 @@ export async function openServices(
       )
     : openSqlite(join(config.DOGLIFE_DATA_DIR, 'doglife.sqlite'));
   await migrate(db);
+  await addStarterPlaces(db, now());
   return {
     config,
     db,

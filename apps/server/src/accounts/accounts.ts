@@ -29,6 +29,8 @@ export async function findOrCreateUser(tx: Db, email: string, now: number): Prom
     nickname: null,
     role: 'owner',
     show_in_neighbourhood: 0,
+    accepted_rules: 0,
+    suspended: 0,
     household_id: await createHousehold(tx, id),
     created_at: now,
   };

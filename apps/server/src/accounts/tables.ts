@@ -4,6 +4,8 @@ export interface UserRow {
   nickname: string | null;
   role: 'owner' | 'moderator';
   show_in_neighbourhood: number;
+  accepted_rules: number;
+  suspended: number;
   household_id: string;
   created_at: number;
 }
@@ -15,6 +17,7 @@ export interface AccountTables {
 export const ACCOUNT_TABLES = [
   `CREATE TABLE users (
     id text PRIMARY KEY, email text NOT NULL UNIQUE, nickname text, role text NOT NULL,
-    show_in_neighbourhood integer NOT NULL, household_id text NOT NULL, created_at bigint NOT NULL
+    show_in_neighbourhood integer NOT NULL, accepted_rules integer NOT NULL,
+    suspended integer NOT NULL, household_id text NOT NULL, created_at bigint NOT NULL
   )`,
 ];

@@ -5,56 +5,95 @@ import type { Db } from '../db/db';
 import { cardOf, readDogs, type StoredDog } from '../neighbours/dogs';
 import { maySeeCard, sightOf } from '../neighbours/sight';
 import type { Services } from '../services';
+import { selectSeen, shownAs } from '../community/read';
+import type { AlertTables } from './tables';
 
-const WORDS = {
-  en: {
-    request: (from: string, to: string) => `${from} wants to be friends with ${to}.`,
-    accepted: (from: string, to: string) => `${from} and ${to} are now friends.`,
-  },
-  ko: {
-    request: (from: string, to: string) => `${from}에게서 ${to}에게 친구 요청이 왔어요.`,
-    accepted: (from: string, to: string) => `${from}, ${to} 둘이 친구가 되었어요.`,
-  },
-};
+type Words = Record<'en' | 'ko', string>;
+type NewAlert = Pick<
+  AlertTables['alerts'],
+  'user_id' | 'type' | 'subject_id' | 'source_id' | 'created_at'
+>;
 
-/** Tells a dog's keeper, and queues the pushes in the same transaction, so that none is lost. */
-export async function raiseAlert(
-  tx: Db,
-  { type, from, to, at }: { type: Alert['type']; from: StoredDog; to: StoredDog; at: number },
-): Promise<void> {
+/** Queues the pushes in the same transaction as the alert, so that none is lost. */
+async function raise(tx: Db, alert: NewAlert, words: Words, data: AlertTarget) {
   const id = randomUUID();
   await tx
     .insertInto('alerts')
-    .values({
-      id,
-      user_id: to.keeperId,
-      type,
-      own_dog_id: to.id,
-      dog_id: from.id,
-      created_at: at,
-      is_read: 0,
-    })
+    .values({ ...alert, id, is_read: 0 })
     .execute();
   const devices = await tx
     .selectFrom('sign_ins')
     .innerJoin('push_tokens', 'push_tokens.sign_in_id', 'sign_ins.id')
     .select(['token', 'language'])
-    .where('user_id', '=', to.keeperId)
+    .where('user_id', '=', alert.user_id)
     .execute();
-  const data: AlertTarget = { type, dogId: from.id };
   for (const { token, language } of devices) {
-    const message = JSON.stringify({
-      body: WORDS[language][type](from.name, to.name),
-      data,
-      sound: 'default',
-    });
+    const message = JSON.stringify({ body: words[language], data, sound: 'default' });
     await tx
       .insertInto('push_queue')
-      .values({ id: randomUUID(), alert_id: id, token, message, attempts: 0, due_at: at })
+      .values({
+        id: randomUUID(),
+        alert_id: id,
+        token,
+        message,
+        attempts: 0,
+        due_at: alert.created_at,
+      })
       .execute();
   }
 }
 
+export function raiseFriendAlert(
+  tx: Db,
+  {
+    type,
+    from,
+    to,
+    at,
+  }: { type: 'request' | 'accepted'; from: StoredDog; to: StoredDog; at: number },
+): Promise<void> {
+  const words = {
+    request: {
+      en: `${from.name} wants to be friends with ${to.name}.`,
+      ko: `${from.name}에게서 ${to.name}에게 친구 요청이 왔어요.`,
+    },
+    accepted: {
+      en: `${from.name} and ${to.name} are now friends.`,
+      ko: `${from.name}, ${to.name} 둘이 친구가 되었어요.`,
+    },
+  };
+  return raise(
+    tx,
+    { user_id: to.keeperId, type, subject_id: to.id, source_id: from.id, created_at: at },
+    words[type],
+    { type, id: from.id },
+  );
+}
+
+/** The push leaves the comment's words out, since it cannot be taken back if they are hidden. */
+export function raiseCommentAlert(
+  tx: Db,
+  {
+    userId,
+    postId,
+    commentId,
+    nickname,
+    at,
+  }: { userId: string; postId: string; commentId: string; nickname: string; at: number },
+): Promise<void> {
+  const words = {
+    en: `${nickname} commented on your post.`,
+    ko: `${nickname}님이 내 글에 댓글을 남겼어요.`,
+  };
+  return raise(
+    tx,
+    { user_id: userId, type: 'comment', subject_id: postId, source_id: commentId, created_at: at },
+    words,
+    { type: 'comment', id: postId },
+  );
+}
+
+/** An alert is listed only while the viewer may see what it tells of. */
 export async function alertsOf({ db, now }: Services, viewer: Viewer): Promise<Alert[]> {
   const rows = await db
     .selectFrom('alerts')
@@ -64,17 +103,18 @@ export async function alertsOf({ db, now }: Services, viewer: Viewer): Promise<A
     .limit(MAX_ALERTS)
     .execute();
   if (rows.length === 0) return [];
-  const [sight, dogs] = [
-    await sightOf(db, viewer.id),
-    await readDogs(
-      db,
-      rows.map((row) => row.dog_id),
-    ),
-  ];
-  return rows.flatMap(({ id, type, own_dog_id: ownDogId, created_at: at, ...row }) => {
-    const dog = dogs.get(row.dog_id);
-    return dog && maySeeCard(sight, dog)
-      ? [{ id, type, ownDogId, at, dog: cardOf(dog, now()), isRead: row.is_read === 1 }]
-      : [];
+  const sourceIds = rows.map((row) => row.source_id);
+  const [sight, dogs] = [await sightOf(db, viewer.id), await readDogs(db, sourceIds)];
+  const comments = await selectSeen(db, viewer).where('c.id', 'in', sourceIds).execute();
+  return rows.flatMap(({ id, type, subject_id, source_id, created_at: at, is_read }): Alert[] => {
+    const alert = { id, at, isRead: is_read === 1 };
+    const [dog, comment] = [dogs.get(source_id), comments.find((row) => row.id === source_id)];
+    if (type !== 'comment')
+      return dog && maySeeCard(sight, dog)
+        ? [{ ...alert, type, ownDogId: subject_id, dog: cardOf(dog, now()) }]
+        : [];
+    if (!comment) return [];
+    const { nickname, body } = shownAs<{ body: string }>(comment, viewer);
+    return [{ ...alert, type, postId: subject_id, nickname: nickname ?? '', body }];
   });
 }

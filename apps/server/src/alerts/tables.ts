@@ -13,12 +13,13 @@ export interface PushRow {
 }
 
 export interface AlertTables {
+  /** The subject is the user's own dog or post; the source is the other dog, or the comment. */
   alerts: {
     id: string;
     user_id: string;
     type: Alert['type'];
-    own_dog_id: string;
-    dog_id: string;
+    subject_id: string;
+    source_id: string;
     created_at: number;
     is_read: number;
   };
@@ -29,11 +30,11 @@ export interface AlertTables {
 /** A push that is still queued goes with its alert or its token, and a token with its sign-in. */
 export const ALERT_TABLES = [
   `CREATE TABLE alerts (
-    id text PRIMARY KEY, user_id text NOT NULL, type text NOT NULL, own_dog_id text NOT NULL,
-    dog_id text NOT NULL, created_at bigint NOT NULL, is_read integer NOT NULL
+    id text PRIMARY KEY, user_id text NOT NULL, type text NOT NULL, subject_id text NOT NULL,
+    source_id text NOT NULL, created_at bigint NOT NULL, is_read integer NOT NULL
   )`,
   'CREATE INDEX alerts_by_user ON alerts (user_id, created_at)',
-  'CREATE INDEX alerts_by_pair ON alerts (own_dog_id, dog_id)',
+  'CREATE INDEX alerts_by_pair ON alerts (subject_id, source_id)',
   `CREATE TABLE push_tokens (
     token text PRIMARY KEY, sign_in_id text NOT NULL UNIQUE REFERENCES sign_ins ON DELETE CASCADE,
     language text NOT NULL

@@ -34,6 +34,7 @@ export const authRoutes = [
       const refusal = await redeemCode(tx, services, input.email, input.code);
       if (refusal) return refusal;
       const user = await findOrCreateUser(tx, input.email, services.now());
+      if (user.suspended) return new Refusal(403, 'suspended', 'This account is suspended.');
       return { account: accountOf(user), tokens: await startSignIn(tx, services, user.id) };
     });
     if (result instanceof Refusal) return result;

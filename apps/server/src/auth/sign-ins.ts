@@ -84,5 +84,5 @@ export async function viewerOf(
     .selectAll('users')
     .where('sign_ins.id', '=', token.signInId)
     .executeTakeFirst();
-  return user ? { ...accountOf(user), signInId: token.signInId } : signedOut();
+  return user && !user.suspended ? { ...accountOf(user), signInId: token.signInId } : signedOut();
 }

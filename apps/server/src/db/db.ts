@@ -7,6 +7,8 @@ import type { SyncTables } from '../sync/tables';
 import type { AlertTables } from '../alerts/tables';
 import type { FriendTables } from '../friends/tables';
 import type { NeighbourTables } from '../neighbours/tables';
+import type { CommunityTables } from '../community/tables';
+import type { ModerationTables } from '../moderation/tables';
 
 /** In both databases booleans are 0 or 1, times are milliseconds, and JSON is text. */
 export type Tables = AccountTables &
@@ -16,7 +18,9 @@ export type Tables = AccountTables &
   SyncTables &
   NeighbourTables &
   FriendTables &
-  AlertTables;
+  AlertTables &
+  CommunityTables &
+  ModerationTables;
 export type Db = Kysely<Tables>;
 
 /** Both databases limit a statement's parameters, so long lists go in parts. */

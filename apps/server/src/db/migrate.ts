@@ -8,6 +8,8 @@ import type { Db } from './db';
 import { ALERT_TABLES } from '../alerts/tables';
 import { FRIEND_TABLES } from '../friends/tables';
 import { NEIGHBOUR_TABLES } from '../neighbours/tables';
+import { COMMUNITY_TABLES } from '../community/tables';
+import { MODERATION_TABLES } from '../moderation/tables';
 
 /** Runs statements in SQL that both databases read alike, all or none. */
 const migration = (...statements: string[]): Migration => ({
@@ -29,6 +31,8 @@ const MIGRATIONS = {
     ...NEIGHBOUR_TABLES,
     ...FRIEND_TABLES,
     ...ALERT_TABLES,
+    ...COMMUNITY_TABLES,
+    ...MODERATION_TABLES,
   ),
 };
 

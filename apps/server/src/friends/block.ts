@@ -1,20 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import type { Viewer } from '../auth/sign-ins';
-import type { StoredDog } from '../neighbours/dogs';
+
 import type { Services } from '../services';
 import { commitTo } from '../sync/commit';
 import { dropSides } from './sides';
+import type { FriendTables } from './tables';
 
-/** Blocks a dog's keeper, and ends every friendship and request between the two owners' dogs. */
-export async function blockKeeper(
+/** Blocks an owner, listed by the name that the viewer knew, and ends every friendship and request between the two owners' dogs. */
+export async function blockUser(
   services: Services,
   viewer: Viewer,
-  dog: StoredDog,
+  userId: string,
+  label: Pick<FriendTables['blocks'], 'name' | 'named'>,
 ): Promise<void> {
   const households = await services.db
     .selectFrom('households')
     .select('id')
-    .where('keeper_id', 'in', [viewer.id, dog.keeperId])
+    .where('keeper_id', 'in', [viewer.id, userId])
     .execute();
   const ids = households.map(({ id }) => id);
   await commitTo(services, viewer.id, ids, async (commit) => {
@@ -23,8 +25,8 @@ export async function blockKeeper(
       .values({
         id: randomUUID(),
         blocker_id: viewer.id,
-        blocked_id: dog.keeperId,
-        dog_name: dog.name,
+        blocked_id: userId,
+        ...label,
       })
       .onConflict((conflict) => conflict.doNothing())
       .execute();

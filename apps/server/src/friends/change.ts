@@ -5,7 +5,7 @@ import {
   MAX_FRIENDS_PER_DOG,
 } from '@doglife/domain/api/friends';
 import { daysBetween } from '@doglife/domain/local-date';
-import { raiseAlert } from '../alerts/alerts';
+import { raiseFriendAlert } from '../alerts/alerts';
 import type { Viewer } from '../auth/sign-ins';
 import { notFound, Refusal } from '../http/refusal';
 import { readDogs, type StoredDog } from '../neighbours/dogs';
@@ -70,7 +70,7 @@ async function befriend(
     !maySeeCard(await sightOf(tx, dog.keeperId), other, isHelloFor(services, other.id, input.hello))
   )
     return notFound();
-  if (dog.visibility === 'private')
+  if (dog.visibility === 'private' || dog.isHidden)
     return new Refusal(409, 'private-dog', 'A private dog cannot make friends.');
 
   const [mine, theirs] = [
@@ -100,7 +100,7 @@ async function befriend(
   if (theirs?.state === 'declined' && when.at - theirs.changed_at < DECLINE_DAYS * 86_400_000)
     return null;
   await setSide(commit, other, dog, isAsked ? 'accepted' : 'received', when);
-  await raiseAlert(tx, {
+  await raiseFriendAlert(tx, {
     type: isAsked ? 'accepted' : 'request',
     to: other,
     from: dog,

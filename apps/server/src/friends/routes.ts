@@ -13,7 +13,7 @@ import { route } from '../http/route';
 import { cardOf, readDog, readDogs } from '../neighbours/dogs';
 import { listSharedEntries } from '../neighbours/entries';
 import { maySeeCard, sightOf } from '../neighbours/sight';
-import { blockKeeper } from './block';
+import { blockUser } from './block';
 import { applyFriendAction } from './change';
 import { helloFor, isHelloFor } from './hello';
 
@@ -50,16 +50,16 @@ export const friendRoutes = [
     // Already hidden from each other. A row here would tell the blocked one the dog's name.
     if (sight.blockedIds.has(dog.keeperId)) return {};
     if (!maySeeCard(sight, dog, isHelloFor(services, dog.id, input.hello))) return notFound();
-    await blockKeeper(services, viewer, dog);
+    await blockUser(services, viewer, dog.keeperId, { name: dog.name, named: 'dog' });
     return {};
   }),
 
   route(listBlocks, async ({ viewer, services: { db } }) => ({
     blocks: await db
       .selectFrom('blocks')
-      .select(['id', 'dog_name as dogName'])
+      .select(['id', 'name', 'named'])
       .where('blocker_id', '=', viewer.id)
-      .orderBy('dog_name')
+      .orderBy('name')
       .execute(),
   })),
 

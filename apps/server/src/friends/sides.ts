@@ -78,8 +78,8 @@ export async function dropSides(commit: Commit, sides: (SideRow | undefined)[]):
       .execute();
     await commit.tx
       .deleteFrom('alerts')
-      .where('own_dog_id', '=', side.dog_id)
-      .where('dog_id', '=', side.other_dog_id)
+      .where('subject_id', '=', side.dog_id)
+      .where('source_id', '=', side.other_dog_id)
       .execute();
     putRecord(commit, side, null);
   }

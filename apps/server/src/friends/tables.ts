@@ -12,7 +12,13 @@ export interface SideRow {
 
 export interface FriendTables {
   friendships: SideRow;
-  blocks: { id: string; blocker_id: string; blocked_id: string; dog_name: string };
+  blocks: {
+    id: string;
+    blocker_id: string;
+    blocked_id: string;
+    name: string;
+    named: 'dog' | 'owner';
+  };
 }
 
 export const FRIEND_TABLES = [
@@ -25,7 +31,7 @@ export const FRIEND_TABLES = [
   'CREATE INDEX friendships_by_other_dog ON friendships (other_dog_id)',
   `CREATE TABLE blocks (
     id text NOT NULL UNIQUE, blocker_id text NOT NULL, blocked_id text NOT NULL,
-    dog_name text NOT NULL, PRIMARY KEY (blocker_id, blocked_id)
+    name text NOT NULL, named text NOT NULL, PRIMARY KEY (blocker_id, blocked_id)
   )`,
   'CREATE INDEX blocks_by_blocked ON blocks (blocked_id)',
 ];

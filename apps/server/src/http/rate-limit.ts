@@ -6,6 +6,8 @@ const HOUR_SECONDS = 3600;
 
 export function createLimits(config: Config) {
   return {
+    contributions: new RateLimiterMemory({ points: 120, duration: HOUR_SECONDS }),
+    reports: new RateLimiterMemory({ points: 30, duration: HOUR_SECONDS }),
     friendRequests: new RateLimiterMemory({ points: 60, duration: HOUR_SECONDS }),
     codesPerAddress: new RateLimiterMemory({ points: 10, duration: HOUR_SECONDS }),
     codesPerClient: new RateLimiterMemory({

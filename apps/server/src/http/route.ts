@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import { accessTokenOf } from '../auth/credentials';
 import { signedOut, type Viewer, viewerOf } from '../auth/sign-ins';
 import type { Services } from '../services';
-import { Refusal } from './refusal';
+import { notFound, Refusal } from './refusal';
 
 const DEFAULT_BODY_BYTES = 100_000;
 
@@ -33,6 +33,7 @@ export function route<E extends Endpoint>(
   async function answer(c: Context<Env, string>, services: Services) {
     const viewer = endpoint.access === 'anyone' ? null : await authenticate(c, services);
     if (viewer instanceof Refusal) return viewer;
+    if (endpoint.access === 'moderator' && viewer?.role !== 'moderator') return notFound();
     const oversized = c.req.method !== 'GET' && (await limitBody(c, () => Promise.resolve()));
     if (oversized) return oversized;
     const input = await readInput(c, endpoint);

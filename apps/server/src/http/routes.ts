@@ -8,6 +8,9 @@ import { type Route, route } from './route';
 import { alertRoutes } from '../alerts/routes';
 import { friendRoutes } from '../friends/routes';
 import { neighbourRoutes } from '../neighbours/routes';
+import { communityRoutes } from '../community/routes';
+import { moderationRoutes } from '../moderation/routes';
+import { placeRoutes } from '../places/routes';
 
 let document: ReturnType<typeof describeApi> | undefined;
 
@@ -18,13 +21,19 @@ export const ROUTES: Route[] = [
   ...neighbourRoutes,
   ...friendRoutes,
   ...alertRoutes,
+  ...communityRoutes,
+  ...placeRoutes,
+  ...moderationRoutes,
   route(health, async ({ services }) => {
     await sql`SELECT 1`.execute(services.db);
     return { status: 'ok' as const };
   }),
   route(appSettings, ({ services: { config } }) => {
     const tiles = { url: config.DOGLIFE_TILE_URL, credit: config.DOGLIFE_TILE_CREDIT };
-    return Promise.resolve({ tiles: tiles.url === 'off' ? null : tiles });
+    return Promise.resolve({
+      tiles: tiles.url === 'off' ? null : tiles,
+      contact: config.DOGLIFE_CONTACT ?? null,
+    });
   }),
   route(openApi, () =>
     Promise.resolve((document ??= describeApi(ROUTES.map(({ endpoint }) => endpoint)))),

@@ -8,6 +8,7 @@ export interface StoredDog extends DogFields {
   id: string;
   householdId: string;
   keeperId: string;
+  isHidden: boolean;
 }
 
 /** Dogs that exist, with their keepers. Narrow it, then pass each row to `storedDogOf`. */
@@ -15,7 +16,11 @@ export const selectDogs = (db: Db) =>
   db
     .selectFrom('records')
     .innerJoin('households', 'households.id', 'records.household_id')
+    .leftJoin('cases', (join) =>
+      join.onRef('cases.target_id', '=', 'records.id').onRef('cases.type', '=', 'records.kind'),
+    )
     .select([
+      'cases.is_hidden',
       'records.id',
       'records.household_id as householdId',
       'households.keeper_id as keeperId',
@@ -29,8 +34,18 @@ export function storedDogOf({
   householdId,
   keeperId,
   fields,
-}: Pick<StoredDog, 'id' | 'householdId' | 'keeperId'> & { fields: string | null }): StoredDog {
-  return { ...(JSON.parse(fields ?? '') as DogFields), id, householdId, keeperId };
+  is_hidden,
+}: Pick<StoredDog, 'id' | 'householdId' | 'keeperId'> & {
+  fields: string | null;
+  is_hidden: number | null;
+}): StoredDog {
+  return {
+    ...(JSON.parse(fields ?? '') as DogFields),
+    id,
+    householdId,
+    keeperId,
+    isHidden: is_hidden === 1,
+  };
 }
 
 export async function readDogs(db: Db, ids: Iterable<string>): Promise<Map<string, StoredDog>> {

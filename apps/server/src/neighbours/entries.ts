@@ -48,12 +48,17 @@ export async function listSharedEntries(
 
   const rows = await db
     .selectFrom('records')
-    .select(['id', 'author_id', 'fields'])
+    .leftJoin('cases', (join) =>
+      join.onRef('cases.target_id', '=', 'records.id').onRef('cases.type', '=', 'records.kind'),
+    )
+    .select(['id', 'records.author_id', 'fields', 'is_hidden'])
     .where('id', 'in', ids)
     .orderBy('pull_order', 'desc')
     .execute();
-  const found = rows.flatMap(({ id, author_id: authorId, fields }) =>
-    fields ? [{ ...(JSON.parse(fields) as EntryFields), id, authorId }] : [],
+  const found = rows.flatMap(({ id, author_id: authorId, fields, is_hidden }) =>
+    fields
+      ? [{ ...(JSON.parse(fields) as EntryFields), id, authorId, isHidden: is_hidden === 1 }]
+      : [],
   );
   const known = await readDogs(
     db,

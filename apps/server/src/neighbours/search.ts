@@ -11,7 +11,7 @@ import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { cardOf, selectDogs, storedDogOf } from './dogs';
 import { dayOf } from './presence';
-import { sightOf } from './sight';
+import { reachOf, sightOf } from './sight';
 
 const MAX_LISTED_DOGS = 200;
 
@@ -41,7 +41,7 @@ export async function findNeighbours(
     .filter(
       (dog) =>
         dog.visibility === 'public' &&
-        !sight.blockedIds.has(dog.keeperId) &&
+        reachOf(sight, dog) &&
         !sight.householdIds.has(dog.householdId),
     );
 

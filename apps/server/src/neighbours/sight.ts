@@ -45,7 +45,7 @@ export async function sightOf(db: Db, userId: string): Promise<Sight> {
 }
 
 const isShutOff = (sight: Sight, dog: StoredDog) =>
-  dog.visibility === 'private' || sight.blockedIds.has(dog.keeperId);
+  dog.visibility === 'private' || dog.isHidden || sight.blockedIds.has(dog.keeperId);
 
 /** Which of a dog's entries reach the viewer through it: those for friends too, public ones, or none. */
 export function reachOf(sight: Sight, dog: StoredDog): 'friends' | 'public' | null {
@@ -65,10 +65,10 @@ export function maySeeCard(sight: Sight, dog: StoredDog, hasHello = false): bool
 /** The stricter of dog and entry applies. `dogs` are the entry's. */
 export function maySeeEntry(
   sight: Sight,
-  entry: { authorId: string; visibility: unknown },
+  entry: { authorId: string; visibility: unknown; isHidden: boolean },
   dogs: StoredDog[],
 ): boolean {
-  if (sight.blockedIds.has(entry.authorId)) return false;
+  if (entry.isHidden || sight.blockedIds.has(entry.authorId)) return false;
   const reaches = dogs.map((dog) => reachOf(sight, dog));
   if (entry.visibility === 'public') return reaches.some(Boolean);
   return entry.visibility === 'friends' && reaches.includes('friends');

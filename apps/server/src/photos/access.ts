@@ -1,10 +1,13 @@
 import type { Fields } from '@doglife/domain/records/kinds';
 import type { Viewer } from '../auth/sign-ins';
+import { readSeen } from '../community/read';
+import { HOLDER_PREFIX } from '../community/write';
 import type { Db } from '../db/db';
+import { isUnderReview } from '../moderation/cases';
 import { readDogs } from '../neighbours/dogs';
 import { maySeeCard, maySeeEntry, sightOf } from '../neighbours/sight';
 
-/** Where a photo's files are, if a record that names it is one that this viewer may see right now. */
+/** Where a photo's files are, if something that names it is something this viewer may see right now. */
 export async function visiblePhotoKey(
   db: Db,
   viewer: Viewer,
@@ -13,31 +16,57 @@ export async function visiblePhotoKey(
   const holders = await db
     .selectFrom('photos')
     .innerJoin('record_photos', 'record_photos.photo_id', 'photos.id')
-    .innerJoin('records', 'records.id', 'record_photos.record_id')
+    .leftJoin('records', 'records.id', 'record_photos.record_id')
     .leftJoin('members', (join) =>
       join
         .onRef('members.household_id', '=', 'records.household_id')
         .on('members.user_id', '=', viewer.id),
     )
+    .leftJoin('cases', (join) =>
+      join.onRef('cases.target_id', '=', 'records.id').onRef('cases.type', '=', 'records.kind'),
+    )
     .select([
       'storage_key',
       'members.user_id as memberId',
-      'records.id',
+      'record_id as id',
       'kind',
-      'author_id as authorId',
+      'records.author_id as authorId',
       'fields',
+      'is_hidden',
     ])
     .where('photos.id', '=', photoId)
     .execute();
   const key = holders[0]?.storage_key ?? null;
   if (!key || holders.some(({ memberId }) => memberId)) return key;
 
-  const sight = await sightOf(db, viewer.id);
-  for (const { id, kind, authorId, ...holder } of holders) {
-    const { dogIds = [id], visibility } = JSON.parse(holder.fields ?? '{}') as Fields;
-    const dogs = [...(await readDogs(db, dogIds)).values()];
-    if (kind === 'dog' && dogs.some((dog) => maySeeCard(sight, dog))) return key;
-    if (kind === 'entry' && maySeeEntry(sight, { authorId, visibility }, dogs)) return key;
+  const isModerator = viewer.role === 'moderator';
+  for (const { id, kind, authorId, fields, is_hidden } of holders) {
+    if (id.startsWith(HOLDER_PREFIX)) {
+      const contributionId = id.slice(HOLDER_PREFIX.length);
+      if (await readSeen(db, viewer, contributionId)) return key;
+      const row =
+        isModerator &&
+        (await db
+          .selectFrom('contributions')
+          .select('kind')
+          .where('id', '=', contributionId)
+          .executeTakeFirst());
+      if (row && (await isUnderReview(db, { type: row.kind, id: contributionId }))) return key;
+    } else if (kind === 'dog' || kind === 'entry') {
+      const { dogIds = [id], visibility } = JSON.parse(fields ?? '{}') as Fields;
+      const [sight, dogs] = [
+        await sightOf(db, viewer.id),
+        [...(await readDogs(db, dogIds)).values()],
+      ];
+      const entry = { authorId: authorId ?? '', visibility, isHidden: is_hidden === 1 };
+      if (
+        kind === 'dog'
+          ? dogs.some((dog) => maySeeCard(sight, dog))
+          : maySeeEntry(sight, entry, dogs)
+      )
+        return key;
+      if (isModerator && (await isUnderReview(db, { type: kind, id }))) return key;
+    }
   }
   return null;
 }

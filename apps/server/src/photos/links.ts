@@ -32,7 +32,7 @@ export async function recordIdsNaming(db: Db, photoIds: string[]): Promise<strin
  */
 export async function relinkPhotos(
   tx: Db,
-  rows: Row[],
+  rows: Pick<Row, 'id' | 'fields'>[],
   writerId: string,
   now: number,
 ): Promise<string[]> {

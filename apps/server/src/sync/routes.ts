@@ -14,17 +14,18 @@ export const syncRoutes = [
     c.header('X-Accel-Buffering', 'no');
     return streamSSE(c, async (stream) => {
       const wake = () => void stream.writeSSE({ event: 'sync', data: '{}' });
+      const alert = () => void stream.writeSSE({ event: 'alerts', data: '{}' });
       const heartbeat = setInterval(() => void stream.write(':\n\n'), HEARTBEAT_MS);
       const end = () => stream.abort();
       const ended = new Promise<void>((resolve) => stream.onAbort(resolve));
       for (const { id } of households) wakeups.on(id, wake);
-      wakeups.on(viewer.signInId, end);
+      wakeups.on(viewer.signInId, end).on(viewer.id, alert);
       // The first event covers whatever changed while the app was not listening.
       wake();
       await ended;
       clearInterval(heartbeat);
       for (const { id } of households) wakeups.off(id, wake);
-      wakeups.off(viewer.signInId, end);
+      wakeups.off(viewer.signInId, end).off(viewer.id, alert);
     });
   }),
 ];

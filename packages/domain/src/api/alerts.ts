@@ -5,18 +5,25 @@ import { DogCard } from './neighbours';
 
 export const MAX_ALERTS = 100;
 
-export const Alert = v.object({
-  id: Id,
-  type: v.picklist(['request', 'accepted']),
-  ownDogId: Id,
-  dog: DogCard,
-  at: v.number(),
-  isRead: v.boolean(),
-});
+const alert = { id: Id, at: v.number(), isRead: v.boolean() };
+
+export const Alert = v.variant('type', [
+  v.object({ ...alert, type: v.picklist(['request', 'accepted']), ownDogId: Id, dog: DogCard }),
+  v.object({
+    ...alert,
+    type: v.literal('comment'),
+    postId: Id,
+    nickname: v.string(),
+    body: v.string(),
+  }),
+]);
 export type Alert = v.InferOutput<typeof Alert>;
 
-/** What a push carries for the app, which opens the screen that it is about. */
-export const AlertTarget = v.object({ type: Alert.entries.type, dogId: Id });
+/** What a push carries for the app, which opens that dog or post. */
+export const AlertTarget = v.object({
+  type: v.picklist(['request', 'accepted', 'comment']),
+  id: Id,
+});
 export type AlertTarget = v.InferOutput<typeof AlertTarget>;
 
 export const listAlerts = endpoint({

@@ -12,7 +12,7 @@ export interface Endpoint<
   /** A `:name` part takes the input field of that name. */
   path: string;
   summary: string;
-  access: 'anyone' | 'signed-in';
+  access: 'anyone' | 'signed-in' | 'moderator';
   /** An object. Fields outside the path travel as JSON, so that no log of addresses holds them. */
   input: Input;
   output: Output;

@@ -66,10 +66,12 @@ export const blockOwner = endpoint({
 export const listBlocks = endpoint({
   method: 'GET',
   path: '/api/blocks',
-  summary: 'The owners that the caller has blocked, each named by a dog',
+  summary: 'The owners that the caller has blocked, each by a dog or a nickname',
   access: 'signed-in',
   input: Nothing,
-  output: v.object({ blocks: v.array(v.object({ id: Id, dogName: v.string() })) }),
+  output: v.object({
+    blocks: v.array(v.object({ id: Id, name: v.string(), named: v.picklist(['dog', 'owner']) })),
+  }),
 });
 
 export const unblockOwner = endpoint({

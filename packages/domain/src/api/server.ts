@@ -22,8 +22,11 @@ export const openApi = endpoint({
 export const appSettings = endpoint({
   method: 'GET',
   path: '/api/settings',
-  summary: 'What the operator has set for the browser app',
+  summary: 'The operator’s contact, and the browser’s map tiles',
   access: 'anyone',
   input: Nothing,
-  output: v.object({ tiles: v.nullable(v.object({ url: v.string(), credit: v.string() })) }),
+  output: v.object({
+    contact: v.nullable(v.string()),
+    tiles: v.nullable(v.object({ url: v.string(), credit: v.string() })),
+  }),
 });

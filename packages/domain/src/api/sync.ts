@@ -17,7 +17,7 @@ export const sync = endpoint({
   output: SyncResponse,
 });
 
-/** Events carry a name and nothing else: `sync` says that a sync would bring something new. */
+/** Events carry a name and nothing else: `sync` and `alerts` say which has something new. */
 export const events = endpoint({
   method: 'GET',
   path: '/api/events',

@@ -36,7 +36,9 @@ export function BlockedScreen() {
         }
         renderItem={({ item }) => (
           <ListRow
-            title={t('neighbours.blockedOwner', { name: item.dogName })}
+            title={
+              item.named === 'dog' ? t('neighbours.blockedOwner', { name: item.name }) : item.name
+            }
             trailing={
               <Button
                 look="secondary"

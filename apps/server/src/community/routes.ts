@@ -1,0 +1,113 @@
+import {
+  acceptRules,
+  blockAuthor,
+  deleteContribution,
+  getPost,
+  listComments,
+  listPosts,
+  type Post,
+  type PostFields,
+  saveComment,
+  savePost,
+  setLike,
+} from '@doglife/domain/api/community';
+import type { Viewer } from '../auth/sign-ins';
+import { blockUser } from '../friends/block';
+import { notFound } from '../http/refusal';
+import { route } from '../http/route';
+import { pageFrom, readPage, readSeen, type Seen, selectSeen, shownAs } from './read';
+import { findByTitle } from './titles';
+import { lockRow, removeContribution, saveContribution } from './write';
+
+const EXCERPT = /^.{0,200}/su;
+
+const postOf = (row: Seen, viewer: Viewer): Post => ({
+  ...shownAs<PostFields>(row, viewer),
+  likeCount: row.like_count,
+  commentCount: row.child_count,
+});
+
+export const communityRoutes = [
+  route(acceptRules, async ({ viewer, services: { db } }) => {
+    await db.updateTable('users').set({ accepted_rules: 1 }).where('id', '=', viewer.id).execute();
+    return {};
+  }),
+
+  route(listPosts, async ({ input: { boardId, query, after }, viewer, services: { db } }) => {
+    const listed = (row: Seen) => {
+      const post = postOf(row, viewer);
+      return { ...post, body: EXCERPT.exec(post.body)?.[0] ?? '' };
+    };
+    const seen = boardId
+      ? selectSeen(db, viewer).where('c.parent_id', '=', boardId)
+      : selectSeen(db, viewer);
+    return query
+      ? pageFrom(await findByTitle(db, seen, query, after), listed)
+      : readPage(seen.where('c.kind', '=', 'post'), 'desc', after, listed);
+  }),
+
+  route(getPost, async ({ input: { id }, viewer, services: { db } }) => {
+    const row = await readSeen(db, viewer, id, 'post');
+    const like = await db
+      .selectFrom('likes')
+      .select('post_id')
+      .where('post_id', '=', id)
+      .where('user_id', '=', viewer.id)
+      .executeTakeFirst();
+    return row ? { ...postOf(row, viewer), isLiked: !!like } : notFound();
+  }),
+
+  route(savePost, ({ input: { id, ...fields }, viewer, services }) =>
+    saveContribution(services, viewer, { id, kind: 'post', parentId: fields.boardId, fields }),
+  ),
+
+  route(setLike, ({ input: { id, isLiked }, viewer, services: { db } }) =>
+    db.transaction().execute(async (tx) => {
+      await lockRow(tx, id);
+      if (!(await readSeen(tx, viewer, id, 'post'))) return notFound();
+      const change = isLiked
+        ? tx
+            .insertInto('likes')
+            .values({ post_id: id, user_id: viewer.id })
+            .onConflict((conflict) => conflict.doNothing())
+            .returning('post_id')
+        : tx
+            .deleteFrom('likes')
+            .where('post_id', '=', id)
+            .where('user_id', '=', viewer.id)
+            .returning('post_id');
+      const by = (await change.execute()).length * (isLiked ? 1 : -1);
+      await tx
+        .updateTable('contributions')
+        .set((row) => ({ like_count: row('like_count', '+', by) }))
+        .where('id', '=', id)
+        .execute();
+      return {};
+    }),
+  ),
+
+  route(listComments, async ({ input: { id, after }, viewer, services: { db } }) => {
+    if (!(await readSeen(db, viewer, id, 'post'))) return notFound();
+    const comments = selectSeen(db, viewer)
+      .where('c.parent_id', '=', id)
+      .where('c.kind', '=', 'comment');
+    return readPage(comments, 'asc', after, (row) => shownAs<{ body: string }>(row, viewer));
+  }),
+
+  route(saveComment, ({ input: { id, postId, body }, viewer, services }) =>
+    saveContribution(services, viewer, { id, kind: 'comment', parentId: postId, fields: { body } }),
+  ),
+
+  route(
+    deleteContribution,
+    async ({ input, viewer, services }) =>
+      (await removeContribution(services, viewer, input.id)) ?? {},
+  ),
+
+  route(blockAuthor, async ({ input, viewer, services }) => {
+    const row = await readSeen(services.db, viewer, input.id);
+    if (!row?.author_id || row.author_id === viewer.id || row.kind === 'place') return notFound();
+    await blockUser(services, viewer, row.author_id, { name: row.nickname ?? '', named: 'owner' });
+    return {};
+  }),
+];

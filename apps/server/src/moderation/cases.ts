@@ -1,0 +1,157 @@
+import {
+  type Case,
+  type Decision,
+  type Reason,
+  REPORTS_TO_HIDE,
+  type Target,
+} from '@doglife/domain/api/moderation';
+import { setSuspended } from '../accounts/standing';
+import { setState } from '../community/write';
+import type { Db } from '../db/db';
+import type { Services } from '../services';
+import { type Content, readContent } from './content';
+import type { CaseRow } from './tables';
+
+const MAX_CASES = 100;
+
+const updateCase = (tx: Db, { type, id }: Target) =>
+  tx.updateTable('cases').where('target_id', '=', id).where('type', '=', type);
+const openReports = (db: Db, { type, id }: Target) =>
+  db
+    .selectFrom('reports')
+    .select(['reason', 'reporter_id'])
+    .where('target_id', '=', id)
+    .where('type', '=', type)
+    .where('is_open', '=', 1)
+    .execute();
+
+async function setHidden(tx: Db, target: Target, content: Content, isHidden: boolean) {
+  await updateCase(tx, target).set({ is_hidden: +isHidden }).execute();
+  if (content.contribution) await setState(tx, content.contribution, isHidden ? 'hidden' : 'shown');
+}
+
+/** Each owner's report counts once, and three hide the content. The word list's only opens the case. */
+export function fileReport(
+  { db, now }: Services,
+  target: Target,
+  content: Content,
+  reporterId: string,
+  reason: Reason,
+): Promise<void> {
+  const key = { type: target.type, target_id: target.id };
+  return db.transaction().execute(async (tx) => {
+    // This locks the case, so reports that come together are counted one by one.
+    const { cleared, is_open: wasOpen } = await tx
+      .insertInto('cases')
+      .values({
+        ...key,
+        author_id: content.authorId,
+        is_open: 0,
+        is_hidden: 0,
+        cleared: '',
+        changed_at: now(),
+      })
+      .onConflict((conflict) =>
+        conflict.columns(['target_id', 'type']).doUpdateSet({ author_id: content.authorId }),
+      )
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    const isCleared = cleared === content.hash;
+    const filed = await tx
+      .insertInto('reports')
+      .values({ ...key, reporter_id: reporterId, reason, is_open: 1 })
+      .onConflict((conflict) =>
+        reporterId || isCleared
+          ? conflict.doNothing()
+          : conflict.columns(['target_id', 'type', 'reporter_id']).doUpdateSet({ is_open: 1 }),
+      )
+      .returning('reason')
+      .executeTakeFirst();
+    if (!filed) return;
+    if (!wasOpen) await updateCase(tx, target).set({ is_open: 1, changed_at: now() }).execute();
+    const reporters = (await openReports(tx, target)).filter((report) => report.reporter_id);
+    if (reporters.length >= REPORTS_TO_HIDE && !isCleared)
+      await setHidden(tx, target, content, true);
+  });
+}
+
+/** False if the target was never reported: moderators act on nothing else. */
+export async function decide(
+  services: Services,
+  target: Target,
+  decision: Decision,
+): Promise<boolean> {
+  const { db, now } = services;
+  const found = await db
+    .selectFrom('cases')
+    .select('author_id')
+    .where('target_id', '=', target.id)
+    .where('type', '=', target.type)
+    .executeTakeFirst();
+  const content = found && (await readContent(db, target));
+  if (!content) return false;
+  if (decision === 'suspend' || decision === 'unsuspend') {
+    if (content.authorId) await setSuspended(services, content.authorId, decision === 'suspend');
+    return true;
+  }
+  await db.transaction().execute(async (tx) => {
+    await updateCase(tx, target)
+      .set({ is_open: 0, cleared: decision === 'restore' ? content.hash : '', changed_at: now() })
+      .execute();
+    await tx
+      .updateTable('reports')
+      .set({ is_open: 0 })
+      .where('target_id', '=', target.id)
+      .where('type', '=', target.type)
+      .execute();
+    await setHidden(tx, target, content, decision === 'hide');
+  });
+  return true;
+}
+
+export async function readCases(db: Db): Promise<Case[]> {
+  const all = db
+    .selectFrom('cases')
+    .leftJoin('users', 'users.id', 'cases.author_id')
+    .selectAll('cases')
+    .select('users.suspended')
+    .limit(MAX_CASES);
+  const rows: (CaseRow & { suspended: number | null })[] = [
+    ...(await all.where('is_open', '=', 1).orderBy('changed_at').execute()),
+    ...(await all
+      .where('is_open', '=', 0)
+      .where('is_hidden', '=', 1)
+      .orderBy('changed_at', 'desc')
+      .execute()),
+  ];
+  const cases: Case[] = [];
+  for (const { type, target_id: id, is_hidden, suspended } of rows) {
+    const content = await readContent(db, { type, id });
+    // With its content gone there is nothing to decide, and it must not hold a place in the list.
+    if (!content) await updateCase(db, { type, id }).set({ is_open: 0 }).execute();
+    else {
+      const reasons = (await openReports(db, { type, id })).map(({ reason }) => reason);
+      cases.push({
+        type,
+        id,
+        text: content.text,
+        photos: content.photos,
+        reasons,
+        isHidden: is_hidden === 1,
+        isSuspended: suspended === null ? null : suspended === 1,
+      });
+    }
+  }
+  return cases;
+}
+
+/** Whether a moderator is being shown this, and so may see its photos. */
+export async function isUnderReview(db: Db, target: Target): Promise<boolean> {
+  const found = await db
+    .selectFrom('cases')
+    .select(['is_open', 'is_hidden'])
+    .where('target_id', '=', target.id)
+    .where('type', '=', target.type)
+    .executeTakeFirst();
+  return !!found && found.is_open + found.is_hidden > 0 && !!(await readContent(db, target));
+}

@@ -1,0 +1,38 @@
+import {
+  decideCase,
+  listCases,
+  listHiddenRecords,
+  reportContent,
+} from '@doglife/domain/api/moderation';
+import { overLimit } from '../http/rate-limit';
+import { notFound } from '../http/refusal';
+import { route } from '../http/route';
+import { decide, fileReport, readCases } from './cases';
+import { mayReport, readContent } from './content';
+
+export const moderationRoutes = [
+  route(reportContent, async ({ input: { reason, ...target }, viewer, services }) => {
+    const content = await readContent(services.db, target);
+    if (!content || !(await mayReport(services.db, viewer, target, content))) return notFound();
+    const limited = await overLimit(services.limits.reports, viewer.id);
+    if (!limited) await fileReport(services, target, content, viewer.id, reason);
+    return limited ?? {};
+  }),
+
+  route(listHiddenRecords, async ({ viewer, services: { db } }) => {
+    const hidden = await db
+      .selectFrom('cases')
+      .select('target_id')
+      .where('author_id', '=', viewer.id)
+      .where('type', 'in', ['dog', 'entry'])
+      .where('is_hidden', '=', 1)
+      .execute();
+    return { ids: hidden.map((row) => row.target_id) };
+  }),
+
+  route(listCases, async ({ services }) => ({ cases: await readCases(services.db) })),
+
+  route(decideCase, async ({ input: { decision, ...target }, services }) =>
+    (await decide(services, target, decision)) ? {} : notFound(),
+  ),
+];

@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { isSamePlace, type PlaceFields, SAME_PLACE_M } from '@doglife/domain/places/place';
+import { STARTER_PLACES } from '@doglife/domain/places/starter';
+import { rowOf } from '../community/write';
+import { type Db, inParts } from '../db/db';
+import { isNear } from './near';
+
+export interface ListedPlace {
+  externalId: string | null;
+  fields: PlaceFields;
+}
+
+const placeRow = ({ externalId, fields }: ListedPlace, id: string, now: number) => ({
+  ...rowOf({ id, kind: 'place', parentId: '', fields }, null, now),
+  external_id: externalId,
+});
+
+/** One row for each bundled place. One that is there already, hidden or not, stays as it is. */
+export async function addStarterPlaces(db: Db, now: number): Promise<void> {
+  await db
+    .insertInto('contributions')
+    .values(STARTER_PLACES.map((place) => placeRow(place, place.id, now)))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** Adds the places that are not there yet, by external id or by name and position. Returns how many. */
+export async function addPlaces(
+  db: Db,
+  places: ListedPlace[],
+  now: number,
+  onProgress: (done: number) => void,
+): Promise<number> {
+  let [added, done] = [0, 0];
+  for (const part of inParts(places)) {
+    await db.transaction().execute(async (tx) => {
+      for (const place of part) {
+        const near = await tx
+          .selectFrom('contributions')
+          .select('fields')
+          .where(isNear(place.fields, SAME_PLACE_M))
+          .execute();
+        if (near.some(({ fields }) => isSamePlace(JSON.parse(fields) as PlaceFields, place.fields)))
+          continue;
+        const insert = tx.insertInto('contributions').values(placeRow(place, randomUUID(), now));
+        added += (
+          await insert
+            .onConflict((conflict) => conflict.doNothing())
+            .returning('id')
+            .execute()
+        ).length;
+      }
+    });
+    onProgress((done += part.length));
+  }
+  return added;
+}
