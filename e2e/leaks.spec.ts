@@ -67,6 +67,10 @@ test("after a day of use, no request, file or log of the server's holds a positi
     .toEqual([null, expect.stringMatching(new RegExp(`^${cellOf(HOME).slice(0, 4)}..$`))]);
   await openTab(page, 'Neighbourhood');
   await expect(text(page, 'No neighbours yet')).toBeVisible();
+  await openTab(page, 'Places');
+  await choose(page, '10 km');
+  await expect(text(page, 'No places here yet')).toBeVisible();
+  expect(requests.map(({ url }) => url).join()).toContain('/places/search');
 
   await openTab(page, 'Home');
   await addEntry(page, 'private-words', { photos: [await photo(222)], visibility: 'Private' });

@@ -9,9 +9,15 @@ import { events, sync } from '@doglife/domain/api/sync';
 import { pathOf } from '@doglife/journal/api/transport';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { ROUTES } from '../../apps/server/src/http/routes';
-import { change, creation, ownerWithDog, syncAs } from '../support/requests';
+import { change, creation, syncAs } from '../support/requests';
 import { startServer } from '../support/server';
 import { act, befriend, today, withPhoto } from '../support/social';
+import * as community from '@doglife/domain/api/community';
+import * as moderation from '@doglife/domain/api/moderation';
+import * as places from '@doglife/domain/api/places';
+import { cellOf } from '@doglife/domain/geo/cell';
+import { member, placeInput, postInput } from '../support/community';
+import { preparedPhoto } from '../support/pictures';
 
 const HOME = ['owner', 'member'];
 const FRIENDLY = [...HOME, 'friend'];
@@ -23,10 +29,12 @@ const CELL = 'wydm9q';
 let server;
 const world = { people: {}, dogs: {}, holders: {} };
 
+const idOf = (words) => world.holders[words].recordId;
+
 beforeAll(async () => {
   server = await startServer();
   const { people, dogs, holders } = world;
-  for (const name of SIGNED_IN) people[name] = await ownerWithDog(server);
+  for (const name of SIGNED_IN) people[name] = await member(server);
   const { owner } = people;
   for (const visibility of ['public', 'friends', 'private']) {
     const fields = {
@@ -74,7 +82,7 @@ beforeAll(async () => {
     await act(people.formerFriend, 'remove', as(visibility));
   await owner.api.call(friends.blockOwner, { dogId: people.blocked.dog.recordId });
   await owner.api.call(neighbours.reportPresence, { cell: CELL, join: true });
-  // No route grants these two yet.
+  // The role comes from the command line, and no route adds a member.
   const { db } = server.services;
   await db
     .insertInto('members')
@@ -85,6 +93,28 @@ beforeAll(async () => {
     .set({ role: 'moderator' })
     .where('id', '=', people.moderator.account.id)
     .execute();
+  for (const [words, make, field] of [
+    ['open-post', 'post', 'title'],
+    ['hidden-post', 'post', 'title'],
+    ['open-place', 'place', 'name'],
+  ]) {
+    const photo = { id: randomUUID(), width: 8, height: 6 };
+    holders[words] = {
+      photoId: photo.id,
+      recordId: await owner[make]({ [field]: words, photos: [photo] }),
+    };
+    await owner.api.uploadPhoto(photo.id, new Blob([(await preparedPhoto()).files.full]));
+  }
+  world.commentId = await owner.comment(idOf('open-post'), 'open-comment');
+  await owner.ask(places.saveReview, {
+    id: randomUUID(),
+    placeId: idOf('open-place'),
+    rating: 5,
+    text: 'open-review',
+  });
+  const hidden = { type: 'post', id: idOf('hidden-post') };
+  await people.stranger.ask(moderation.reportContent, { ...hidden, reason: 'spam' });
+  await people.moderator.ask(moderation.decideCase, { ...hidden, decision: 'hide' });
   world.blockId = (await owner.api.call(friends.listBlocks, {})).value.blocks[0].id;
   world.alertId = (await owner.api.call(listAlerts, {})).value.alerts[0].id;
 });
@@ -101,6 +131,9 @@ const AUDIENCE = {
   'entry-of-quiet-dog': FRIENDLY,
   'entry-of-hidden-dog': HOME,
   'walk-note': HOME,
+  'open-post': UNBLOCKED,
+  'hidden-post': ['owner', 'moderator'],
+  'open-place': SIGNED_IN,
 };
 
 /** What an answer must not contain, for this viewer. */
@@ -213,6 +246,70 @@ const TABLE = [
   own(listAlerts, undefined, { 'public-dog': ['friend'] }),
   own(markAlertsRead, () => ({ ids: [randomUUID()] })),
   own(registerPushToken, () => ({ token: `ExpoPushToken[${randomUUID()}]`, language: 'en' })),
+  own(community.acceptRules),
+  ...['', 'post'].map((query) =>
+    own(community.listPosts, () => ({ query }), {
+      'open-post': UNBLOCKED,
+      'hidden-post': ['owner'],
+    }),
+  ),
+  ...[
+    ['open-post', UNBLOCKED],
+    ['hidden-post', ['owner']],
+  ].flatMap(([about, allowed]) => [
+    { endpoint: community.getPost, about, input: () => ({ id: idOf(about) }), allowed },
+    { endpoint: community.listComments, about, input: () => ({ id: idOf(about) }), allowed },
+    {
+      endpoint: community.setLike,
+      about,
+      input: () => ({ id: idOf(about), isLiked: true }),
+      allowed,
+    },
+    {
+      endpoint: community.saveComment,
+      about,
+      input: () => ({ id: randomUUID(), postId: idOf(about), body: 'Hello' }),
+      allowed,
+    },
+  ]),
+  own(community.savePost, postInput),
+  {
+    endpoint: community.saveComment,
+    about: 'of the owner',
+    input: () => ({ id: world.commentId, postId: idOf('open-post'), body: 'Edited' }),
+    allowed: ['owner'],
+  },
+  {
+    endpoint: community.deleteContribution,
+    input: () => ({ id: world.commentId }),
+    allowed: ['owner'],
+  },
+  { endpoint: community.blockAuthor, input: () => ({ id: idOf('hidden-post') }), allowed: [] },
+  own(places.searchPlaces, () => ({ cell: cellOf(placeInput()), radiusKm: 1 }), {
+    'open-place': SIGNED_IN,
+  }),
+  own(places.getPlace, () => ({ id: idOf('open-place') }), { 'open-review': ['owner'] }),
+  own(places.listReviews, () => ({ id: idOf('open-place') }), { 'open-review': UNBLOCKED }),
+  own(places.savePlace, placeInput),
+  own(places.saveReview, () => ({
+    id: randomUUID(),
+    placeId: idOf('open-place'),
+    rating: 3,
+    text: '',
+  })),
+  own(moderation.listHiddenRecords),
+  { endpoint: moderation.listCases, input: () => ({}), allowed: ['moderator'] },
+  {
+    endpoint: moderation.decideCase,
+    input: () => ({ type: 'post', id: idOf('hidden-post'), decision: 'hide' }),
+    allowed: ['moderator'],
+  },
+  // After the list of cases, where a report would rightly show the moderator this entry.
+  {
+    endpoint: moderation.reportContent,
+    input: () => ({ type: 'entry', id: idOf('friends-entry'), reason: 'spam' }),
+    allowed: ['member', 'friend'],
+  },
   own(friends.unblockOwner, () => ({ id: randomUUID() })),
 ];
 

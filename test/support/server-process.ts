@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -41,6 +41,11 @@ export async function startServerProcess(root = '.') {
     printed,
     dataDir,
     url: await nextLine('Dog Life is running at '),
+    doglife: (...words) =>
+      execFileSync(process.execPath, [join(root, 'dist/doglife.js'), ...words], {
+        env,
+        encoding: 'utf8',
+      }),
     nextCodeFor: (email) => nextLine(`Sign-in code for ${email}: `),
     async close() {
       pushService.close();

@@ -8,9 +8,11 @@ import * as entries from './locales/entries';
 import * as problems from './locales/problems';
 import * as walks from './locales/walks';
 import * as neighbours from './locales/neighbours';
+import * as community from './locales/community';
+import * as places from './locales/places';
 
 /** Each file holds a feature's text in both languages. The Korean is model-made. */
-const FEATURES = { common, problems, account, dogs, entries, walks, neighbours };
+const FEATURES = { common, problems, account, dogs, entries, walks, neighbours, community, places };
 
 type Catalogue = { [Name in keyof typeof FEATURES]: (typeof FEATURES)[Name]['en'] };
 

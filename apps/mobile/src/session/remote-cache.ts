@@ -22,7 +22,9 @@ export function keepRemoteCache(journal: Journal, queryClient: QueryClient): () 
     queryClient,
     maxAge: KEPT_MS,
     hydrateOptions: {
-      defaultOptions: { queries: { gcTime: KEPT_MS, meta: { topics: ['friendship', 'blocks'] } } },
+      defaultOptions: {
+        queries: { gcTime: KEPT_MS, meta: { topics: ['friendship', 'blocks', 'contributions'] } },
+      },
     },
     dehydrateOptions: {
       shouldDehydrateQuery: ({ queryKey, state }) =>

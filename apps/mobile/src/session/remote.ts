@@ -38,7 +38,8 @@ export function useRemote<Page>(
     queryKey: [REMOTE, ...key],
     queryFn: async ({ pageParam }) => {
       const page = await fetchPage(journal, pageParam);
-      if (page.ok || page.problem.code === 'not-found') return page.ok ? page.value : null;
+      if (page.ok || ['not-found', 'invalid-id'].includes(page.problem.code))
+        return page.ok ? page.value : null;
       throw new NotLoaded(page.problem);
     },
     initialPageParam: null as string | null,

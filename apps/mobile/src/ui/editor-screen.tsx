@@ -12,7 +12,9 @@ interface Props {
   action: { isBusy: boolean; error: string | undefined };
   /** Words for the way out, in place of the cross. */
   leaveLabel?: string;
-  /** Photos are still being added, and Save would leave them behind. */
+  /** Leaving keeps the draft and asks nothing, as when it cannot be sent yet. */
+  keepsDraft?: boolean;
+  /** Save cannot be used yet. */
   isWaiting?: boolean;
   onSave: () => void;
   children: ReactNode;
@@ -24,13 +26,14 @@ export function EditorScreen({
   draft,
   action,
   leaveLabel,
+  keepsDraft,
   isWaiting,
   onSave,
   children,
 }: Props) {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
-  const leave = () => (draft.isChanged ? setAsking(true) : goBack());
+  const leave = () => (draft.isChanged && !keepsDraft ? setAsking(true) : goBack());
   return (
     <Screen
       title={title}

@@ -38,6 +38,12 @@ import Bell from 'lucide-react-native/icons/bell';
 import Eye from 'lucide-react-native/icons/eye';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
+import Heart from 'lucide-react-native/icons/heart';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Trees from 'lucide-react-native/icons/trees';
 
 /** Imported one by one: the library's index would put every icon into the bundle. */
 const ICONS = {
@@ -50,7 +56,9 @@ const ICONS = {
   camera: Camera,
   check: Check,
   close: X,
+  community: MessagesSquare,
   device: Smartphone,
+  directions: Navigation,
   edit: Pencil,
   forward: ChevronRight,
   friends: Users,
@@ -58,17 +66,21 @@ const ICONS = {
   home: House,
   household: HouseHeart,
   image: Image,
+  like: Heart,
+  more: Ellipsis,
   neighbourhood: MapPinned,
   offline: CloudOff,
   pause: Pause,
   pee: Droplet,
   pending: Clock,
+  places: Trees,
   play: Play,
   poop: Leaf,
   preview: Eye,
   private: Lock,
   public: Globe,
   remove: Trash2,
+  report: Flag,
   retry: RotateCw,
 
   settings: Settings,

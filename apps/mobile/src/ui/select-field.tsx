@@ -25,7 +25,7 @@ export function SelectField({ label, value, placeholder, error, onPress }: Props
           !!error && styles.invalid,
         ]}
       >
-        <Text colour={value ? 'ink' : 'inkSoft'} style={{ flex: 1 }}>
+        <Text colour={value ? 'ink' : 'inkSoft'} numberOfLines={1} style={{ flex: 1 }}>
           {value ?? placeholder}
         </Text>
         <Icon name="forward" colour="inkSoft" />

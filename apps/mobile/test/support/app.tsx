@@ -94,10 +94,9 @@ function showScreens() {
     until,
     see: (words) => until(() => screen.getAllByText(words)[0]),
     seeNo: (words) => until(() => expect(screen.queryAllByText(words)).toHaveLength(0)),
-    tap: async (name, role = 'button') =>
-      fireEvent.press(
-        await until(() => screen.getAllByRole(role, { name, disabled: false }).at(-1)),
-      ),
+    // Found and pressed in one step, since a list may replace the element a moment later.
+    tap: (name, role = 'button') =>
+      until(() => fireEvent.press(screen.getAllByRole(role, { name, disabled: false }).at(-1))),
     type: async (label, text) =>
       fireEvent.changeText(await until(() => screen.getByLabelText(label)), text),
     fire: fireEvent,

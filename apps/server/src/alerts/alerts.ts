@@ -5,7 +5,7 @@ import type { Db } from '../db/db';
 import { cardOf, readDogs, type StoredDog } from '../neighbours/dogs';
 import { maySeeCard, sightOf } from '../neighbours/sight';
 import type { Services } from '../services';
-import { selectSeen, shownAs } from '../community/read';
+import { selectSeen } from '../community/read';
 import type { AlertTables } from './tables';
 
 type Words = Record<'en' | 'ko', string>;
@@ -113,8 +113,8 @@ export async function alertsOf({ db, now }: Services, viewer: Viewer): Promise<A
       return dog && maySeeCard(sight, dog)
         ? [{ ...alert, type, ownDogId: subject_id, dog: cardOf(dog, now()) }]
         : [];
-    if (!comment) return [];
-    const { nickname, body } = shownAs<{ body: string }>(comment, viewer);
-    return [{ ...alert, type, postId: subject_id, nickname: nickname ?? '', body }];
+    return comment
+      ? [{ ...alert, type, postId: subject_id, nickname: comment.nickname ?? '' }]
+      : [];
   });
 }

@@ -14,7 +14,6 @@ export const Alert = v.variant('type', [
     type: v.literal('comment'),
     postId: Id,
     nickname: v.string(),
-    body: v.string(),
   }),
 ]);
 export type Alert = v.InferOutput<typeof Alert>;

@@ -53,6 +53,7 @@ export function SettingsScreen() {
         value={preferences.distanceUnit}
         onChange={(distanceUnit) => usePreferences.setState({ distanceUnit })}
       />
+      <Button look="plain" label={t('community.about')} onPress={() => router.push('/privacy')} />
       <Text variant="caption" colour="inkSoft">
         {t('account.signedInAs', { email: account?.email })}
       </Text>

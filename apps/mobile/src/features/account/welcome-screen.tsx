@@ -12,7 +12,16 @@ export function WelcomeScreen() {
   return (
     <Screen
       left={null}
-      footer={<Button large label={t('account.start')} onPress={() => router.push('/sign-in')} />}
+      footer={
+        <>
+          <Button large label={t('account.start')} onPress={() => router.push('/sign-in')} />
+          <Button
+            look="plain"
+            label={t('community.about')}
+            onPress={() => router.push('/privacy')}
+          />
+        </>
+      }
     >
       <Column gap="l" style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center' }}>
         <Drawing name="dog" width={270} />

@@ -8,10 +8,10 @@ import { Text } from '@/ui/text';
 import { useColours } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
 
-/** Every alert comes with a change to a friendship, which sync brings at once. */
+/** An alert comes with a change to a friendship, or with an event of its own. */
 export const useAlerts = () =>
   useRemote(['alerts'], ({ api }) => api.call(listAlerts, {}), {
-    topics: ['friendship', 'blocks', 'alerts'],
+    topics: ['friendship', 'blocks', 'alerts', 'event:alerts'],
   });
 
 export function AlertsButton() {

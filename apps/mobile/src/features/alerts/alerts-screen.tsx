@@ -45,13 +45,27 @@ export function AlertsScreen() {
             message={t('neighbours.alertsEmptyMessage')}
           />
         }
-        renderItem={({ item: { id, type, dog, ownDogId, at } }) => (
+        renderItem={({ item }) => (
           <ListRow
-            title={t(`neighbours.alert-${type}`, { from: dog.name, to: namesOf([ownDogId]) })}
-            detail={`${format.day(localDateAt(at))}, ${format.time(at)}`}
-            leading={<CardAvatar dog={dog} size={48} />}
-            trailing={newIds.includes(id) && <Badge icon="alerts" text={t('neighbours.new')} />}
-            onPress={() => openAlert({ type, dogId: dog.id })}
+            title={
+              item.type === 'comment'
+                ? t('community.alert', { name: item.nickname })
+                : t(`neighbours.alert-${item.type}`, {
+                    from: item.dog.name,
+                    to: namesOf([item.ownDogId]),
+                  })
+            }
+            detail={`${format.day(localDateAt(item.at))}, ${format.time(item.at)}`}
+            leading={<CardAvatar dog={item.type === 'comment' ? undefined : item.dog} size={48} />}
+            trailing={
+              newIds.includes(item.id) && <Badge icon="alerts" text={t('neighbours.new')} />
+            }
+            onPress={() =>
+              openAlert({
+                type: item.type,
+                id: item.type === 'comment' ? item.postId : item.dog.id,
+              })
+            }
           />
         )}
       />

@@ -10,9 +10,10 @@ import { languageOf, usePreferences } from '@/preferences/preferences';
 import { useJournal } from '@/session/journal-provider';
 import { useSyncStatus } from '@/session/queries';
 
-export function openAlert({ type, dogId }: AlertTarget): void {
+export function openAlert({ type, id }: AlertTarget): void {
   if (type === 'request') router.push('/friends');
-  else openDog(dogId);
+  else if (type === 'comment') router.push(`/posts/${id}`);
+  else openDog(id);
 }
 
 /** Nothing waits for this: getting a token needs the network, and the list of alerts is the truth. */

@@ -11,6 +11,7 @@ import { Badge } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { RecordHiddenBadge } from '@/features/moderation/hidden-badge';
 
 export const openMoment = ({ kind, id }: Moment) =>
   router.push(kind === 'walk' ? `/walks/${id}` : `/entries/${id}`);
@@ -41,6 +42,7 @@ export function MomentCard({
             {format.day(moment.date)}
           </Text>
           {moment.otherTexts.length > 0 && <Badge icon="edit" text={t('entries.versions')} />}
+          <RecordHiddenBadge id={moment.id} />
           <SyncBadge record={moment} />
         </Row>
         {children}

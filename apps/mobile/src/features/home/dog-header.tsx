@@ -15,6 +15,7 @@ import { makeStyles } from '@/ui/theme';
 import { RADIUS, SPACE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { OptInCard } from '@/features/neighbours/opt-in';
+import { RecordHiddenBadge } from '@/features/moderation/hidden-badge';
 
 export function DogHeader({ dog }: { dog: Dog }) {
   const { t } = useTranslation();
@@ -36,6 +37,7 @@ export function DogHeader({ dog }: { dog: Dog }) {
             {facts.filter(Boolean).join('\n')}
           </Text>
           <SyncBadge record={dog} />
+          <RecordHiddenBadge id={dog.id} />
         </Column>
       </Row>
       <RefusalBanner record={dog} />

@@ -13,6 +13,7 @@ import { Screen } from '@/ui/screen';
 import { SPACE } from '@/ui/tokens';
 import { Timeline } from './timeline';
 import { AlertsButton } from '@/features/alerts/alerts-button';
+import { HiddenRecords } from '@/features/moderation/hidden-badge';
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -64,7 +65,9 @@ export function HomeScreen() {
       }
       notice={<SyncNotices />}
     >
-      {dog ? <Timeline key={dog.id} dog={dog} /> : dogs && <NoDogs />}
+      <HiddenRecords>
+        {dog ? <Timeline key={dog.id} dog={dog} /> : dogs && <NoDogs />}
+      </HiddenRecords>
     </Screen>
   );
 }

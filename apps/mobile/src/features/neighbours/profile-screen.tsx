@@ -23,6 +23,7 @@ import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
 import { CardAvatar, useCardFacts } from './dog-card';
 import { nextEntries, SharedEntries } from './shared-entries';
+import { ItemMenu } from '@/features/moderation/item-menu';
 
 export function ProfileScreen() {
   const { id, hello } = useLocalSearchParams<{ id: string; hello?: string }>();
@@ -63,12 +64,15 @@ function Profile({ id, hello, isOwn }: { id: string; hello?: string; isOwn: bool
       right={
         dog &&
         !isOwn && (
-          <IconButton
-            icon="block"
-            colour="inkSoft"
-            label={t('neighbours.block')}
-            onPress={() => setAsking(true)}
-          />
+          <>
+            <IconButton
+              icon="block"
+              colour="inkSoft"
+              label={t('neighbours.block')}
+              onPress={() => setAsking(true)}
+            />
+            <ItemMenu type="dog" item={{ id }} />
+          </>
         )
       }
       notice={
@@ -90,6 +94,7 @@ function Profile({ id, hello, isOwn }: { id: string; hello?: string; isOwn: bool
       {dog && (
         <SharedEntries
           remote={entries}
+          isOwn={isOwn}
           header={
             <Column gap="l" style={{ paddingBottom: SPACE.xl }}>
               <Portrait dog={dog} />

@@ -5,11 +5,12 @@ import { RemotePhoto } from '@/features/photos/remote-photo';
 import { RemoteList } from '@/features/shell/remote-list';
 import { useFormat } from '@/i18n/format';
 import type { Remote } from '@/session/remote';
-import { Card, Column } from '@/ui/layout';
+import { Card, Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { CardAvatar, openDog } from './dog-card';
+import { ItemMenu } from '@/features/moderation/item-menu';
 
 export const nextEntries = ({ next }: EntryPage) => next;
 
@@ -19,21 +20,26 @@ interface Props {
   empty: ReactElement;
   /** Names each entry's dogs, where the list is not one dog's. */
   withDogs?: boolean;
+  isOwn?: boolean;
 }
 
-export function SharedEntries({ remote, withDogs, ...rest }: Props) {
+export function SharedEntries({ remote, withDogs, isOwn, ...rest }: Props) {
   const entries = remote.pages?.flatMap((page) => page?.entries ?? []);
   return (
     <RemoteList
       remote={remote}
       items={entries}
-      renderItem={({ item }) => <SharedEntryCard entry={item} withDogs={withDogs} />}
+      renderItem={({ item }) => <SharedEntryCard entry={item} withDogs={withDogs} isOwn={isOwn} />}
       {...rest}
     />
   );
 }
 
-function SharedEntryCard({ entry, withDogs }: { entry: SharedEntry; withDogs?: boolean }) {
+function SharedEntryCard({
+  entry,
+  withDogs,
+  isOwn,
+}: { entry: SharedEntry } & Pick<Props, 'withDogs' | 'isOwn'>) {
   const [dog] = entry.dogs;
   return (
     <Card role="article" style={{ marginBottom: SPACE.l }}>
@@ -49,7 +55,12 @@ function SharedEntryCard({ entry, withDogs }: { entry: SharedEntry; withDogs?: b
       )}
       <PhotoCollage photos={entry.photos} Picture={RemotePhoto} />
       <Column gap="s" style={{ padding: SPACE.l }}>
-        <Text variant="heading">{useFormat().day(entry.date)}</Text>
+        <Row>
+          <Text variant="heading" style={{ flex: 1 }}>
+            {useFormat().day(entry.date)}
+          </Text>
+          {!isOwn && <ItemMenu key={entry.id} type="entry" item={{ id: entry.id }} />}
+        </Row>
         {!!entry.text && <Text>{entry.text}</Text>}
       </Column>
     </Card>

@@ -14,6 +14,11 @@ const EDITORS = [
   'walks/new',
   'walks/[id]/edit',
   'walks/[id]/summary',
+  'posts/new',
+  'posts/[id]/edit',
+  'places/new',
+  'places/[id]/edit',
+  'places/[id]/review',
 ];
 
 /** Everything that needs a signed-in account. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useProblemText } from '@/i18n/problems';
 import type { Remote } from '@/session/remote';
 import { useAction } from '@/session/use-action';
-import { Button } from '@/ui/button';
+import { Button, FAB_CLEARANCE } from '@/ui/button';
 import { EmptyState, Loading } from '@/ui/empty-state';
 import { Banner, ErrorBanner } from '@/ui/notice';
 import { SPACE } from '@/ui/tokens';
@@ -45,6 +45,7 @@ interface Props<Item> {
   renderItem: ListRenderItem<Item>;
   header?: ReactElement;
   empty: ReactElement;
+  underFab?: boolean;
 }
 
 /** A list of other people's data, with its loading, failed and empty states and pull to refresh. */
@@ -54,6 +55,7 @@ export function RemoteList<Item extends { id: string }>({
   renderItem,
   header,
   empty,
+  underFab,
 }: Props<Item>) {
   const refresh = useAction();
   return (
@@ -63,7 +65,12 @@ export function RemoteList<Item extends { id: string }>({
       renderItem={renderItem}
       ListHeaderComponent={header}
       ListEmptyComponent={items ? empty : <NotLoadedYet remote={remote} />}
-      contentContainerStyle={{ padding: SPACE.l, paddingTop: SPACE.xs }}
+      contentContainerStyle={{
+        padding: SPACE.l,
+        paddingTop: SPACE.xs,
+        paddingBottom: underFab ? FAB_CLEARANCE : SPACE.l,
+      }}
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={remote.loadMore}
       refreshing={refresh.isBusy}

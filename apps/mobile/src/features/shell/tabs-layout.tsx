@@ -15,6 +15,8 @@ const TABS = [
   { name: 'index', icon: 'home', label: 'common.home' },
   { name: 'walk', icon: 'walk', label: 'walks.walk' },
   { name: 'neighbourhood', icon: 'neighbourhood', label: 'neighbours.tab' },
+  { name: 'community', icon: 'community', label: 'community.tab' },
+  { name: 'places', icon: 'places', label: 'places.tab' },
 ] as const;
 
 export function TabsLayout() {
@@ -70,6 +72,6 @@ export function TabsLayout() {
 
 const useStyles = makeStyles(({ card, line }) => ({
   bar: { flexDirection: 'row', backgroundColor: card, borderTopWidth: 1, borderColor: line },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
   label: { fontSize: 11 },
 }));

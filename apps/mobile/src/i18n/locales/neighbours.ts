@@ -74,7 +74,7 @@ export const en = {
   'alert-accepted': '{{from}} and {{to}} are now friends.',
   new: 'New',
   alertsEmptyTitle: 'No alerts',
-  alertsEmptyMessage: 'Friend requests and new friends show up here.',
+  alertsEmptyMessage: 'Friend requests, new friends and comments show up here.',
 };
 
 export const ko: typeof en = {
@@ -151,5 +151,5 @@ export const ko: typeof en = {
   'alert-accepted': '{{from}}, {{to}} 둘이 친구가 되었어요.',
   new: '새 알림',
   alertsEmptyTitle: '알림이 없어요',
-  alertsEmptyMessage: '친구 요청과 새 친구 소식이 여기에 보여요.',
+  alertsEmptyMessage: '친구 요청과 새 친구, 댓글 소식이 여기에 보여요.',
 };

@@ -13,7 +13,6 @@ export const en = {
   'too-many-requests': 'Too many requests. Try again in {{minutes}} min.',
   required: 'Fill this in.',
   'name/required': 'Enter a name.',
-  'name/too-long': 'A name has at most 20 characters.',
   'breed/required': 'Choose a breed, or Mixed or Other.',
   'sex/required': 'Choose female or male.',
   'nickname/too-short': 'A nickname has 2 to 16 characters.',
@@ -56,6 +55,13 @@ export const en = {
   'own-dog': 'Your own dogs are family already.',
   'private-dog': 'A private dog cannot make friends. Change who can see the profile first.',
   'too-many-friends': 'A dog can have 300 friends and open requests.',
+  'no-board': 'Choose a board.',
+  'no-point': 'Tap the map to place the pin.',
+  'category/required': 'Choose what kind of place it is.',
+  'rating/too-small': 'Choose 1 to 5 stars.',
+  'rules-not-accepted': 'Accept the community rules first.',
+  suspended:
+    'This account is suspended. The operator’s contact is under Privacy, rules and contact.',
 };
 
 export const ko: typeof en = {
@@ -73,7 +79,6 @@ export const ko: typeof en = {
   'too-many-requests': '요청이 너무 많아요. {{minutes}}분 뒤에 다시 시도해 주세요.',
   required: '내용을 입력해 주세요.',
   'name/required': '이름을 입력해 주세요.',
-  'name/too-long': '이름은 20자까지 쓸 수 있어요.',
   'breed/required': '견종을 고르거나 믹스견, 기타를 선택해 주세요.',
   'sex/required': '성별을 선택해 주세요.',
   'nickname/too-short': '닉네임은 2~16자로 정해 주세요.',
@@ -117,4 +122,10 @@ export const ko: typeof en = {
   'own-dog': '내 강아지끼리는 이미 가족이에요.',
   'private-dog': '비공개 강아지는 친구를 사귈 수 없어요. 먼저 공개 범위를 바꿔 주세요.',
   'too-many-friends': '친구와 보낸 요청은 합쳐서 300개까지예요.',
+  'no-board': '게시판을 선택해 주세요.',
+  'no-point': '지도를 눌러 핀을 놓아 주세요.',
+  'category/required': '장소의 종류를 선택해 주세요.',
+  'rating/too-small': '별점을 선택해 주세요.',
+  'rules-not-accepted': '먼저 커뮤니티 규칙에 동의해 주세요.',
+  suspended: '정지된 계정이에요. ‘개인정보, 규칙, 문의’에서 운영자에게 연락할 수 있어요.',
 };

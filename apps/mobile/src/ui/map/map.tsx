@@ -2,7 +2,7 @@ import type { Position } from '@doglife/domain/geo/position';
 import Constants from 'expo-constants';
 import { memo } from 'react';
 import { Platform, View } from 'react-native';
-import NativeMap, { Marker, Polygon, Polyline } from 'react-native-maps';
+import NativeMap, { type LatLng, Marker, Polygon, Polyline } from 'react-native-maps';
 import { Text } from '../text';
 import { useColours } from '../theme';
 import { RADIUS } from '../tokens';
@@ -13,6 +13,8 @@ const coordinateOf = ({ lat, lng }: Position) => ({
   latitude: lat,
   longitude: ((lng + 540) % 360) - 180,
 });
+
+const positionOf = ({ latitude, longitude }: LatLng) => ({ lat: latitude, lng: longitude });
 
 /** Its key changes whenever its points do. */
 const Piece = memo(
@@ -44,6 +46,8 @@ export function RouteMap(props: MapProps) {
           showsMyLocationButton={false}
           toolbarEnabled={false}
           pitchEnabled={false}
+          onPress={({ nativeEvent }) => props.onPick?.(positionOf(nativeEvent.coordinate))}
+          onRegionChangeComplete={(region) => props.onMoved?.(positionOf(region))}
         >
           {piecesOf(props.lines).map(({ key, points }) => (
             <Piece key={key} points={points} colour={accent} />
@@ -56,8 +60,8 @@ export function RouteMap(props: MapProps) {
               fillColor={`${accent}${text ? '40' : '00'}`}
             />
           ))}
-          {pinsOf(props).map(({ at, text }, index) => (
-            <Marker key={index} coordinate={coordinateOf(at)}>
+          {pinsOf(props).map(({ at, text, onPress }, index) => (
+            <Marker key={index} coordinate={coordinateOf(at)} onPress={onPress}>
               <View
                 style={{
                   backgroundColor: card,

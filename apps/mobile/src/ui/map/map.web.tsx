@@ -21,7 +21,7 @@ export function RouteMap(props: MapProps) {
   useEffect(() => {
     if (!box.current) return;
     const created = L.map(box.current, {
-      zoomControl: false,
+      zoomControl: true,
       zoomSnap: 0,
       scrollWheelZoom: false,
       maxZoom: 19,
@@ -76,15 +76,15 @@ export function RouteMap(props: MapProps) {
       };
       want(JSON.stringify([corners, text]), () => L.polygon(corners, style));
     }
-    for (const { at, text } of pinsOf(props)) {
+    for (const { at, text, onPress } of pinsOf(props)) {
       const html = asElement(text);
       html.style.cssText = `position:absolute;transform:translate(-50%,-50%);white-space:nowrap;padding:1px 7px;border-radius:12px;font:600 12px/18px sans-serif;background:${card};color:${ink};border:1.5px solid ${accent}`;
       want(JSON.stringify([at, text]), () =>
         L.marker(at, {
           icon: L.divIcon({ html, className: '', iconSize: [0, 0] }),
           keyboard: false,
-          interactive: false,
-        }),
+          interactive: !!onPress,
+        }).on('click', () => onPress?.()),
       );
     }
     const { follow } = props;
@@ -104,6 +104,18 @@ export function RouteMap(props: MapProps) {
     for (const [key, make] of wanted)
       if (!drawn.current.has(key)) drawn.current.set(key, make().addTo(map));
   });
+
+  const { onPick, onMoved } = props;
+  useEffect(() => {
+    if (!map) return;
+    const positionOf = (at: L.LatLng) => ({ lat: at.lat, lng: at.wrap().lng });
+    const handlers = {
+      click: ({ latlng }: L.LeafletMouseEvent) => onPick?.(positionOf(latlng)),
+      moveend: () => onMoved?.(positionOf(map.getCenter())),
+    };
+    map.on(handlers);
+    return () => void map.off(handlers);
+  }, [map, onPick, onMoved]);
 
   // The dots show where there are no tiles.
   const background = `radial-gradient(${line} 1.5px, transparent 1.5px) 0 0 / 20px 20px ${wash}`;

@@ -7,11 +7,22 @@ interface Bounds {
   east: number;
 }
 
+interface Pin {
+  at: Position;
+  text: string;
+  onPress?: () => void;
+}
+
 export interface MapProps {
   label: string;
   /** A line may grow at its end between renders. */
   lines: Position[][];
-  pins?: { at: Position; text: string }[];
+  pins?: Pin[];
+  /** Shows this much around a point, whatever is drawn. */
+  around?: { at: Position; spanM: number };
+  onPick?: (at: Position) => void;
+  /** Reports the centre after the map has moved. */
+  onMoved?: (centre: Position) => void;
   /** Rectangles in outline. Those with a text are shaded and labelled. */
   areas?: { bounds: Bounds; text?: string }[];
   /** Keeps the map on this position, where otherwise it shows all the lines. */
@@ -56,17 +67,18 @@ export function outlinesOf({ areas = [] }: MapProps) {
   });
 }
 
-export const pinsOf = (props: MapProps) => [
+export const pinsOf = (props: MapProps): Pin[] => [
   ...(props.pins ?? []),
   ...outlinesOf(props).flatMap(({ centre, text }) => (text ? [{ at: centre, text }] : [])),
 ];
 
 /** The area to show, with a margin, as a centre and spans in degrees. */
 export function viewOf(props: MapProps) {
-  const { lines, follow } = props;
+  const { lines, follow, around } = props;
+  const centre = around?.at ?? follow;
   const margin = props.areas ? 1.05 : 1.3;
-  const points = follow
-    ? [follow]
+  const points = centre
+    ? [centre]
     : [...lines.flat(), ...outlinesOf(props).flatMap(({ corners }) => corners)];
   const [origin] = points;
   if (!origin) return null;
@@ -77,7 +89,9 @@ export function viewOf(props: MapProps) {
     ) as [number, number];
     return {
       middle: (min + max) / 2 / metresPerDegree,
-      span: Math.max((max - min) * margin, MIN_SPAN_M * (follow ? 3 : 1)) / metresPerDegree,
+      span:
+        Math.max((max - min) * margin, around?.spanM ?? MIN_SPAN_M * (follow ? 3 : 1)) /
+        metresPerDegree,
     };
   };
   const north = extent('y', METRES_PER_DEGREE);

@@ -1,0 +1,1 @@
+export { CommunityTab as default } from '@/features/community/community-tab';

@@ -1,0 +1,93 @@
+import {
+  BODY_MAX,
+  POST_PHOTOS_MAX,
+  type PostFields,
+  savePost,
+  TITLE_MAX,
+} from '@doglife/domain/api/community';
+import { contribute } from '@doglife/journal/contribute';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PhotosField } from '@/features/photos/photos-field';
+import { usePhotoPicker } from '@/features/photos/use-photo-picker';
+import { WithRemote } from '@/features/shell/with-remote';
+import { useJournal } from '@/session/journal-provider';
+import { type Draft, useDraft } from '@/session/use-draft';
+import { EditorScreen } from '@/ui/editor-screen';
+import { goBack } from '@/ui/screen';
+import { TextField } from '@/ui/text-field';
+import { BoardField } from './board-field';
+import { usePost } from './post-screen';
+import { useContribution } from './use-contribution';
+
+type Values = PostFields & { id: string };
+
+export function NewPostScreen() {
+  const { board = '' } = useLocalSearchParams<{ board?: string }>();
+  const [id] = useState(useJournal().newId);
+  return <PostEditor isNew initial={{ id, boardId: board, title: '', body: '', photos: [] }} />;
+}
+
+export const EditPostScreen = () => (
+  <WithRemote remote={usePost()}>{(post) => <PostEditor initial={post} />}</WithRemote>
+);
+
+function PostEditor({ initial, isNew }: { initial: Values; isNew?: boolean }) {
+  const draft = useDraft(`post ${isNew ? 'new' : initial.id}`, initial);
+  return draft && <PostForm draft={draft} isNew={isNew} />;
+}
+
+function PostForm({ draft, isNew }: { draft: Draft<Values>; isNew?: boolean }) {
+  const { t } = useTranslation();
+  const journal = useJournal();
+  const { values, change } = draft;
+  const picker = usePhotoPicker({
+    max: POST_PHOTOS_MAX,
+    taken: values.photos.length,
+    onAdd: (photo) => change(({ photos }) => ({ photos: [...photos, photo] })),
+  });
+  const { action, isOffline, submit, notices } = useContribution(
+    draft,
+    () => contribute(journal, savePost, values),
+    (id) => (isNew ? router.replace(`/posts/${id}`) : goBack()),
+  );
+  return (
+    <EditorScreen
+      keepsDraft={isOffline}
+      title={t(isNew ? 'community.write' : 'community.editPost')}
+      draft={draft}
+      action={action}
+      isWaiting={picker.isBusy || isOffline}
+      onSave={submit}
+    >
+      {notices}
+      <BoardField
+        value={values.boardId}
+        error={action.errorOf('boardId')}
+        onChange={(boardId) => change({ boardId })}
+      />
+      <TextField
+        label={t('community.title')}
+        limit={TITLE_MAX}
+        error={action.errorOf('title')}
+        value={values.title}
+        onChangeText={(title) => change({ title })}
+      />
+      <TextField
+        multiline
+        label={t('community.body')}
+        limit={BODY_MAX}
+        error={action.errorOf('body')}
+        value={values.body}
+        onChangeText={(body) => change({ body })}
+        style={{ minHeight: 200 }}
+      />
+      <PhotosField
+        photos={values.photos}
+        picker={picker}
+        onChange={(photos) => change({ photos })}
+      />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,133 @@
+import {
+  type Comment,
+  getPost,
+  listComments,
+  type Post,
+  setLike,
+} from '@doglife/domain/api/community';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ItemMenu } from '@/features/moderation/item-menu';
+import { PhotoCollage } from '@/features/photos/photo-collage';
+import { RemotePhoto } from '@/features/photos/remote-photo';
+import { RemoteList, StaleNotice } from '@/features/shell/remote-list';
+import { WithRemote } from '@/features/shell/with-remote';
+import { useJournal } from '@/session/journal-provider';
+import { useRemote } from '@/session/remote';
+import { useAction } from '@/session/use-action';
+import { Button } from '@/ui/button';
+import { Card, Column, Row } from '@/ui/layout';
+import { ErrorBanner } from '@/ui/notice';
+import { goBack, Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { SPACE } from '@/ui/tokens';
+import { useBoardName } from './board-field';
+import { Byline } from './byline';
+import { CommentBox } from './comment-box';
+import { SHARED_TOPICS } from './use-contribution';
+
+const topics = [...SHARED_TOPICS, 'event:alerts'];
+
+export function usePost() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return useRemote(['post', id], ({ api }) => api.call(getPost, { id }), { topics });
+}
+
+export function PostScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const [remote, nameOf] = [usePost(), useBoardName()];
+  const comments = useRemote(
+    ['comments', id],
+    ({ api }, after) => api.call(listComments, { id, after }),
+    { topics, nextOf: ({ next }) => next },
+  );
+  const [edited, setEdited] = useState<Comment | null>(null);
+  return (
+    <WithRemote remote={remote}>
+      {(post) => (
+        <Screen
+          hasList
+          title={nameOf(post.boardId)}
+          right={
+            <ItemMenu
+              type="post"
+              item={post}
+              onEdit={() => router.push(`/posts/${id}/edit`)}
+              onGone={goBack}
+            />
+          }
+          notice={<StaleNotice remote={remote} />}
+          footer={
+            <CommentBox
+              key={edited?.id}
+              postId={id}
+              edited={edited}
+              onDone={() => setEdited(null)}
+            />
+          }
+        >
+          <RemoteList
+            remote={comments}
+            items={comments.pages?.flatMap((page) => page?.items ?? [])}
+            header={<PostBody post={post} />}
+            empty={<Text colour="inkSoft">{t('community.noComments')}</Text>}
+            renderItem={({ item }) => (
+              <Column role="article" style={{ paddingBottom: SPACE.s }}>
+                <Byline item={item}>
+                  <ItemMenu
+                    key={item.id}
+                    type="comment"
+                    item={item}
+                    onEdit={() => setEdited(item)}
+                  />
+                </Byline>
+                <Text selectable>{item.body}</Text>
+              </Column>
+            )}
+          />
+        </Screen>
+      )}
+    </WithRemote>
+  );
+}
+
+function PostBody({ post }: { post: Post & { isLiked: boolean } }) {
+  const { t } = useTranslation();
+  const journal = useJournal();
+  const action = useAction();
+  const like = () =>
+    action.run(
+      () => journal.api.call(setLike, { id: post.id, isLiked: !post.isLiked }),
+      () => journal.announce('contributions'),
+    );
+  return (
+    <Column gap="m" style={{ paddingBottom: SPACE.s }}>
+      <Text variant="title" role="heading" selectable>
+        {post.title}
+      </Text>
+      <Byline item={post} />
+      <Text selectable>{post.body}</Text>
+      {post.photos.length > 0 && (
+        <Card>
+          <PhotoCollage photos={post.photos} Picture={RemotePhoto} />
+        </Card>
+      )}
+      <ErrorBanner text={action.error} />
+      <Row>
+        <Text variant="heading" style={{ flex: 1 }}>
+          {t('community.comments', { count: post.commentCount })}
+        </Text>
+        <Button
+          role="checkbox"
+          aria-checked={post.isLiked}
+          look={post.isLiked ? 'primary' : 'secondary'}
+          icon="like"
+          label={t('community.likes', { count: post.likeCount })}
+          onPress={like}
+        />
+      </Row>
+    </Column>
+  );
+}

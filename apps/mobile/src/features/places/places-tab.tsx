@@ -1,0 +1,194 @@
+import { RADII_KM } from '@doglife/domain/api/places';
+import { distanceM, type Position } from '@doglife/domain/geo/position';
+import { Category, fitsDogs } from '@doglife/domain/places/place';
+import { foldForSearch } from '@doglife/domain/text';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useDogs } from '@/features/dogs/use-dogs';
+import { HiddenBadge } from '@/features/moderation/hidden-badge';
+import { RemoteList, StaleNotice } from '@/features/shell/remote-list';
+import { useLocationAccess } from '@/features/walks/use-location-access';
+import { useWalkFormat } from '@/features/walks/use-walk-format';
+import { useJournal } from '@/session/journal-provider';
+import { Fab } from '@/ui/button';
+import { Chip } from '@/ui/chip';
+import { EmptyState } from '@/ui/empty-state';
+import { Card, Column, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { RouteMap } from '@/ui/map/map';
+import { Banner } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+import {
+  DEFAULT_CENTRE,
+  type RadiusKm,
+  usePlacesAround,
+  usePosition,
+  useRatingText,
+} from './use-places';
+
+/** More would cover each other. They are numbered like the list. */
+const PINNED = 20;
+
+export const openPlace = (id: string) => router.push(`/places/${id}`);
+
+export function PlacesTab() {
+  const { t } = useTranslation();
+  const [journal, { distance }, ratingOf] = [useJournal(), useWalkFormat(), useRatingText()];
+  const { access, ask } = useLocationAccess();
+  useFocusEffect(
+    useCallback(() => void (access && journal.announce('position')), [journal, access]),
+  );
+  const position = usePosition();
+  const [mapCentre, setMapCentre] = useState<Position>(DEFAULT_CENTRE);
+  const [radiusKm, setRadiusKm] = useState<RadiusKm>(3);
+  const [category, setCategory] = useState<Category | 'all'>('all');
+  const [onlyFitting, setOnlyFitting] = useState(false);
+  const [query, setQuery] = useState('');
+  const weights = useDogs()?.map(({ weightKg }) => weightKg) ?? [];
+
+  const centre = position === null ? mapCentre : position;
+  const { remote, places } = usePlacesAround(centre, radiusKm);
+  const words = foldForSearch(query.trim());
+  const items =
+    centre &&
+    places
+      ?.map((place) => ({
+        ...place,
+        metres: distanceM(centre, place),
+        fits: fitsDogs(place, weights),
+      }))
+      .filter(
+        (place) =>
+          place.metres <= radiusKm * 1000 &&
+          (category === 'all' || place.category === category) &&
+          (!onlyFitting || place.fits !== false),
+      )
+      .filter(({ name, address }) => !words || foldForSearch(`${name}\n${address}`).includes(words))
+      .sort((a, b) => a.metres - b.metres);
+
+  const header = (
+    <Column gap="m">
+      <Card style={{ height: 210 }}>
+        {centre && (
+          <RouteMap
+            label={t('places.map')}
+            lines={[]}
+            around={{ at: position ?? DEFAULT_CENTRE, spanM: radiusKm * 2000 }}
+            pins={items?.slice(0, PINNED).map((place, index) => ({
+              at: { lat: place.lat, lng: place.lng },
+              text: String(index + 1),
+              onPress: () => openPlace(place.id),
+            }))}
+            onMoved={setMapCentre}
+          />
+        )}
+      </Card>
+      {position === null && (
+        <Banner
+          icon="neighbourhood"
+          text={t('places.aroundMap')}
+          action={
+            access === 'undecided'
+              ? {
+                  label: t('neighbours.useLocation'),
+                  onPress: () => void ask().catch(console.warn),
+                }
+              : undefined
+          }
+        />
+      )}
+      <Row wrap>
+        <Row role="radiogroup" aria-label={t('places.radius')}>
+          {RADII_KM.map((km) => (
+            <Chip
+              key={km}
+              role="radio"
+              label={t('places.km', { km })}
+              selected={km === radiusKm}
+              onPress={() => setRadiusKm(km)}
+            />
+          ))}
+        </Row>
+        <Chip
+          role="checkbox"
+          label={t('places.fits')}
+          selected={onlyFitting}
+          onPress={() => setOnlyFitting(!onlyFitting)}
+        />
+      </Row>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <Row role="radiogroup" aria-label={t('places.category')}>
+          {(['all', ...Category.options] as const).map((option) => (
+            <Chip
+              key={option}
+              role="radio"
+              label={t(`places.category-${option}`)}
+              selected={option === category}
+              onPress={() => setCategory(option)}
+            />
+          ))}
+        </Row>
+      </ScrollView>
+      <TextField
+        label={t('places.search')}
+        value={query}
+        onChangeText={setQuery}
+        autoCorrect={false}
+        enterKeyHint="search"
+      />
+    </Column>
+  );
+  return (
+    <Screen
+      isTab
+      hasList
+      title={t('places.tab')}
+      notice={
+        places && !remote.data ? (
+          <Banner icon="offline" text={t('places.bundledOnly')} />
+        ) : (
+          <StaleNotice remote={remote} />
+        )
+      }
+    >
+      <RemoteList
+        underFab
+        remote={remote}
+        items={items}
+        header={header}
+        empty={
+          <EmptyState
+            drawing="trail"
+            title={t('places.emptyTitle')}
+            message={t('places.emptyMessage')}
+          />
+        }
+        renderItem={({ item, index }) => (
+          <ListRow
+            title={item.name}
+            detail={[
+              t(`places.category-${item.category}`),
+              distance(item.metres),
+              ratingOf(item),
+              onlyFitting && item.fits === null && t('places.fitUnknown'),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+            leading={
+              <Text variant="heading" colour="accent" centred style={{ minWidth: 24 }}>
+                {index + 1}
+              </Text>
+            }
+            trailing={item.isHidden && <HiddenBadge />}
+            onPress={() => openPlace(item.id)}
+          />
+        )}
+      />
+      <Fab icon="add" label={t('places.add')} onPress={() => router.push('/places/new')} />
+    </Screen>
+  );
+}

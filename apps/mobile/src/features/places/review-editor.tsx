@@ -1,0 +1,87 @@
+import { type Review, REVIEW_MAX, saveReview } from '@doglife/domain/api/places';
+import { contribute } from '@doglife/journal/contribute';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useContribution } from '@/features/community/use-contribution';
+import { WithRemote } from '@/features/shell/with-remote';
+import { useJournal } from '@/session/journal-provider';
+import { type Draft, useDraft } from '@/session/use-draft';
+import { Choice } from '@/ui/chip';
+import { EditorScreen } from '@/ui/editor-screen';
+import { goBack } from '@/ui/screen';
+import { TextField } from '@/ui/text-field';
+import { usePlace } from './use-places';
+
+type Values = Pick<Review, 'id' | 'rating' | 'text'> & { placeId: string };
+
+export const ReviewScreen = () => (
+  <WithRemote remote={usePlace()}>
+    {(place) => (
+      <ReviewEditor
+        key={place.myReview?.id}
+        placeId={place.id}
+        name={place.name}
+        mine={place.myReview}
+      />
+    )}
+  </WithRemote>
+);
+
+function ReviewEditor({
+  placeId,
+  name,
+  mine,
+}: {
+  placeId: string;
+  name: string;
+  mine: Review | null;
+}) {
+  const [id] = useState(useJournal().newId);
+  const draft = useDraft<Values>(`review ${placeId}`, {
+    id,
+    rating: 0,
+    text: '',
+    ...mine,
+    placeId,
+  });
+  return draft && <ReviewForm name={name} draft={draft} />;
+}
+
+function ReviewForm({ name, draft }: { name: string; draft: Draft<Values> }) {
+  const { t } = useTranslation();
+  const journal = useJournal();
+  const { values, change } = draft;
+  const { action, isOffline, submit, notices } = useContribution(
+    draft,
+    () => contribute(journal, saveReview, values),
+    goBack,
+  );
+  return (
+    <EditorScreen
+      keepsDraft={isOffline}
+      title={name}
+      draft={draft}
+      action={action}
+      isWaiting={isOffline}
+      onSave={submit}
+    >
+      {notices}
+      <Choice
+        label={t('places.yourRating')}
+        options={['1', '2', '3', '4', '5']}
+        labelOf={(stars) => t('places.stars', { count: Number(stars) })}
+        error={action.errorOf('rating')}
+        value={String(values.rating)}
+        onChange={(stars) => change({ rating: Number(stars) })}
+      />
+      <TextField
+        multiline
+        label={t('places.reviewText')}
+        limit={REVIEW_MAX}
+        error={action.errorOf('text')}
+        value={values.text}
+        onChangeText={(text) => change({ text })}
+      />
+    </EditorScreen>
+  );
+}

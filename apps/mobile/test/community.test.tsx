@@ -1,0 +1,56 @@
+import { launch, setUpPhones } from './support/app';
+import { phone } from './support/phone';
+
+setUpPhones();
+
+test('a post with a photo is sent and shown with the token, and a place is pinned on the map and opened in Maps', async () => {
+  const app = launch();
+  await app.signUpWithDog();
+  await app.tap('Community', 'tab');
+  await app.tap('Write a post');
+  await app.tap('Board: Choose a board');
+  await app.see('Health');
+  expect(
+    app.screen
+      .getAllByRole('button', { name: /^(Maltese|Food|Mixed)$/ })
+      .map(({ props }) => props.accessibilityLabel),
+  ).toEqual(['Maltese', 'Food', 'Mixed']);
+  await app.tap('Health');
+  await app.type('Title', 'Itchy ears');
+  await app.type('Text', 'Any advice?');
+  phone.picked = [
+    {
+      name: 'ear.jpg',
+      bytes: await host
+        .sharp({ create: { width: 60, height: 40, channels: 3, background: 'tan' } })
+        .jpeg()
+        .toBuffer(),
+    },
+  ];
+  await app.tap('Photos');
+  await app.until(() => app.screen.getByLabelText('Remove photo 1'));
+  await app.tap('Save');
+  await app.tap('I agree');
+  await app.see('No comments yet.');
+  const { uri, headers } = (
+    await app.until(() => app.screen.getByTestId('photo-medium', { includeHiddenElements: true }))
+  ).props.source;
+  expect((await host.fetch(uri, { headers })).headers.get('content-type')).toBe('image/jpeg');
+
+  await app.tap('Back');
+  await app.tap('Places', 'tab');
+  await app.see('남산공원');
+  await app.tap('Add a place');
+  await app.type('Name', 'Maru');
+  await app.tap('Café', 'radio');
+  app.fire(app.screen.UNSAFE_getAllByType('Map').at(-1), 'press', {
+    nativeEvent: { coordinate: { latitude: 37.5, longitude: 127.25 } },
+  });
+  await app.see('Maru');
+  await app.tap('Save');
+  await app.tap('Publish');
+  const { Linking } = require('react-native');
+  Linking.openURL.mockResolvedValue();
+  await app.tap('Directions');
+  expect(Linking.openURL).toHaveBeenCalledWith('https://maps.apple.com/?daddr=37.5,127.25');
+});
