@@ -1,10 +1,13 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { readConfig } from '../../apps/server/src/config';
 import { startServer } from '../support/server';
+import { moderator } from '../support/community';
 
 let server;
 beforeAll(async () => void (server = await startServer()));
 afterAll(() => server.close());
+
+const TAKES_ANY_OBJECT = /sign-out$|rules$/;
 
 const mounted = () => server.app.routes.filter(({ method }) => method !== 'ALL');
 
@@ -35,14 +38,14 @@ test.each(
     '[1]',
     'null',
     '"x"',
-    '{"email":7,"refreshToken":7,"before":7}',
-    '{"mutations":[{}],"cursors":{},"before":{}}',
+    '{"email":7,"refreshToken":7,"before":7,"query":7}',
+    '{"mutations":[{}],"cursors":{},"before":{},"after":{}}',
     'x'.repeat(4_000_001),
   ].map((body) => [body.slice(0, 40), body]),
 )('no route fails on the body %s', async (_, body) => {
-  const { accessToken } = await (await server.signIn()).store.read();
+  const { accessToken } = await (await moderator(server)).store.read();
   for (const { method, path } of mounted().filter(
-    ({ method, path }) => method !== 'GET' && !path.endsWith('sign-out'),
+    ({ method, path }) => method !== 'GET' && !TAKES_ANY_OBJECT.test(path),
   )) {
     const response = await server.app.request(path, {
       method,

@@ -32,7 +32,8 @@ export function AboutScreen() {
   return (
     <Screen title={t('common.appName')}>
       {sections.map(([title, words]) => (
-        <Column key={title} gap="s">
+        // Focusable, so that a keyboard can scroll a page with no controls.
+        <Column key={title} gap="s" tabIndex={0}>
           <Text variant="title" role="heading">
             {title}
           </Text>
