@@ -36,7 +36,8 @@ function readCsv(text: string): Result<Track, string> {
     const numbers = cells.map((cell, column) =>
       cell === '' ? -1 : Number(column === 0 ? cell : cell.replace(',', '.')),
     );
-    const bad = numbers.findIndex(Number.isNaN);
+    // "1.205" may be a thousands separator, and would shrink the walk to nothing.
+    const bad = /\.\d{3}$/.test(cells[0] ?? '') ? 0 : numbers.findIndex(Number.isNaN);
     if (bad >= 0)
       return fail(
         `Line ${headerAt + index + 2}: ${COLUMNS[bad]} is "${cells[bad]}". Write it as a plain number.`,

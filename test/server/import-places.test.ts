@@ -68,7 +68,7 @@ test.each([
   },
 );
 
-test('a dog park with no name loads at the middle of its shape, and a fountain does not', async () => {
+test('a dog park with no name loads at the middle of its shape, and a broken shape or a fountain does not', async () => {
   const features = [
     {
       id: 'way/1',
@@ -80,6 +80,17 @@ test('a dog park with no name loads at the middle of its shape, and a fountain d
             [4.002, 1],
             [4.002, 1.002],
             [4, 1],
+          ],
+        ],
+      },
+    },
+    {
+      properties: { leisure: 'dog_park' },
+      geometry: {
+        coordinates: [
+          [
+            [null, 5],
+            [4, 5.1],
           ],
         ],
       },

@@ -93,7 +93,8 @@ function showScreens() {
     screen,
     until,
     see: (words) => until(() => screen.getAllByText(words)[0]),
-    seeNo: (words) => until(() => expect(screen.queryAllByText(words)).toHaveLength(0)),
+    // By their number: printing the elements at each miss would starve the app.
+    seeNo: (words) => until(() => expect(screen.queryAllByText(words).length).toBe(0)),
     // Found and pressed in one step, since a list may replace the element a moment later.
     tap: (name, role = 'button') =>
       until(() => fireEvent.press(screen.getAllByRole(role, { name, disabled: false }).at(-1))),

@@ -47,8 +47,13 @@ export const friendRoutes = [
     const dog = await readDog(services.db, input.dogId);
     const sight = await sightOf(services.db, viewer.id);
     if (!dog || sight.householdIds.has(dog.householdId)) return notFound();
-    // Already hidden from each other. A row here would tell the blocked one the dog's name.
-    if (sight.blockedIds.has(dog.keeperId)) return {};
+    // Only a repeat is answered as done: someone who is blocked learns nothing here.
+    const repeat = services.db
+      .selectFrom('blocks')
+      .select('id')
+      .where('blocker_id', '=', viewer.id)
+      .where('blocked_id', '=', dog.keeperId);
+    if (await repeat.executeTakeFirst()) return {};
     if (!maySeeCard(sight, dog, isHelloFor(services, dog.id, input.hello))) return notFound();
     await blockUser(services, viewer, dog.keeperId, { name: dog.name, named: 'dog' });
     return {};

@@ -29,6 +29,7 @@ const listing = (where: string, entries: [string, unknown][]): Listing => ({
 });
 
 export function readListings(text: string): Result<Listing[], string> {
+  if (!text.trim()) return fail('The file is empty.');
   if (text.includes('\ufffd'))
     return fail('The file is not UTF-8. Save it as "CSV UTF-8" or as UTF-8 GeoJSON.');
   return /^\s*[{[]/.test(text) ? readGeoJson(text) : readCsv(text);
@@ -48,7 +49,7 @@ function readCsv(text: string): Result<Listing[], string> {
   const headerAt = lines.findIndex(isHeader);
   if (headerAt < 0)
     return fail(
-      'No header row has a latitude and a longitude column (lat and lng, or 위도 and 경도).',
+      'The file does not start as GeoJSON, and no header row has a latitude and a longitude column (lat and lng, or 위도 and 경도).',
     );
   const delimiter = /[,;\t|]/.exec(lines[headerAt] ?? '')?.[0];
   const { data, errors } = Papa.parse<string[]>(lines.slice(headerAt).join('\n'), { delimiter });
@@ -91,7 +92,7 @@ function readGeoJson(text: string): Result<Listing[], string> {
       // A shape's pin is the middle of the box around it.
       const middle = (axis: 0 | 1) => {
         const sorted = points.map((point) => point[axis]).sort((a, b) => a - b);
-        return ((sorted[0] ?? NaN) + (sorted.at(-1) ?? NaN)) / 2;
+        return sorted.includes(NaN) ? NaN : ((sorted[0] ?? NaN) + (sorted.at(-1) ?? NaN)) / 2;
       };
       return listing(`Feature ${index + 1}`, [
         ['@id', id],
@@ -103,9 +104,12 @@ function readGeoJson(text: string): Result<Listing[], string> {
   );
 }
 
+const degreesOf = (value: unknown) =>
+  typeof value === 'number' ? value : typeof value === 'string' && value ? Number(value) : NaN;
+
 function pointsOf(coordinates: unknown): [number, number][] {
   if (!Array.isArray(coordinates)) return [];
   return Array.isArray(coordinates[0])
     ? coordinates.flatMap(pointsOf)
-    : [[Number(coordinates[0]), Number(coordinates[1])]];
+    : [[degreesOf(coordinates[0]), degreesOf(coordinates[1])]];
 }

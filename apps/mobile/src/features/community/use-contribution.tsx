@@ -49,7 +49,7 @@ export function useContribution(
         {isAsking && (
           <Confirm
             title={t('community.rulesTitle')}
-            message={t('community.rules')}
+            message={t('community.rules').replaceAll('\n', '\n\n')}
             action={t('community.agree')}
             onClose={() => setAsking(false)}
             onConfirm={() => action.run(agreeAndSend, onSent)}

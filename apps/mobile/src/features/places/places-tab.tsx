@@ -70,6 +70,10 @@ export function PlacesTab() {
       .filter(({ name, address }) => !words || foldForSearch(`${name}\n${address}`).includes(words))
       .sort((a, b) => a.metres - b.metres);
 
+  // Around the owner, the map closes in on the pinned places. Around its own centre it must hold still.
+  const farthestM = (position && items?.slice(0, PINNED).at(-1)?.metres) ?? radiusKm * 1000;
+  const spanM = Math.max(400, farthestM * 2.3);
+
   const header = (
     <Column gap="m">
       <Card style={{ height: 210 }}>
@@ -77,7 +81,7 @@ export function PlacesTab() {
           <RouteMap
             label={t('places.map')}
             lines={[]}
-            around={{ at: position ?? DEFAULT_CENTRE, spanM: radiusKm * 2000 }}
+            around={{ at: position ?? DEFAULT_CENTRE, spanM }}
             pins={items?.slice(0, PINNED).map((place, index) => ({
               at: { lat: place.lat, lng: place.lng },
               text: String(index + 1),
