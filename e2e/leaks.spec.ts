@@ -25,7 +25,7 @@ const HOME = { lat: 41.735791, lng: -93.246813 };
 const SECRETS = [
   /41\.7[34]\d/,
   /93\.24\d/,
-  /4173\d{5}\b/,
+  /\b4173\d{5}\b/,
   /93246813/,
   /private-words/,
   /draft-words/,

@@ -6,7 +6,7 @@ export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 /** An owner with a dog on the Walk tab, whose clock and position the test moves. */
 export async function walker({ openDevice, server }, { lat, lng } = { lat: 37.5, lng: 127 }) {
-  const at = { north: 0, east: 0, t: Date.now() };
+  const at = { north: 0, east: 0, t: Date.parse('2026-05-06T10:00+09:00') };
   const position = () => ({
     latitude: lat + at.north / METRES_PER_DEGREE,
     longitude: lng + at.east / METRES_PER_DEGREE / Math.cos((lat * Math.PI) / 180),

@@ -1,6 +1,13 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button';
 import { Column, Row } from './layout';
@@ -16,10 +23,21 @@ interface Props {
   children: ReactNode;
 }
 
-/** Shown while it is rendered. */
+/**
+ * Shown while it is rendered. It rises by its own animation and closes with none, because iOS
+ * cannot present a sheet while another is still fading out.
+ */
 export function Sheet({ title, onClose, tall, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [translateY] = useState(() => new Animated.Value(48));
+  useEffect(() => {
+    Animated.timing(translateY, {
+      toValue: 0,
+      duration: 160,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+  }, [translateY]);
   const padding = {
     padding: SPACE.l,
     paddingTop: 0,
@@ -29,14 +47,14 @@ export function Sheet({ title, onClose, tall, children }: Props) {
   return (
     <Modal
       transparent
-      animationType="fade"
+
       statusBarTranslucent
       onRequestClose={onClose}
       aria-label={title}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
-        <View style={[styles.sheet, tall && styles.tall]}>
+        <Animated.View style={[styles.sheet, tall && styles.tall, { transform: [{ translateY }] }]}>
           <Row style={styles.header}>
             <Text variant="title" role="heading" style={{ flex: 1 }}>
               {title}
@@ -50,7 +68,7 @@ export function Sheet({ title, onClose, tall, children }: Props) {
           ) : (
             <ScrollView contentContainerStyle={padding}>{children}</ScrollView>
           )}
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );

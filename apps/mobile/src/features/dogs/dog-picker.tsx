@@ -4,9 +4,9 @@ import { Chip } from '@/ui/chip';
 import { Labelled } from '@/ui/field';
 import { Row } from '@/ui/layout';
 import { DogAvatar } from './dog-avatar';
-import { useDogs } from './use-dogs';
+import { selectDog, useDogs } from './use-dogs';
 
-export function DogChip({
+function DogChip({
   dog,
   ...props
 }: {
@@ -16,6 +16,29 @@ export function DogChip({
   onPress: () => void;
 }) {
   return <Chip label={dog.name} leading={<DogAvatar photo={dog.photo} size={32} />} {...props} />;
+}
+
+/** Chooses the dog that Home shows. */
+export function DogSwitcher({ dogs, shown, wrap }: { dogs: Dog[]; shown: Dog; wrap?: boolean }) {
+  const { t } = useTranslation();
+  return (
+    <Row
+      wrap={wrap}
+      role="radiogroup"
+      aria-label={t('dogs.dogs')}
+      style={{ justifyContent: 'center' }}
+    >
+      {dogs.map((dog) => (
+        <DogChip
+          key={dog.id}
+          role="radio"
+          dog={dog}
+          selected={dog.id === shown.id}
+          onPress={() => selectDog(dog.id)}
+        />
+      ))}
+    </Row>
+  );
 }
 
 interface Props {

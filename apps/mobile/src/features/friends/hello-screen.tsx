@@ -5,13 +5,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { DogChip } from '@/features/dogs/dog-picker';
-import { selectDog, useDogs, useSelectedDog } from '@/features/dogs/use-dogs';
+import { DogSwitcher } from '@/features/dogs/dog-picker';
+import { useDogs, useSelectedDog } from '@/features/dogs/use-dogs';
 import { NotLoadedYet } from '@/features/shell/remote-list';
 import { shareLink } from '@/platform/documents';
 import { useRemote } from '@/session/remote';
 import { Button } from '@/ui/button';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { Banner } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -27,22 +27,7 @@ export function HelloScreen() {
       {dogs?.length === 0 && <Banner icon="private" text={t('neighbours.noAsker')} />}
       {dog && (
         <>
-          <Row
-            wrap
-            role="radiogroup"
-            aria-label={t('dogs.dogs')}
-            style={{ justifyContent: 'center' }}
-          >
-            {dogs?.map((each) => (
-              <DogChip
-                key={each.id}
-                role="radio"
-                dog={each}
-                selected={each.id === dog.id}
-                onPress={() => selectDog(each.id)}
-              />
-            ))}
-          </Row>
+          <DogSwitcher dogs={dogs ?? []} shown={dog} wrap />
           <Hello key={dog.id} dog={dog} />
         </>
       )}

@@ -2,13 +2,12 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { DogChip } from '@/features/dogs/dog-picker';
+import { DogSwitcher } from '@/features/dogs/dog-picker';
 import { addDog, NoDogs } from '@/features/dogs/no-dogs';
-import { selectDog, useDogs, useSelectedDog } from '@/features/dogs/use-dogs';
+import { useDogs, useSelectedDog } from '@/features/dogs/use-dogs';
 import { SyncNotices } from '@/features/sync/sync-notices';
 import { useSession } from '@/session/session';
 import { IconButton } from '@/ui/button';
-import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { SPACE } from '@/ui/tokens';
 import { Timeline } from './timeline';
@@ -32,17 +31,7 @@ export function HomeScreen() {
       style={{ flexGrow: 0 }}
       contentContainerStyle={{ paddingLeft: SPACE.s, gap: SPACE.xs }}
     >
-      <Row role="radiogroup" aria-label={t('dogs.dogs')}>
-        {dogs?.map((each) => (
-          <DogChip
-            key={each.id}
-            role="radio"
-            dog={each}
-            selected={each.id === dog.id}
-            onPress={() => selectDog(each.id)}
-          />
-        ))}
-      </Row>
+      <DogSwitcher dogs={dogs ?? []} shown={dog} />
       <IconButton icon="add" colour="inkSoft" label={t('dogs.add')} onPress={addDog} />
     </ScrollView>
   );
