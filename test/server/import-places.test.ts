@@ -22,7 +22,7 @@ async function load(content) {
 }
 
 const KOREAN = `시설명,카테고리3,위도,경도,반려동물 동반 가능정보,입장 가능 동물 크기,반려동물 제한사항,장소(실내) 여부
-멍카페,카페,1.5,2.5,Y,5kg 미만 소형,야외만 반려동물 동반 가능,Y
+멍이냥이,카페,1.5,2.5,Y,5kg 미만 소형,야외만 반려동물 동반 가능,Y
 솔숲공원,여행지,2.5,2.5,Y,모두 가능,목줄,N
 튼튼병원,동물병원,3.5,2.5,Y,8kg이상,제한사항 없음,Y
 조용박물관,박물관,4.5,2.5,N,해당없음,해당없음,Y
@@ -45,7 +45,7 @@ test.each([
     const { said, places } = await load(content);
     expect(places).toMatchObject([
       {
-        name: '멍카페',
+        name: '멍이냥이',
         category: 'cafe',
         lat: 1.5,
         lng: 2.5,

@@ -24,7 +24,7 @@ const NO_DESTINATION =
   /^(pharmacy|drinkingwater|fountain|dogtoilet|toilets|wastebasket|vendingmachine|bench|동물약국|약국)$/;
 const ONLINE_ONLY = /^온라인|쇼핑몰$/;
 const CATS = /고양이|냥이|(?<![a-z])cats?\b|katzen/i;
-const DOGS = /강아지|애견|반려견|^개|모두|\bdogs?\b|hund/i;
+const DOGS = /아지|애견|반려견|형견|멍|댕|도기|도그|개냥|^개|모두|\bdogs?\b|hund/i;
 
 function yesOrNo(text: string): boolean | null {
   if (/^(y|yes|true|1|예|가능)$/i.test(text)) return true;
