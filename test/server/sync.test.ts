@@ -21,6 +21,16 @@ test('a repeat is answered from its receipt, even after later changes', async ()
   expect(await fieldsOf(owner, entry)).toMatchObject({ text: '20', otherTexts: [] });
 });
 
+test('a creation sent again under a new id, with later words, loses neither text', async () => {
+  const owner = await ownerWithDog(server);
+  const entry = owner.entry({ text: 'Duck' });
+  await syncAs(owner, [
+    entry,
+    { ...entry, id: randomUUID(), fields: { ...entry.fields, text: 'Goose' } },
+  ]);
+  expect(await fieldsOf(owner, entry)).toMatchObject({ text: 'Duck', otherTexts: ['Goose'] });
+});
+
 test('a bad mutation is refused alone, and fields outside the list are dropped', async () => {
   const owner = await ownerWithDog(server);
   const good = owner.entry({

@@ -53,19 +53,16 @@ export async function applyMutation(
 /** What the record becomes, or null if it already holds this change. */
 function nextCopy({ fields, trail }: Row, mutation: Write): Result<Copy | null, Refusal> {
   const { kind, id } = mutation;
-  if (mutation.op === 'offer') {
-    const offered = parseShared(parseFields, kind, mutation.fields);
-    if (!offered) return fail('invalid');
-    const theirs = { fields: offered, trail: mutation.trail };
-    const next = fields ? reconcile({ fields, trail }, theirs, id) : theirs;
-    return ok(next.trail === trail ? null : next);
-  }
   // After a restore the receipt may be lost while another device has brought the change back.
   if (holdsMutation(trail, id)) return ok(null);
-  if (mutation.op === 'create') {
-    if (fields) return ok(null);
-    const written = parseShared(parseWritten, kind, mutation.fields);
-    return written ? ok({ fields: written, trail: extendTrail('', id) }) : fail('invalid');
+  if (mutation.op !== 'edit') {
+    const isOffer = mutation.op === 'offer';
+    const given = parseShared(isOffer ? parseFields : parseWritten, kind, mutation.fields);
+    if (!given) return fail('invalid');
+    // For the same reason a creation can find its record there, and is then merged like an offer.
+    const theirs = { fields: given, trail: isOffer ? mutation.trail : extendTrail('', id) };
+    const next = fields ? reconcile({ fields, trail }, theirs, id) : theirs;
+    return ok(next.trail === trail ? null : next);
   }
   if (!fields) return fail('missing');
   const edit = parseEdit(kind, fields, mutation);

@@ -16,10 +16,11 @@ export function replay(row: Row | undefined, queue: Queued[], userId: string): R
     };
     switch (mutation.op) {
       case 'create':
-        row ??= { ...fresh, fields: mutation.fields };
-        break;
       case 'offer': {
-        const offered = { fields: mutation.fields, trail: mutation.trail };
+        const offered = {
+          fields: mutation.fields,
+          trail: mutation.op === 'offer' ? mutation.trail : fresh.trail,
+        };
         row = row?.fields
           ? { ...row, ...reconcile({ fields: row.fields, trail: row.trail }, offered, mutation.id) }
           : { ...fresh, ...offered };
