@@ -94,6 +94,37 @@ test('an edit made after a restore outlives the return of an earlier withdrawal,
   expect(await listFailedWrites(tablet)).toMatchObject([{ text: 'Duck' }]);
 });
 
+test('an entry that goes with its dog does not return under a dog that was taken off it', async () => {
+  const { phone, tablet, dogId } = await twoDevicesWithEntry();
+  const coco = must(await addDog(phone, { name: 'Coco', breed: 'mixed', sex: 'm' }));
+  const id = must(
+    await addEntry(phone, { dogIds: [dogId, coco], date, text: 'Both', visibility: 'public' }),
+  );
+  await syncInOrder(phone);
+  await editEntry(phone, await getRecord(phone, 'entry', id), {
+    dogIds: [dogId],
+    visibility: 'household',
+  });
+  await deleteDog(phone, dogId);
+  await syncInOrder(phone, tablet);
+  expect([await getRecord(phone, 'entry', id), await getRecord(tablet, 'entry', id)]).toEqual([
+    null,
+    null,
+  ]);
+});
+
+test('deleting a dog that was never synced lets the entries that it shared sync', async () => {
+  const { phone, dogId } = await twoDevicesWithEntry();
+  const coco = must(await addDog(phone, { name: 'Coco', breed: 'mixed', sex: 'm' }));
+  const id = must(await addEntry(phone, { dogIds: [dogId, coco], date, text: 'Both' }));
+  await deleteDog(phone, coco);
+  await syncInOrder(phone);
+  expect(await getRecord(phone, 'entry', id)).toMatchObject({
+    dogIds: [dogId],
+    syncState: 'synced',
+  });
+});
+
 test('edits of different fields merge, and two texts wait for a choice', async () => {
   const { phone, tablet, entry, timeline } = await twoDevicesWithEntry();
   await editEntry(tablet, entry, { text: 'Duck', visibility: 'household' });

@@ -71,6 +71,9 @@ test('a locked keychain, a full disk and a refused camera lose nothing and sign 
   await app.see(/^Offline/);
   await app.tap('New entry');
   await app.type('What happened?', 'Half a thought');
+  phone.picked = [await cameraPhoto('park.jpg'), { name: 'only-in-icloud.jpg' }];
+  await app.tap('Photos');
+  await app.see(/could not hand over/);
   phone.mayUseCamera = false;
   await app.tap('Camera');
   await app.see(/Allow the camera/);

@@ -143,3 +143,33 @@ test('each obstacle to location has its own explanation, and a discarded walk le
   app = launch();
   await app.until(() => expect(phone.tracking).toBeNull());
 });
+
+test('continuing asks again for a permission that has run out, and Finish waits for a photo', async () => {
+  let app = launch();
+  await app.signUpWithDog();
+  await startWalking(app);
+  await walk(300, 200);
+  Object.assign(phone.location, { status: 'undetermined', answer: 'denied' });
+  app = launch();
+  await app.tap(/Paused/);
+  await app.tap('Continue');
+  for (const words of [/may not use your location/, 'Open Settings', /The app was closed/])
+    await app.see(words);
+
+  phone.location.status = 'granted';
+  await app.tap('Continue');
+  await app.until(() => expect(phone.tracking).not.toBeNull());
+  await app.tap('Pause');
+  await app.see('Resume');
+  let finishEncoding;
+  phone.encoding = new Promise((resolve) => (finishEncoding = resolve));
+  const picture = { width: 60, height: 40, channels: 3, background: 'tan' };
+  phone.picked = [
+    { name: 'view.jpg', bytes: await host.sharp({ create: picture }).jpeg().toBuffer() },
+  ];
+  await app.tap('Photo');
+  await app.until(() => app.screen.getByRole('button', { name: 'Finish', disabled: true }));
+  finishEncoding();
+  await app.tap('Finish');
+  await app.until(() => app.screen.getByLabelText('Remove photo 1'));
+});

@@ -18,7 +18,7 @@ const startedAt = Date.UTC(2026, 4, 1, 3);
 
 async function walker() {
   const [disk, account] = [sqliteDriver(), someAccount()];
-  const phone = { now: startedAt, stepsLeft: Infinity, work: 0 };
+  const phone = { disk, now: startedAt, stepsLeft: Infinity, work: 0 };
   const mortal =
     (step) =>
     async (...values) => {
@@ -59,6 +59,7 @@ test('killed at any step, running or paused, a walk comes back paused with every
       try {
         for (const [index, fix] of fixes.entries()) {
           await phone.deliver([fix]);
+          if (phone.stepsLeft < 0) throw new Error('Killed');
           delivered.push(roundFix(fix));
           aliveAt = fix.t;
           if (index === pauseAt) break;
@@ -192,3 +193,22 @@ test('a walk exported and imported keeps its totals, and importing twice adds no
     { date, at, endedAt, distanceM, activeSeconds, sniffSeconds },
   ]);
 });
+
+test.each(['the next fix', 'Finish'])(
+  'fixes that meet a full disk are reported, kept, and stored with %s',
+  async (next) => {
+    const phone = await walker();
+    const { fixes } = route({ startedAt }).go(1000, 600).track();
+    const { db } = phone.disk;
+    db.pragma(`max_page_count = ${db.pragma('page_count', { simple: true })}`);
+    await phone.deliver(fixes);
+    expect(phone.walk.hasUnsavedFixes).toBe(true);
+
+    db.pragma('max_page_count = 100000');
+    if (next !== 'Finish') {
+      await phone.deliver(fixes.slice(-1));
+      expect(phone.walk).toMatchObject({ hasUnsavedFixes: false, measure: { distanceM: 1000 } });
+    }
+    expect(await phone.finish()).toMatchObject({ distanceM: 1000 });
+  },
+);

@@ -15,7 +15,7 @@ import {
 export async function pickPhotos(
   source: PhotoSource,
   limit: number,
-): Promise<Result<PickedPhoto[], { code: 'camera-denied' }>> {
+): Promise<Result<PickedPhoto[], { code: 'camera-denied' | 'photos-not-loaded' }>> {
   if (source === 'camera') {
     if (!(await Picker.requestCameraPermissionsAsync()).granted)
       return fail({ code: 'camera-denied' });
@@ -26,7 +26,11 @@ export async function pickPhotos(
     selectionLimit: limit,
     orderedSelection: true,
   };
-  return ok(photosOf(await Picker.launchImageLibraryAsync({ mediaTypes: 'images', ...options })));
+  // On iOS the picker fails a whole selection for one picture that it cannot load.
+  const picked = await Picker.launchImageLibraryAsync({ mediaTypes: 'images', ...options }).catch(
+    () => null,
+  );
+  return picked ? ok(photosOf(picked)) : fail({ code: 'photos-not-loaded' });
 }
 
 /** What was picked while Android had the app destroyed. */

@@ -13,6 +13,11 @@ function cached(bytes) {
 
 /** Pickers return the original bytes, tags included, in a folder that the system purges. */
 async function pick() {
+  // iOS fails the whole selection for one picture that it cannot load.
+  if (phone.picked.some(({ bytes }) => !bytes)) {
+    phone.picked = [];
+    throw new Error('Cannot load representation of type public.jpeg');
+  }
   const assets = phone.picked
     .splice(0)
     .map(({ name, bytes }) => ({ uri: cached(bytes), fileName: name, width: 0, height: 0 }));
@@ -42,6 +47,7 @@ export const imageManipulator = {
         resize: ({ width, height }) => image.resize(width, height),
         release: () => undefined,
         async renderAsync() {
+          await phone.encoding;
           const { data, info } = await image.png().toBuffer({ resolveWithObject: true });
           const saveAsync = async () => ({ uri: cached(await host.sharp(data).jpeg().toBuffer()) });
           return {

@@ -18,6 +18,8 @@ export function unboxPhone() {
     /** Files that the next picker returns. */
     picked: [],
     mayUseCamera: true,
+    /** A promise here holds back the encoding of photos. */
+    encoding: null,
     location: { status: 'undetermined', answer: 'granted', accuracy: 'full', servicesOn: true },
     /** The location task's options while it is registered, which a kill does not end. */
     tracking: null,

@@ -139,3 +139,12 @@ test('a long stillness or a drive raises a doubt, and the suggested trim cuts it
   const plain = route().go(900, 600).go(0, 300).go(900, 600).track();
   expect(suggestTrim(plain, measureWalk(plain).lines)).toBeNull();
 });
+
+test.each([
+  ['a ride', 3000, 600],
+  ['a walk', 800, 1400],
+])('ten minutes of %s with no signal, over %i m, leave a walk of %i m', (_, metres, expected) => {
+  const track = route({ stepSeconds: 5 }).go(300, 200).go(metres, 600).go(300, 200).track();
+  const fixes = track.fixes.filter(({ t }) => t <= 200_000 || t >= 800_000);
+  expect(measureWalk({ ...track, fixes }).distanceM).toBe(expected);
+});

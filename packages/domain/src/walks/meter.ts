@@ -8,6 +8,10 @@ const DRIVE_SEGMENTS = 3;
 /** Slow stretches this short between two fast ones are traffic. */
 const TRAFFIC_MS = 180_000;
 
+/** Across a longer gap in the signal only a brisk walk is believed: a subway averages under the limit. */
+const GAP_MS = 60_000;
+const MAX_GAP_SPEED = 9 / 3.6;
+
 /** From `from` up to `to`, which is null while it lasts. */
 export interface Pause {
   from: number;
@@ -75,7 +79,8 @@ export class Meter {
     if (!last || pauses.some(({ from }) => last.t <= from && from < fix.t))
       return this.startLine(fix);
     const metres = distanceM(last, fix);
-    if (metres <= (MAX_SPEED * (fix.t - last.t)) / 1000) {
+    const maxSpeed = fix.t - last.t > GAP_MS ? MAX_GAP_SPEED : MAX_SPEED;
+    if (metres <= (maxSpeed * (fix.t - last.t)) / 1000) {
       this.fastSegments = 0;
       return this.line?.add(fix);
     }

@@ -1,9 +1,8 @@
 import type { Kind } from '@doglife/domain/records/kinds';
+import { fail } from '@doglife/domain/result';
 import type { Journal } from '../journal';
-import { privateRecordsOf, revise, storePrivateRecords } from '../records/private-records';
-import { rebuild } from '../records/rebuild';
-import { deleteRecord, type Saved } from '../records/write';
-import { purgeQueued } from '../sync/outbox';
+import { getRecord } from '../records/read';
+import { deleteRecord, isMineToChange, type Saved } from '../records/write';
 
 export interface DogDeletion {
   /** The user's own records that have no other dog, and go with this one. */
@@ -33,24 +32,18 @@ export async function previewDogDeletion(journal: Journal, dogId: string): Promi
   return preview;
 }
 
-/** One mutation: the server takes the dog out of the shared records, and this the private ones. */
+/** The server takes the dog out of the records that it has, and deletes those left with none. */
 export function deleteDog(journal: Journal, dogId: string): Promise<Saved> {
   return journal.write(async (tx) => {
-    const rows = await tx.all<{ id: string }>(`SELECT r.id FROM ${OF_DOG} AND ${GOES_WITH_DOG}`, [
-      dogId,
-      tx.userId,
-    ]);
-    const deleted = await deleteRecord(tx, 'dog', dogId);
-    if (!deleted.ok) return deleted;
-
-    const ids = rows.map(({ id }) => id);
-    const privates = await privateRecordsOf(tx, ids);
-    await storePrivateRecords(
-      tx,
-      privates.map((record) => revise(tx, record, null)),
+    const dog = await getRecord(tx, 'dog', dogId);
+    if (dog && !(await isMineToChange(tx, dog))) return fail({ code: 'forbidden' });
+    // The server lacks a private record, and may know other dogs for one with unsent changes.
+    const unknownToServer = await tx.all<{ id: string; kind: Kind }>(
+      `SELECT r.id, r.kind FROM ${OF_DOG} AND ${GOES_WITH_DOG}
+         AND (r.is_private OR EXISTS (SELECT 1 FROM outbox WHERE record_id = r.id))`,
+      [dogId, tx.userId],
     );
-    await purgeQueued(tx, ids);
-    await rebuild(tx, ids);
-    return deleted;
+    for (const { kind, id } of unknownToServer) await deleteRecord(tx, kind, id);
+    return deleteRecord(tx, 'dog', dogId);
   });
 }

@@ -115,7 +115,8 @@ export async function deleteRecord(tx: Writer, kind: Kind, id: string): Promise<
   if (stored) await storePrivateRecords(tx, [revise(tx, stored, null)]);
   else {
     const { householdId } = record;
-    await purgeQueued(tx, [id]);
+    // Records that are queued after a dog name it, so the server must still hear of the dog.
+    if (kind !== 'dog' || record.syncState === 'failed') await purgeQueued(tx, [id]);
     await enqueue(tx, [{ id: tx.newId(), op: 'delete', householdId, kind, recordId: id }]);
   }
   await rebuild(tx, [id]);

@@ -25,6 +25,8 @@ export interface Recording extends LiveWalk {
   /** It was paused by this start's recovery, not by the owner. */
   wasKilledRunning: boolean;
   measure: Measure;
+  /** The disk is refusing them, so they are only in memory and not yet measured. */
+  hasUnsavedFixes: boolean;
   /** The newest fix of any quality, which tells how the signal is. */
   lastFix: Fix | null;
 }
@@ -35,7 +37,7 @@ const withPause = (live: LiveWalk, from: number): LiveWalk =>
   pausedAt(live) === undefined ? { ...live, pauses: [...live.pauses, { from, to: null }] } : live;
 
 /**
- * Opened once for each run of the app. Every fix and change is on disk before its call resolves,
+ * Opened once for each run of the app. Each fix and change is written as it comes,
  * and a walk found running was killed, so it comes back paused from its last sign of life.
  */
 export async function openRecorder(
@@ -60,6 +62,7 @@ export async function openRecorder(
   let meter: Meter | null = null;
   let lastFix: Fix | null = null;
   let measuredUpTo = -Infinity;
+  let unsaved: Fix[] = [];
 
   async function remeasure() {
     meter = live && new Meter(live);
@@ -80,6 +83,7 @@ export async function openRecorder(
           isPaused: pausedAt(live) !== undefined,
           wasKilledRunning: wasKilledRunning && live.isInterrupted,
           measure: meter.read(journal.now()),
+          hasUnsavedFixes: unsaved.length > 0,
           lastFix,
         },
     );
@@ -92,12 +96,13 @@ export async function openRecorder(
     inTurn(async () => {
       const before = live;
       live = await journal.write(async (tx) => {
+        await storeLiveFixes(tx, unsaved);
         const after = await next(before, tx);
         await storedLiveWalk.write(tx, after);
         await storedAliveAt.write(tx, tx.now());
         return after;
       });
-      if (live?.pauses !== before?.pauses) await remeasure();
+      if (unsaved.splice(0).length > 0 || live?.pauses !== before?.pauses) await remeasure();
       if (!live) lastFix = null;
       report();
     });
@@ -155,19 +160,23 @@ export async function openRecorder(
         return { ...walk, photos: [...walk.photos, { photo, at: tx.now() }] };
       }),
 
-    /** With no fixes, it only notes that the app is alive. */
+    /** Fixes that cannot be written wait for the next write. With none, it notes that the app is alive. */
     addFixes: (fixes: Fix[]) =>
       inTurn(async () => {
         if (!live) return;
-        const fresh = await journal.write(async (tx) => {
-          await storedAliveAt.write(tx, tx.now());
-          const since = live?.startedAt ?? 0;
-          return storeLiveFixes(
-            tx,
-            fixes.filter((fix) => isUsable(fix) && fix.t >= since).map(roundFix),
-          );
-        });
-        for (const fix of fixes) if (fix.t >= (lastFix?.t ?? live.startedAt)) lastFix = fix;
+        const { startedAt } = live;
+        for (const fix of fixes) {
+          if (fix.t >= (lastFix?.t ?? startedAt)) lastFix = fix;
+          if (isUsable(fix) && fix.t >= startedAt) unsaved.push(roundFix(fix));
+        }
+        const fresh = await journal
+          .write(async (tx) => {
+            await storedAliveAt.write(tx, tx.now());
+            return storeLiveFixes(tx, unsaved);
+          })
+          .catch(() => null);
+        if (!fresh) return report();
+        unsaved = [];
         // Only a fix that comes out of order needs the walk measured again.
         if (fresh.some((fix, index) => fix.t <= (fresh[index - 1]?.t ?? measuredUpTo)))
           await remeasure();

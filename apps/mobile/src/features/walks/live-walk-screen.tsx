@@ -19,6 +19,10 @@ import { useLiveFigures, withRecorder } from './use-live-walk';
 import { clock } from './use-walk-format';
 import { WalkFigures } from './walk-figures';
 import { WalkMap } from './walk-map';
+import { PHOTOS_MAX } from '@doglife/domain/records/moment';
+import { usePhotoPicker } from '@/features/photos/use-photo-picker';
+import { LocationObstacle } from './location-obstacle';
+import { useLocationAccess } from './use-location-access';
 
 const STALE_SECONDS = 20;
 const GOOD_ACCURACY_M = 12;
@@ -32,8 +36,20 @@ export function LiveWalkScreen({ walk }: { walk: Recording }) {
   const [otherDogIds, setOtherDogIds] = useState<string[]>([]);
   const [isAsking, setAsking] = useState(false);
 
+  const permission = useLocationAccess();
+  const picker = usePhotoPicker({
+    max: PHOTOS_MAX,
+    taken: walk.photos.length,
+    onAdd: (photo) => withRecorder((recorder) => recorder.addPhoto(photo)),
+  });
+
   const pause = () => action.run(() => withRecorder((recorder) => recorder.pause()));
-  const resume = () => action.run(() => withRecorder((recorder) => recorder.resume()));
+  // A permission given "once" has run out if the app was closed meanwhile.
+  const resume = () =>
+    action.run(async () => {
+      if ((await permission.ask()) === 'granted')
+        await withRecorder((recorder) => recorder.resume());
+    });
   const finish = () =>
     action.run(
       () => withRecorder((recorder) => recorder.finish(hasLostItsDogs ? otherDogIds : undefined)),
@@ -53,6 +69,8 @@ export function LiveWalkScreen({ walk }: { walk: Recording }) {
       notice={
         <>
           {walk.isInterrupted && <Banner icon="check" text={t('walks.interrupted')} />}
+          <LocationObstacle {...permission} />
+          {walk.hasUnsavedFixes && <ErrorBanner text={t('walks.unsaved')} />}
           {doubt && (
             <Banner
               icon="alert"
@@ -71,6 +89,7 @@ export function LiveWalkScreen({ walk }: { walk: Recording }) {
             large
             look="secondary"
             label={t('walks.finish')}
+            disabled={picker.isBusy}
             onPress={walk.isPaused ? finish : () => setAsking(true)}
           />
           {walk.isPaused ? (
@@ -115,7 +134,7 @@ export function LiveWalkScreen({ walk }: { walk: Recording }) {
           />
         </>
       ) : (
-        <MarkButtons walk={walk} />
+        <MarkButtons walk={walk} picker={picker} />
       )}
       {isAsking && (
         <Confirm

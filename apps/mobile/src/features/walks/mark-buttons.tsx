@@ -1,9 +1,8 @@
-import { PHOTOS_MAX } from '@doglife/domain/records/moment';
 import type { Recording } from '@doglife/journal/walks/recorder';
 import { useTranslation } from 'react-i18next';
 import { DogAvatar } from '@/features/dogs/dog-avatar';
 import { useDogs } from '@/features/dogs/use-dogs';
-import { usePhotoPicker } from '@/features/photos/use-photo-picker';
+import type { PhotoPicker } from '@/features/photos/use-photo-picker';
 import { useAction } from '@/session/use-action';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
@@ -14,15 +13,10 @@ import { withRecorder } from './use-live-walk';
 const counted = (label: string, count: number) => (count > 0 ? `${label} ${count}` : label);
 
 /** One tap for each dog's pee and poop, and one for a photo. */
-export function MarkButtons({ walk }: { walk: Recording }) {
+export function MarkButtons({ walk, picker }: { walk: Recording; picker: PhotoPicker }) {
   const { t } = useTranslation();
   const action = useAction();
   const dogs = useDogs()?.filter(({ id }) => walk.dogIds.includes(id));
-  const picker = usePhotoPicker({
-    max: PHOTOS_MAX,
-    taken: walk.photos.length,
-    onAdd: (photo) => withRecorder((recorder) => recorder.addPhoto(photo)),
-  });
   return (
     <Column gap="s">
       {dogs?.map((dog) => (

@@ -6,6 +6,7 @@ import { i18n } from '@/i18n/i18n';
 import { startTracking, stopTracking } from '@/platform/location';
 import { openAccount } from '@/session/open-account';
 import { useSession } from '@/session/session';
+import { AppState } from 'react-native';
 
 /** The signed-in account's live walk, for every screen. */
 export const useRecording = create<{ walk: Recording | null; isTrackingBroken: boolean }>(() => ({
@@ -49,7 +50,7 @@ function publish() {
 export function matchTracking(): Promise<void> {
   return inTurn(async () => {
     const isRunning = useRecording.getState().walk?.isPaused === false;
-    if (isRunning === isTracking) return;
+    if (isRunning === isTracking && !useRecording.getState().isTrackingBroken) return;
     isTracking = isRunning;
     clearInterval(heartbeat);
     useRecording.setState({ isTrackingBroken: false });
@@ -82,8 +83,14 @@ export function followSignIn(): () => void {
         .catch(console.error);
     open();
   });
+  // Tracking that could not start is tried again when the owner comes back from Settings.
+  const appState = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' && void matchTracking(),
+  );
   open();
   return () => {
+    appState.remove();
     stopFollowingWalk();
     stopFollowingAccount();
   };

@@ -10,7 +10,7 @@ import { Card } from '@/ui/layout';
 import { ErrorBanner } from '@/ui/notice';
 import { withRecorder } from './use-live-walk';
 import { useLocationAccess } from './use-location-access';
-import { LocationSettingsButton } from './location-settings-button';
+import { LocationObstacle } from './location-obstacle';
 
 /** The dogs of the last walk, or all of them before the first. */
 export function useWalkDogIds(): string[] {
@@ -24,11 +24,10 @@ export function StartCard() {
   const { t } = useTranslation();
   const action = useAction();
   const dogIds = useWalkDogIds();
-  const { access, ask } = useLocationAccess();
-  const obstacle = access === 'granted' || access === 'undecided' ? null : access;
+  const permission = useLocationAccess();
 
   async function start() {
-    if ((await ask()) !== 'granted') return;
+    if ((await permission.ask()) !== 'granted') return;
     await withRecorder((recorder) => recorder.start(dogIds));
     allowQuietNotifications().catch(console.warn);
   }
@@ -40,18 +39,13 @@ export function StartCard() {
         dogIds={dogIds}
         onChange={(walkDogIds) => walkDogIds.length > 0 && usePreferences.setState({ walkDogIds })}
       />
-      {obstacle && (
-        <>
-          <ErrorBanner text={t(`walks.${obstacle}`)} />
-          <LocationSettingsButton ask={ask} />
-        </>
-      )}
+      <LocationObstacle {...permission} />
       <ErrorBanner text={action.error} />
       <Button
         large
         icon="play"
         label={t('walks.start')}
-        disabled={!!obstacle}
+        disabled={!!permission.obstacle}
         busy={action.isBusy}
         onPress={() => action.run(start)}
       />

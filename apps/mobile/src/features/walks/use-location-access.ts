@@ -23,5 +23,5 @@ export function useLocationAccess() {
     setAccess(answer);
     return answer;
   }
-  return { access, ask };
+  return { access, ask, obstacle: access === 'granted' || access === 'undecided' ? null : access };
 }

@@ -62,6 +62,8 @@ export const en = {
   'rules-not-accepted': 'Accept the community rules first.',
   suspended:
     'This account is suspended. The operator’s contact is under Privacy, rules and contact.',
+  'photos-not-loaded':
+    'The library could not hand over one of those photos, so none was added. It may be only in iCloud: connect, or pick again without it.',
 };
 
 export const ko: typeof en = {
@@ -128,4 +130,6 @@ export const ko: typeof en = {
   'rating/too-small': '별점을 선택해 주세요.',
   'rules-not-accepted': '먼저 커뮤니티 규칙에 동의해 주세요.',
   suspended: '정지된 계정이에요. ‘개인정보, 규칙, 문의’에서 운영자에게 연락할 수 있어요.',
+  'photos-not-loaded':
+    '사진 하나를 불러오지 못해 아무것도 넣지 못했어요. iCloud에만 있는 사진일 수 있으니 인터넷에 연결하거나 그 사진을 빼고 다시 골라 주세요.',
 };

@@ -86,6 +86,8 @@ export const en = {
   'source-walk': 'Walk, {{totals}}',
   'source-friendship': 'A new friend',
   onlyHere: 'Only on this phone',
+  unsaved:
+    'This device is full, so the route is not being saved. Free some space, and do not close the app until you have.',
 };
 
 export const ko: typeof en = {
@@ -175,4 +177,6 @@ export const ko: typeof en = {
   'source-walk': '산책, {{totals}}',
   'source-friendship': '새 친구',
   onlyHere: '이 휴대폰에만',
+  unsaved:
+    '기기 저장 공간이 부족해 경로를 저장하지 못하고 있어요. 앱을 닫지 말고 공간을 비워 주세요.',
 };
