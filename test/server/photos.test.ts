@@ -102,7 +102,7 @@ test.each([
 
 test('a full disk on the server leaves the upload to be tried again', async () => {
   const { upload } = await entryWithPhoto();
-  vi.spyOn(server.services.photos, 'put').mockRejectedValueOnce(
+  vi.spyOn(server.services.files, 'put').mockRejectedValueOnce(
     Object.assign(new Error(), { code: 'ENOSPC' }),
   );
   expect((await upload(await cameraPhoto())).problem).toMatchObject({

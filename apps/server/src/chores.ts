@@ -2,11 +2,28 @@ import PQueue from 'p-queue';
 import { workPushQueue } from './alerts/push';
 import { eraseOldPresence } from './neighbours/presence';
 import type { Services } from './services';
+import { finishErasures } from './accounts/delete-account';
+import { eraseOldCodes } from './auth/codes';
+import { flushDecisions } from './backup/privacy-log';
+import { eraseOldInvitations } from './households/invitations';
+import { eraseOldLimits } from './http/rate-limit';
+import { sweepPhotoFiles } from './photos/files';
 
-const HOUR_MS = 3_600_000;
+const SWEEP_MS = 600_000;
 const AFTER_FAILURE_MS = 60_000;
 
-/** The work that no request waits for. It runs at start, when woken, when due, and hourly. */
+/** Several processes may run these at once. */
+const SWEEPS = [
+  eraseOldPresence,
+  eraseOldCodes,
+  eraseOldLimits,
+  eraseOldInvitations,
+  flushDecisions,
+  finishErasures,
+  sweepPhotoFiles,
+];
+
+/** The work that no request waits for. It runs at start, when woken, when due, and every ten minutes. */
 export function startChores(services: Services) {
   const queue = new PQueue({ concurrency: 1 });
   let timer: NodeJS.Timeout | undefined;
@@ -15,12 +32,12 @@ export function startChores(services: Services) {
   async function work() {
     let waitMs = AFTER_FAILURE_MS;
     try {
-      if (services.now() - sweptAt >= HOUR_MS) {
-        await eraseOldPresence(services);
+      if (services.now() - sweptAt >= SWEEP_MS) {
+        for (const sweep of SWEEPS) await sweep(services);
         sweptAt = services.now();
       }
       waitMs =
-        Math.min(sweptAt + HOUR_MS, (await workPushQueue(services)) ?? Infinity) - services.now();
+        Math.min(sweptAt + SWEEP_MS, (await workPushQueue(services)) ?? Infinity) - services.now();
     } catch (error) {
       services.log.error({ name: (error as Error).name }, 'background work failed');
     }
@@ -32,13 +49,13 @@ export function startChores(services: Services) {
     if (queue.size === 0) void queue.add(work);
   }
 
-  services.wakeups.on('push', wake);
+  const stopListening = services.wakeups.on('push', wake);
   wake();
   return {
     /** Does what is due now, and resolves when it is done. */
     run: () => queue.add(work),
     async stop() {
-      services.wakeups.off('push', wake);
+      stopListening();
       await queue.onIdle();
       clearTimeout(timer);
     },

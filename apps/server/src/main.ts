@@ -5,7 +5,9 @@ import { setSuspended } from './accounts/standing';
 import { type Config, readConfig } from './config';
 import { importPlaces } from './places/import';
 import { serve } from './serve';
-import { openServices, type Services } from './services';
+import { closeServices, openServices, type Services } from './services';
+import { backUp } from './backup/back-up';
+import { restore } from './backup/restore';
 
 const surroundings = { now: Date.now, print: console.log };
 
@@ -17,9 +19,7 @@ function settings(): Config {
   return config.ok ? config.value : program.error(config.problem);
 }
 
-function stopWith(error: NodeJS.ErrnoException): never {
-  if (error.code === 'EADDRINUSE')
-    program.error('PORT: it is in use. Stop what uses it, or choose another.');
+function stopWith(error: Error): never {
   return program.error(
     [error.message, (error.cause as Error | undefined)?.message].filter(Boolean).join('\n'),
   );
@@ -28,7 +28,9 @@ function stopWith(error: NodeJS.ErrnoException): never {
 /** Runs a task on the server's data, which may be serving meanwhile, and prints what it says. */
 async function onData(task: (services: Services) => Promise<Result<string[], string>>) {
   const services = await openServices(settings(), surroundings).catch(stopWith);
-  const result = await task(services).finally(() => services.db.destroy());
+  const result = await task(services)
+    .finally(() => closeServices(services))
+    .catch(stopWith);
   if (result.ok) console.log(result.value.join('\n'));
   else program.error(result.problem);
 }
@@ -62,11 +64,25 @@ program
   .description('run the API and the browser app')
   .action(async () => {
     const config = settings();
-    const server = await serve(config, surroundings).catch(stopWith);
+    const server = await serve(config, surroundings, true).catch(stopWith);
     console.log(`Dog Life is running at ${server.url}`);
     if (!config.SMTP_URL) console.log('No SMTP_URL is set, so sign-in codes appear here.');
     for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
   });
+
+program
+  .command('backup <folder>')
+  .description('copy the database and the photos into a new folder, also while serving')
+  .action((folder: string) => onData((services) => backUp(services, folder)));
+program
+  .command('restore <folder>')
+  .description(
+    'verify a backup and put it into the database and photo store that the settings name',
+  )
+  .option('--replace', 'replace the accounts that are there; stop the server first')
+  .action((folder: string, options: { replace?: boolean }) =>
+    onData((services) => restore(services, folder, options)),
+  );
 
 const moderator = program.command('moderator').description('grant or take back the moderator role');
 moderator

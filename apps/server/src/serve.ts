@@ -1,21 +1,51 @@
 import { once } from 'node:events';
-import type { Server } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { createAdaptorServer } from '@hono/node-server';
+import { getRequestListener } from '@hono/node-server';
+import { replayDecisions } from './backup/replay';
+import { startChores } from './chores';
 import type { Config } from './config';
 import { createApp } from './http/app';
-import { openServices, type Surroundings } from './services';
-import { startChores } from './chores';
+import { securityHeaders } from './http/headers';
+import { createObserver } from './http/observe';
+import { closeServices, openServices, type Surroundings } from './services';
 
-/** Event streams never end by themselves, so open connections get this long and no longer. */
-const CLOSE_GRACE_MS = 1000;
+/** How long requests under way may take to finish. Container runtimes kill after 10 s. */
+const CLOSE_GRACE_MS = 8000;
+/** Longer than load balancers keep an idle connection, or one would be closed under a request. */
+const KEEP_ALIVE_MS = 65_000;
 
-export async function serve(config: Config, surroundings: Surroundings) {
+async function listen(server: Server, setting: keyof Config, port: number, host: string) {
+  await once(server.listen(port, host), 'listening').catch((cause: NodeJS.ErrnoException) => {
+    const remedy =
+      cause.code === 'EADDRINUSE'
+        ? 'It is in use. Stop what uses it, or choose another.'
+        : 'Choose a port, and a HOST of this machine, that this user may listen on.';
+    throw new Error(`${setting}: ${remedy}`, { cause });
+  });
+}
+
+/** `ownsProcess` lets the HTTP library swap the global Request and Response for its faster ones. */
+export async function serve(config: Config, surroundings: Surroundings, ownsProcess = false) {
   const services = await openServices(config, surroundings);
-  const app = createApp(services);
-  const server = createAdaptorServer({ fetch: app.fetch, overrideGlobalObjects: false }) as Server;
-  server.listen(config.PORT, config.HOST);
-  await once(server, 'listening');
+  await replayDecisions(services);
+  const observer = createObserver(services);
+  const app = createApp(services, observer);
+  const headers = securityHeaders(config);
+  const answer = getRequestListener(app.fetch, { overrideGlobalObjects: ownsProcess });
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_MS },
+    (request, response) => void answer(request, response.setHeaders(headers)),
+  );
+  await listen(server, 'PORT', config.PORT, config.HOST);
+  const metrics = config.DOGLIFE_METRICS_PORT ? observer.metricsServer() : null;
+  if (metrics)
+    await listen(
+      metrics,
+      'DOGLIFE_METRICS_PORT',
+      config.DOGLIFE_METRICS_PORT,
+      config.DOGLIFE_METRICS_HOST,
+    );
 
   const chores = startChores(services);
   const { address, port } = server.address() as AddressInfo;
@@ -25,12 +55,20 @@ export async function serve(config: Config, surroundings: Surroundings) {
     services,
     chores,
     url: `http://${host.includes(':') ? `[${host}]` : host}:${port}`,
+    /** Takes no new connection, ends the event streams, and lets the requests under way finish. */
     async close(): Promise<void> {
-      const timer = setTimeout(() => server.closeAllConnections(), CLOSE_GRACE_MS);
-      await once(server.close(), 'close');
-      clearTimeout(timer);
+      const closed = once(server.close(), 'close');
+      metrics?.close().closeAllConnections();
+      const idle = setInterval(() => {
+        services.wakeups.emitHere('closing');
+        server.closeIdleConnections();
+      }, 20);
+      const late = setTimeout(() => server.closeAllConnections(), CLOSE_GRACE_MS);
+      await closed;
+      clearInterval(idle);
+      clearTimeout(late);
       await chores.stop();
-      await services.db.destroy();
+      await closeServices(services);
     },
   };
 }

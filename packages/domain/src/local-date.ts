@@ -29,6 +29,21 @@ export function noonOf(date: LocalDate): Date {
 export const addDays = (date: LocalDate, days: number): LocalDate =>
   fromDayNumber(dayNumber(date) + days);
 
+/** A day that the month lacks becomes its last. */
+export function addMonths(date: LocalDate, months: number): LocalDate {
+  const { year, month, day } = dateParts(date);
+  const lastDay = Date.UTC(year, month + months, 0);
+  return fromDayNumber(Math.min(Date.UTC(year, month - 1 + months, day), lastDay) / DAY_MS);
+}
+
+export const firstOfMonth = (date: LocalDate): LocalDate => `${date.slice(0, 8)}01`;
+
+/** How many years ago `date` was, if `today` is its anniversary; otherwise 0. */
+export function anniversaryOf(date: LocalDate, today: LocalDate): number {
+  const years = dateParts(today).year - dateParts(date).year;
+  return years > 0 && addMonths(date, years * 12) === today ? years : 0;
+}
+
 export const daysBetween = (from: LocalDate, to: LocalDate): number =>
   dayNumber(to) - dayNumber(from);
 

@@ -33,6 +33,9 @@ export function foldForSearch(text: string): string {
     .normalize('NFC');
 }
 
+/** Folded, with one space between words. */
+export const foldWords = (text: string): string => foldForSearch(text).replace(/\s+/g, ' ').trim();
+
 /** Text that may be empty. Issue messages are codes, which the app's catalogues put into words. */
 export const limitedText = (maxCharacters: number) =>
   v.pipe(

@@ -4,7 +4,7 @@ import type { Db } from '../db/db';
 import { createHousehold } from '../households/households';
 import type { UserRow } from './tables';
 
-export function accountOf(user: UserRow): Account {
+export function accountOf(user: Omit<UserRow, 'accepted_rules' | 'created_at'>): Account {
   return {
     id: user.id,
     email: user.email,

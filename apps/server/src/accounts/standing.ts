@@ -1,5 +1,6 @@
 import { leaveNeighbourhood } from '../neighbours/presence';
 import type { Services } from '../services';
+import { logDecision } from '../backup/privacy-log';
 
 /** A suspended account is signed out everywhere at once, and cannot sign in. Its data stays. */
 export async function setSuspended(
@@ -20,4 +21,5 @@ export async function setSuspended(
     .execute();
   for (const { id } of ended) services.wakeups.emit(id);
   await leaveNeighbourhood(services, userId);
+  await logDecision(services, { type: 'suspended', userId });
 }

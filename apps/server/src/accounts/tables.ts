@@ -12,6 +12,8 @@ export interface UserRow {
 
 export interface AccountTables {
   users: UserRow;
+  /** Accounts whose deletion has begun. A crash leaves the rest to the next sweep. */
+  erasures: { user_id: string };
 }
 
 export const ACCOUNT_TABLES = [
@@ -20,4 +22,5 @@ export const ACCOUNT_TABLES = [
     show_in_neighbourhood integer NOT NULL, accepted_rules integer NOT NULL,
     suspended integer NOT NULL, household_id text NOT NULL, created_at bigint NOT NULL
   )`,
+  'CREATE TABLE erasures (user_id text PRIMARY KEY)',
 ];

@@ -24,10 +24,11 @@ async function raise(tx: Db, alert: NewAlert, words: Words, data: AlertTarget) {
   const devices = await tx
     .selectFrom('sign_ins')
     .innerJoin('push_tokens', 'push_tokens.sign_in_id', 'sign_ins.id')
-    .select(['token', 'language'])
+    .select(['token', 'language', 'muted'])
     .where('user_id', '=', alert.user_id)
     .execute();
-  for (const { token, language } of devices) {
+  for (const { token, language, muted } of devices) {
+    if (muted.includes(alert.type === 'comment' ? 'comments' : 'friends')) continue;
     const message = JSON.stringify({ body: words[language], data, sound: 'default' });
     await tx
       .insertInto('push_queue')

@@ -17,7 +17,7 @@ export const alertRoutes = [
 
   route(
     registerPushToken,
-    async ({ input: { token, language }, viewer: { signInId }, services: { db } }) => {
+    async ({ input: { token, language, muted }, viewer: { signInId }, services: { db } }) => {
       await db.transaction().execute(async (tx) => {
         // A device has one token and one account. What was queued for another account goes too.
         await tx
@@ -31,8 +31,10 @@ export const alertRoutes = [
           .execute();
         await tx
           .insertInto('push_tokens')
-          .values({ token, sign_in_id: signInId, language })
-          .onConflict((conflict) => conflict.column('token').doUpdateSet({ language }))
+          .values({ token, sign_in_id: signInId, language, muted: muted.join() })
+          .onConflict((conflict) =>
+            conflict.column('token').doUpdateSet({ language, muted: muted.join() }),
+          )
           .execute();
       });
       return {};

@@ -23,7 +23,7 @@ export interface AlertTables {
     created_at: number;
     is_read: number;
   };
-  push_tokens: { token: string; sign_in_id: string; language: 'en' | 'ko' };
+  push_tokens: { token: string; sign_in_id: string; language: 'en' | 'ko'; muted: string };
   push_queue: PushRow;
 }
 
@@ -35,9 +35,11 @@ export const ALERT_TABLES = [
   )`,
   'CREATE INDEX alerts_by_user ON alerts (user_id, created_at)',
   'CREATE INDEX alerts_by_pair ON alerts (subject_id, source_id)',
+  'CREATE INDEX alerts_by_source ON alerts (source_id)',
   `CREATE TABLE push_tokens (
     token text PRIMARY KEY, sign_in_id text NOT NULL UNIQUE REFERENCES sign_ins ON DELETE CASCADE,
-    language text NOT NULL
+    language text NOT NULL,
+    muted text NOT NULL
   )`,
   `CREATE TABLE push_queue (
     id text PRIMARY KEY, alert_id text NOT NULL REFERENCES alerts ON DELETE CASCADE,

@@ -15,10 +15,7 @@ export async function issueCode({ db, signer, now }: Services, email: string): P
     expires_at: now() + CODE_MINUTES * 60_000,
     touched_at: now(),
   };
-  await db
-    .deleteFrom('sign_in_codes')
-    .where('touched_at', '<', now() - HOUR_MS)
-    .execute();
+
   await db
     .insertInto('sign_in_codes')
     .values({ email, wrong_tries: '[]', ...fresh })
@@ -57,4 +54,12 @@ export async function redeemCode(
   if (row.expires_at <= now()) return expired;
   await update.set({ expires_at: 0 }).execute();
   return null;
+}
+
+/** An address is kept only while its wrong tries count. */
+export async function eraseOldCodes({ db, now }: Services): Promise<void> {
+  await db
+    .deleteFrom('sign_in_codes')
+    .where('touched_at', '<', now() - HOUR_MS)
+    .execute();
 }

@@ -1,19 +1,19 @@
 import { refreshSession, requestCode, signOut, verifyCode } from '@doglife/domain/api/auth';
-import { getConnInfo } from '@hono/node-server/conninfo';
+import { clientAddress } from '../http/client-address';
 import { accountOf, findOrCreateUser } from '../accounts/accounts';
 import { overLimit } from '../http/rate-limit';
 import { Refusal } from '../http/refusal';
 import { route } from '../http/route';
 import { issueCode, redeemCode } from './codes';
 import { accessTokenOf, cookieToken, isFromOwnPage, setTokenCookies } from './credentials';
-import { endSignIn, renewSignIn, signedOut, startSignIn } from './sign-ins';
+import { endSignIn, renewSignIn, startSignIn } from './sign-ins';
 
 export const authRoutes = [
   route(requestCode, async ({ input, services, c }) => {
-    const { limits, mailer, log } = services;
+    const { config, mailer, log } = services;
     const refusal =
-      (await overLimit(limits.codesPerClient, getConnInfo(c).remote.address ?? '')) ??
-      (await overLimit(limits.codesPerAddress, input.email));
+      (await overLimit(services, 'codesPerClient', clientAddress(c, config))) ??
+      (await overLimit(services, 'codesPerAddress', input.email));
     if (refusal) return refusal;
     const code = await issueCode(services, input.email);
     try {
@@ -49,7 +49,7 @@ export const authRoutes = [
       services,
       input.refreshToken ?? cookieToken(c, 'refreshToken'),
     );
-    if (!tokens) return signedOut();
+    if (tokens instanceof Refusal) return tokens;
     if (input.refreshToken) return tokens;
     setTokenCookies(c, tokens);
     return {};

@@ -5,6 +5,8 @@ import { accountOf } from '../accounts/accounts';
 import type { Db } from '../db/db';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
+import { logDecision } from '../backup/privacy-log';
+import { prepared } from '../db/prepared';
 
 export interface Viewer extends Account {
   signInId: string;
@@ -45,9 +47,9 @@ export async function startSignIn(tx: Db, services: Services, userId: string): P
 export async function renewSignIn(
   services: Services,
   refreshToken?: string,
-): Promise<Tokens | null> {
+): Promise<Tokens | Refusal> {
   const token = readToken(services, 'refresh', refreshToken);
-  if (!token) return null;
+  if (!token) return signedOut();
   const generation = token.number + 1;
   const renewed = await services.db
     .updateTable('sign_ins')
@@ -56,17 +58,52 @@ export async function renewSignIn(
     .where('generation', '<=', generation)
     .returning('id')
     .executeTakeFirst();
-  return renewed ? tokensFor(services, token.signInId, generation) : null;
+  return renewed
+    ? tokensFor(services, token.signInId, generation)
+    : whyEnded(services.db, token.signInId);
+}
+
+async function whyEnded(db: Db, signInId: string): Promise<Refusal> {
+  const deleted = await db
+    .selectFrom('deleted_sign_ins')
+    .select('id')
+    .where('id', '=', signInId)
+    .executeTakeFirst();
+  return deleted ? new Refusal(401, 'account-deleted', 'This account was deleted.') : signedOut();
 }
 
 export async function endSignIn(services: Services, tokens: Partial<Tokens>): Promise<void> {
   const token =
     readToken(services, 'refresh', tokens.refreshToken) ??
     readToken(services, 'access', tokens.accessToken);
-  if (!token) return;
-  await services.db.deleteFrom('sign_ins').where('id', '=', token.signInId).execute();
-  services.wakeups.emit(token.signInId);
+  if (token) await dropSignIn(services, token.signInId);
 }
+
+export async function dropSignIn(services: Services, signInId: string): Promise<void> {
+  const dropped = await services.db
+    .deleteFrom('sign_ins')
+    .where('id', '=', signInId)
+    .returning('id')
+    .executeTakeFirst();
+  services.wakeups.emit(signInId);
+  if (dropped) await logDecision(services, { type: 'signed-out', signInId });
+}
+
+const userOfSignIn = prepared((db, { signInId }: { signInId: string }) =>
+  db
+    .selectFrom('sign_ins')
+    .innerJoin('users', 'users.id', 'sign_ins.user_id')
+    .select([
+      'users.id',
+      'email',
+      'nickname',
+      'role',
+      'show_in_neighbourhood',
+      'household_id',
+      'suspended',
+    ])
+    .where('sign_ins.id', '=', signInId),
+);
 
 /** Looks the sign-in up on every request, so that ending it takes effect at once. */
 export async function viewerOf(
@@ -78,11 +115,8 @@ export async function viewerOf(
   if (token.number <= services.now()) {
     return new Refusal(401, 'token-expired', 'Refresh the access token and try again.');
   }
-  const user = await services.db
-    .selectFrom('sign_ins')
-    .innerJoin('users', 'users.id', 'sign_ins.user_id')
-    .selectAll('users')
-    .where('sign_ins.id', '=', token.signInId)
-    .executeTakeFirst();
-  return user && !user.suspended ? { ...accountOf(user), signInId: token.signInId } : signedOut();
+  const [user] = await userOfSignIn(services.db, { signInId: token.signInId });
+  return user && !user.suspended
+    ? { ...accountOf(user), signInId: token.signInId }
+    : whyEnded(services.db, token.signInId);
 }

@@ -9,6 +9,8 @@ export interface AuthTables {
   };
   /** `generation` numbers the newest refresh token. The tokens themselves are not stored. */
   sign_ins: { id: string; user_id: string; generation: number; created_at: number };
+  /** Sign-ins of deleted accounts, so that their devices can be told. The ids lead to nobody. */
+  deleted_sign_ins: { id: string };
 }
 
 export const AUTH_TABLES = [
@@ -21,4 +23,5 @@ export const AUTH_TABLES = [
     id text PRIMARY KEY, user_id text NOT NULL, generation bigint NOT NULL, created_at bigint NOT NULL
   )`,
   'CREATE INDEX sign_ins_by_user ON sign_ins (user_id)',
+  'CREATE TABLE deleted_sign_ins (id text PRIMARY KEY)',
 ];

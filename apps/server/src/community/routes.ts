@@ -17,7 +17,9 @@ import { notFound } from '../http/refusal';
 import { route } from '../http/route';
 import { pageFrom, readPage, readSeen, type Seen, selectSeen, shownAs } from './read';
 import { findByTitle } from './titles';
-import { lockRow, removeContribution, saveContribution } from './write';
+import { lockRow, saveContribution } from './write';
+import { changeLike } from './likes';
+import { removeContribution } from './remove';
 
 const EXCERPT = /^.{0,200}/su;
 
@@ -65,23 +67,7 @@ export const communityRoutes = [
     db.transaction().execute(async (tx) => {
       await lockRow(tx, id);
       if (!(await readSeen(tx, viewer, id, 'post'))) return notFound();
-      const change = isLiked
-        ? tx
-            .insertInto('likes')
-            .values({ post_id: id, user_id: viewer.id })
-            .onConflict((conflict) => conflict.doNothing())
-            .returning('post_id')
-        : tx
-            .deleteFrom('likes')
-            .where('post_id', '=', id)
-            .where('user_id', '=', viewer.id)
-            .returning('post_id');
-      const by = (await change.execute()).length * (isLiked ? 1 : -1);
-      await tx
-        .updateTable('contributions')
-        .set((row) => ({ like_count: row('like_count', '+', by) }))
-        .where('id', '=', id)
-        .execute();
+      await changeLike(tx, id, viewer.id, isLiked);
       return {};
     }),
   ),
@@ -101,7 +87,7 @@ export const communityRoutes = [
   route(
     deleteContribution,
     async ({ input, viewer, services }) =>
-      (await removeContribution(services, viewer, input.id)) ?? {},
+      (await removeContribution(services, viewer.id, input.id)) ?? {},
   ),
 
   route(blockAuthor, async ({ input, viewer, services }) => {

@@ -4,7 +4,7 @@ export interface ContributionRow {
   kind: 'post' | 'comment' | 'place' | 'review';
   /** A post's board, a comment's post, a review's place. */
   parent_id: string;
-  /** Null for a bundled or imported place. */
+  /** Null for a bundled or imported place, and empty once the account is deleted. */
   author_id: string | null;
   /** A deleted one keeps its id and no content, so that a late retry cannot bring it back. */
   state: 'shown' | 'hidden' | 'deleted';
@@ -43,6 +43,7 @@ export const COMMUNITY_TABLES = [
   'CREATE INDEX contributions_by_author ON contributions (author_id, parent_id)',
   'CREATE INDEX places_by_position ON contributions (lat, lng) WHERE lat IS NOT NULL',
   'CREATE TABLE likes (post_id text NOT NULL, user_id text NOT NULL, PRIMARY KEY (post_id, user_id))',
+  'CREATE INDEX likes_by_user ON likes (user_id)',
   `CREATE TABLE title_grams (
     gram text NOT NULL, sort_key text NOT NULL, PRIMARY KEY (gram, sort_key)
   )`,

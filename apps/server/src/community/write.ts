@@ -12,6 +12,7 @@ import type { Services } from '../services';
 import { hasParentRow, readSeen } from './read';
 import type { ContributionRow } from './tables';
 import { reindexTitle } from './titles';
+import { sweepPhotoFiles } from '../photos/files';
 
 export interface Contribution extends Pick<ContributionRow, 'id' | 'kind'> {
   parentId: string;
@@ -94,24 +95,28 @@ export async function setState(
 /** Creates it, or replaces the viewer's own. Either is safe to repeat. */
 export async function saveContribution(services: Services, viewer: Viewer, given: Contribution) {
   const { db, now, wakeups } = services;
-  const user = await db
-    .selectFrom('users')
-    .select('accepted_rules')
-    .where('id', '=', viewer.id)
-    .executeTakeFirst();
-  if (!user?.accepted_rules)
-    return new Refusal(403, 'rules-not-accepted', 'Accept the community rules first.');
-  const limited = await overLimit(services.limits.contributions, viewer.id);
+
+  const limited = await overLimit(services, 'contributions', viewer.id);
   if (limited) return limited;
 
   const photoIds = photosOf(given.fields).map(({ id }) => id);
   const saved = await db.transaction().execute(async (tx) => {
+    // The update locks the user, so nothing lands after the deletion of their account.
+    const user = await tx
+      .updateTable('users')
+      .set((row) => ({ role: row.ref('role') }))
+      .where('id', '=', viewer.id)
+      .where('suspended', '=', 0)
+      .returning('accepted_rules')
+      .executeTakeFirst();
+    if (!user?.accepted_rules)
+      return new Refusal(403, 'rules-not-accepted', 'Accept the community rules first.');
     const photos = await readPhotos(tx, photoIds);
     if ([...photos.values()].some(({ ownerId }) => ownerId !== viewer.id))
       return new Refusal(403, 'photo-not-yours', 'A photo belongs to another account.');
     const row = await upsert(tx, viewer, given, now());
     if (!row) return notFound();
-    const unusedKeys = await relinkPhotos(
+    const hasUnusedFiles = await relinkPhotos(
       tx,
       [{ id: HOLDER_PREFIX + row.id, fields: given.fields }],
       viewer.id,
@@ -119,14 +124,14 @@ export async function saveContribution(services: Services, viewer: Viewer, given
     );
     return {
       id: row.id,
-      unusedKeys,
+      hasUnusedFiles,
       missingPhotoIds: photoIds.filter((id) => !photos.get(id)?.isStored),
       told: row.told,
     };
   });
   if (saved instanceof Refusal) return saved;
 
-  for (const key of saved.unusedKeys) await services.photos.remove(key);
+  if (saved.hasUnusedFiles) await sweepPhotoFiles(services);
   await flagListedWords(services, { type: given.kind, id: saved.id }, given.fields);
   if (saved.told) for (const topic of [saved.told, 'push']) wakeups.emit(topic);
   return { id: saved.id, missingPhotoIds: saved.missingPhotoIds };
@@ -199,37 +204,3 @@ export const selectOwnReview = (db: Db, viewer: Viewer, placeId: string) =>
     .where('parent_id', '=', placeId)
     .where('kind', '=', 'review')
     .where('state', '!=', 'deleted');
-
-/** A post takes its comments, likes and photos along. Safe to repeat. */
-export async function removeContribution(
-  { db, photos, now }: Services,
-  viewer: Viewer,
-  id: string,
-): Promise<Refusal | null> {
-  const row = await db
-    .selectFrom('contributions')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
-  if (row?.author_id !== viewer.id || row.kind === 'place') return notFound();
-  const unusedKeys = await db.transaction().execute(async (tx) => {
-    await setState(tx, row, 'deleted');
-    await reindexTitle(tx, row.sort_key, (await lockRow(tx, id))?.folded_title ?? null, null);
-    await tx
-      .updateTable('contributions')
-      .set({
-        state: 'deleted',
-        fields: '{}',
-        folded_title: null,
-        rating: null,
-        child_count: 0,
-        like_count: 0,
-      })
-      .where((eb) => eb('id', '=', id).or('parent_id', '=', id))
-      .execute();
-    await tx.deleteFrom('likes').where('post_id', '=', id).execute();
-    return relinkPhotos(tx, [{ id: HOLDER_PREFIX + id, fields: null }], viewer.id, now());
-  });
-  for (const key of unusedKeys) await photos.remove(key);
-  return null;
-}

@@ -9,6 +9,8 @@ import type { FriendTables } from '../friends/tables';
 import type { NeighbourTables } from '../neighbours/tables';
 import type { CommunityTables } from '../community/tables';
 import type { ModerationTables } from '../moderation/tables';
+import type { BackupTables } from '../backup/tables';
+import type { LimitTables } from '../http/rate-limit';
 
 /** In both databases booleans are 0 or 1, times are milliseconds, and JSON is text. */
 export type Tables = AccountTables &
@@ -20,7 +22,9 @@ export type Tables = AccountTables &
   FriendTables &
   AlertTables &
   CommunityTables &
-  ModerationTables;
+  ModerationTables &
+  LimitTables &
+  BackupTables;
 export type Db = Kysely<Tables>;
 
 /** Both databases limit a statement's parameters, so long lists go in parts. */

@@ -1,12 +1,13 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import { Kysely, PostgresAdapter, PostgresDialect, sql, SqliteDialect } from 'kysely';
 import pg from 'pg';
-import type { Db } from './db';
+import type { Db, Tables } from './db';
 
 /** Statements with more parameters are lists of a passing length, not worth preparing. */
 const MAX_PREPARED_PARAMETERS = 16;
 
-const isReusable = (sql: string) => (sql.match(/\?|\$\d/g)?.length ?? 0) <= MAX_PREPARED_PARAMETERS;
+const isReusable = (text: string) =>
+  (text.match(/\?|\$\d/g)?.length ?? 0) <= MAX_PREPARED_PARAMETERS;
 
 export function openSqlite(path: string): Db {
   const file = new Sqlite(path);
@@ -20,12 +21,12 @@ export function openSqlite(path: string): Db {
     get inTransaction() {
       return file.inTransaction;
     },
-    prepare(sql: string) {
-      let statement = statements.get(sql);
+    prepare(text: string) {
+      let statement = statements.get(text);
       if (!statement) {
         // A deferred transaction fails, not waits, if another process writes after its first read.
-        statement = file.prepare(sql === 'begin' ? 'begin immediate' : sql);
-        if (isReusable(sql)) statements.set(sql, statement);
+        statement = file.prepare(text === 'begin' ? 'begin immediate' : text);
+        if (isReusable(text)) statements.set(text, statement);
       }
       return statement;
     },
@@ -58,6 +59,36 @@ export function openPostgres(connectionString: string, onError: (error: Error) =
   pool.on('error', onError);
   pool.on('connect', (client) => client.on('error', onError));
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}
+
+const isPostgres = (db: Db) => db.getExecutor().adapter instanceof PostgresAdapter;
+
+type TableReader = (table: keyof Tables) => AsyncIterable<Record<string, unknown>>;
+
+/** Reads whole tables as of one moment, row by row, and holds back no writer. */
+export function readSnapshot<Value>(
+  db: Db,
+  work: (rowsOf: TableReader) => Promise<Value>,
+): Promise<Value> {
+  return db.connection().execute(async (connection) => {
+    const run = (text: string) => sql.raw<Record<string, unknown>>(text).execute(connection);
+    async function* fetchAll(table: keyof Tables) {
+      await run(`DECLARE rows CURSOR FOR SELECT * FROM ${table}`);
+      for (let rows; (rows = (await run('FETCH 1000 FROM rows')).rows).length > 0;) yield* rows;
+      await run('CLOSE rows');
+    }
+    await run(
+      isPostgres(db) ? 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY' : 'BEGIN DEFERRED',
+    );
+    return work(
+      isPostgres(db) ? fetchAll : (table) => connection.selectFrom(table).selectAll().stream(),
+    ).finally(() => run('ROLLBACK'));
+  });
+}
+
+/** SQLite's log holds the old content of deleted rows until it is emptied. */
+export async function forgetDeletedRows(db: Db): Promise<void> {
+  if (!isPostgres(db)) await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(db);
 }
 
 export function isDiskFull(error: unknown): boolean {

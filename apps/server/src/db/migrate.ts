@@ -4,7 +4,9 @@ import { AUTH_TABLES } from '../auth/tables';
 import { HOUSEHOLD_TABLES } from '../households/tables';
 import { PHOTO_TABLES } from '../photos/tables';
 import { SYNC_TABLES } from '../sync/tables';
-import type { Db } from './db';
+import type { Db, Tables } from './db';
+import { BACKUP_TABLES } from '../backup/tables';
+import { LIMIT_TABLES } from '../http/rate-limit';
 import { ALERT_TABLES } from '../alerts/tables';
 import { FRIEND_TABLES } from '../friends/tables';
 import { NEIGHBOUR_TABLES } from '../neighbours/tables';
@@ -21,20 +23,27 @@ const migration = (...statements: string[]): Migration => ({
   },
 });
 
-const MIGRATIONS = {
-  '001-first': migration(
-    ...ACCOUNT_TABLES,
-    ...AUTH_TABLES,
-    ...HOUSEHOLD_TABLES,
-    ...PHOTO_TABLES,
-    ...SYNC_TABLES,
-    ...NEIGHBOUR_TABLES,
-    ...FRIEND_TABLES,
-    ...ALERT_TABLES,
-    ...COMMUNITY_TABLES,
-    ...MODERATION_TABLES,
-  ),
-};
+const FIRST = [
+  ...ACCOUNT_TABLES,
+  ...AUTH_TABLES,
+  ...HOUSEHOLD_TABLES,
+  ...PHOTO_TABLES,
+  ...SYNC_TABLES,
+  ...NEIGHBOUR_TABLES,
+  ...FRIEND_TABLES,
+  ...ALERT_TABLES,
+  ...COMMUNITY_TABLES,
+  ...MODERATION_TABLES,
+  ...LIMIT_TABLES,
+  ...BACKUP_TABLES,
+];
+
+const MIGRATIONS = { '001-first': migration(...FIRST) };
+
+/** Each comes after the tables that it refers to. */
+export const TABLE_NAMES = FIRST.flatMap(
+  (statement) => /^CREATE TABLE (\w+)/.exec(statement)?.[1] ?? [],
+) as (keyof Tables)[];
 
 export async function migrate(db: Db): Promise<void> {
   const migrator = new Migrator({

@@ -5,11 +5,12 @@ import type { Services } from '../services';
 import { commitTo } from '../sync/commit';
 import { dropSides } from './sides';
 import type { FriendTables } from './tables';
+import { logDecision } from '../backup/privacy-log';
 
 /** Blocks an owner, listed by the name that the viewer knew, and ends every friendship and request between the two owners' dogs. */
 export async function blockUser(
   services: Services,
-  viewer: Viewer,
+  viewer: Pick<Viewer, 'id'>,
   userId: string,
   label: Pick<FriendTables['blocks'], 'name' | 'named'>,
 ): Promise<void> {
@@ -40,4 +41,5 @@ export async function blockUser(
         .execute(),
     );
   });
+  await logDecision(services, { type: 'blocked', userId: viewer.id, blockedId: userId });
 }

@@ -20,9 +20,7 @@ import { helloFor, isHelloFor } from './hello';
 export const friendRoutes = [
   route(changeFriendship, async ({ input, viewer, services }) => {
     const limited =
-      input.action === 'request'
-        ? await overLimit(services.limits.friendRequests, viewer.id)
-        : null;
+      input.action === 'request' ? await overLimit(services, 'friendRequests', viewer.id) : null;
     return limited ?? (await applyFriendAction(services, viewer, input)) ?? {};
   }),
 

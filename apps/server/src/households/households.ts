@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import type { Household } from '@doglife/domain/sync/wire';
 import type { Db } from '../db/db';
+import { prepared } from '../db/prepared';
 
 /** A household as of its newest commit. */
 export type HouseholdHead = Household & { version: number; token: string };
 
-export async function createHousehold(tx: Db, keeperId: string): Promise<string> {
-  const id = randomUUID();
+export async function createHousehold(
+  tx: Db,
+  keeperId: string,
+  id: string = randomUUID(),
+): Promise<string> {
   await tx
     .insertInto('households')
     .values({ id, keeper_id: keeperId, version: 0, token: '' })
@@ -15,8 +19,8 @@ export async function createHousehold(tx: Db, keeperId: string): Promise<string>
   return id;
 }
 
-export async function householdsOf(db: Db, userId: string): Promise<HouseholdHead[]> {
-  const rows = await db
+const membersBeside = prepared((db, { userId }: { userId: string }) =>
+  db
     .selectFrom('members as mine')
     .innerJoin('households as h', 'h.id', 'mine.household_id')
     .innerJoin('members as m', 'm.household_id', 'h.id')
@@ -24,8 +28,20 @@ export async function householdsOf(db: Db, userId: string): Promise<HouseholdHea
     .select(['h.id', 'h.keeper_id', 'h.version', 'h.token', 'm.user_id', 'u.nickname'])
     .where('mine.user_id', '=', userId)
     .orderBy('h.id')
-    .orderBy('m.user_id')
+    .orderBy('m.user_id'),
+);
+
+/** Each member of these households, with the household that is their own. */
+export const homesOfMembers = (db: Db, householdIds: string[]) =>
+  db
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.user_id')
+    .select(['users.id as userId', 'users.household_id as homeId'])
+    .where('members.household_id', 'in', householdIds)
     .execute();
+
+export async function householdsOf(db: Db, userId: string): Promise<HouseholdHead[]> {
+  const rows = await membersBeside(db, { userId });
   const households = new Map<string, HouseholdHead>();
   for (const { id, keeper_id: keeperId, version, token, user_id, nickname } of rows) {
     const household = households.get(id) ?? { id, keeperId, version, token, members: [] };

@@ -9,6 +9,8 @@ export interface HouseholdRow {
 export interface HouseholdTables {
   households: HouseholdRow;
   members: { household_id: string; user_id: string };
+  /** The code is stored as a keyed hash. `used_by` lets the one who joined ask again. */
+  invitations: { hash: string; household_id: string; expires_at: number; used_by: string | null };
 }
 
 export const HOUSEHOLD_TABLES = [
@@ -20,4 +22,11 @@ export const HOUSEHOLD_TABLES = [
   )`,
   'CREATE INDEX households_by_keeper ON households (keeper_id)',
   'CREATE INDEX members_by_user ON members (user_id)',
+  `CREATE TABLE invitations (
+    hash text PRIMARY KEY,
+    household_id text NOT NULL,
+    expires_at bigint NOT NULL,
+    used_by text
+  )`,
+  'CREATE INDEX invitations_by_household ON invitations (household_id)',
 ];

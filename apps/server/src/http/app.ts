@@ -1,15 +1,19 @@
 import { Hono } from 'hono';
 import { routePath } from 'hono/route';
-import { secureHeaders } from 'hono/secure-headers';
+import type { Observer } from './observe';
 import { isDiskFull } from '../db/dialect';
 import type { Services } from '../services';
 import { notFound, Refusal } from './refusal';
 import { ROUTES } from './routes';
 import { serveWebApp } from './web';
 
-export function createApp(services: Services): Hono {
+export function createApp(services: Services, observer: Observer): Hono {
   const app = new Hono();
-  app.use(secureHeaders({ strictTransportSecurity: false, referrerPolicy: 'strict-origin' }));
+  app.use(async (c, next) => {
+    const start = performance.now();
+    await next();
+    observer.answered(c, performance.now() - start);
+  });
   for (const route of ROUTES) route.mount(app, services);
   app.all('/api/*', (c) => notFound().answer(c));
   if (services.config.DOGLIFE_WEB_DIR) serveWebApp(app, services.config.DOGLIFE_WEB_DIR);

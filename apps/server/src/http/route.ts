@@ -1,11 +1,12 @@
 import type { Endpoint, OutputOf, ParsedInputOf } from '@doglife/domain/api/endpoint';
 import type { Context, Env, Hono } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
+import { readBody, tooLarge } from './body';
 import * as v from 'valibot';
 import { accessTokenOf } from '../auth/credentials';
 import { signedOut, type Viewer, viewerOf } from '../auth/sign-ins';
 import type { Services } from '../services';
 import { notFound, Refusal } from './refusal';
+import type { HttpBindings } from '@hono/node-server';
 
 const DEFAULT_BODY_BYTES = 100_000;
 
@@ -27,16 +28,13 @@ export function route<E extends Endpoint>(
   handle: (call: Call<E>) => Promise<OutputOf<E> | Refusal | Response>,
 ): Route {
   const maxSize = endpoint.maxBodyBytes ?? DEFAULT_BODY_BYTES;
-  const tooLarge = new Refusal(413, 'too-large', `The request is over ${maxSize} bytes.`);
-  const limitBody = bodyLimit({ maxSize, onError: (c) => tooLarge.answer(c) });
 
   async function answer(c: Context<Env, string>, services: Services) {
     const viewer = endpoint.access === 'anyone' ? null : await authenticate(c, services);
     if (viewer instanceof Refusal) return viewer;
     if (endpoint.access === 'moderator' && viewer?.role !== 'moderator') return notFound();
-    const oversized = c.req.method !== 'GET' && (await limitBody(c, () => Promise.resolve()));
-    if (oversized) return oversized;
-    const input = await readInput(c, endpoint);
+    if (Number(c.req.header('content-length')) > maxSize) return tooLarge(maxSize);
+    const input = await readInput(c, endpoint, maxSize);
     if (input instanceof Refusal) return input;
     return handle({ input, viewer: viewer as Call<E>['viewer'], services, c });
   }
@@ -45,7 +43,7 @@ export function route<E extends Endpoint>(
     endpoint,
     mount: (app, services) =>
       void app.on(endpoint.method, endpoint.path, async (c) => {
-        c.header('Cache-Control', 'no-store');
+        (c.env as HttpBindings | undefined)?.outgoing.setHeader('Cache-Control', 'no-store');
         const result: unknown = await answer(c, services);
         if (result instanceof Response) return result;
         return result instanceof Refusal ? result.answer(c) : c.json(result);
@@ -62,11 +60,13 @@ async function authenticate(c: Context, services: Services): Promise<Viewer | Re
     : signedOut();
 }
 
-async function readInput(c: Context, endpoint: Endpoint): Promise<unknown> {
+async function readInput(c: Context, endpoint: Endpoint, maxSize: number): Promise<unknown> {
   let given: unknown;
   if (endpoint.method !== 'GET' && !endpoint.filePart) {
+    const body = await readBody(c, maxSize);
+    if (body instanceof Refusal) return body;
     try {
-      given = JSON.parse((await c.req.text()) || '{}');
+      given = JSON.parse(body.toString() || '{}');
       if (typeof given !== 'object' || !given || Array.isArray(given)) throw new TypeError();
     } catch {
       return new Refusal(400, 'invalid', 'The body is not a JSON object.');

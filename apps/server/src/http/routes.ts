@@ -1,4 +1,4 @@
-import { appSettings, health, openApi } from '@doglife/domain/api/server';
+import { appSettings, health, openApi, readiness } from '@doglife/domain/api/server';
 import { sql } from 'kysely';
 import { authRoutes } from '../auth/routes';
 import { photoRoutes } from '../photos/routes';
@@ -11,11 +11,16 @@ import { neighbourRoutes } from '../neighbours/routes';
 import { communityRoutes } from '../community/routes';
 import { moderationRoutes } from '../moderation/routes';
 import { placeRoutes } from '../places/routes';
+import { accountRoutes } from '../accounts/routes';
+import { householdRoutes } from '../households/routes';
+import { Refusal } from './refusal';
 
 let document: ReturnType<typeof describeApi> | undefined;
 
 export const ROUTES: Route[] = [
   ...authRoutes,
+  ...accountRoutes,
+  ...householdRoutes,
   ...syncRoutes,
   ...photoRoutes,
   ...neighbourRoutes,
@@ -24,10 +29,13 @@ export const ROUTES: Route[] = [
   ...communityRoutes,
   ...placeRoutes,
   ...moderationRoutes,
-  route(health, async ({ services }) => {
-    await sql`SELECT 1`.execute(services.db);
-    return { status: 'ok' as const };
-  }),
+  route(health, () => Promise.resolve({ status: 'ok' as const })),
+  route(readiness, ({ services }) =>
+    sql`SELECT 1`.execute(services.db).then(
+      () => ({ status: 'ok' as const }),
+      () => new Refusal(503, 'not-ready', 'The database does not answer.'),
+    ),
+  ),
   route(appSettings, ({ services: { config } }) => {
     const tiles = { url: config.DOGLIFE_TILE_URL, credit: config.DOGLIFE_TILE_CREDIT };
     return Promise.resolve({

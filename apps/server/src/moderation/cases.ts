@@ -11,6 +11,7 @@ import type { Db } from '../db/db';
 import type { Services } from '../services';
 import { type Content, readContent } from './content';
 import type { CaseRow } from './tables';
+import { logDecision } from '../backup/privacy-log';
 
 const MAX_CASES = 100;
 
@@ -30,36 +31,46 @@ async function setHidden(tx: Db, target: Target, content: Content, isHidden: boo
   if (content.contribution) await setState(tx, content.contribution, isHidden ? 'hidden' : 'shown');
 }
 
+/** Makes the case if it is new, and locks it, so that reports that come together are counted one by one. */
+const lockCase = (tx: Db, { type, id }: Target, { authorId }: Content, now: number) =>
+  tx
+    .insertInto('cases')
+    .values({
+      type,
+      target_id: id,
+      author_id: authorId,
+      is_open: 0,
+      is_hidden: 0,
+      cleared: '',
+      changed_at: now,
+    })
+    .onConflict((conflict) =>
+      conflict.columns(['target_id', 'type']).doUpdateSet({ author_id: authorId }),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
 /** Each owner's report counts once, and three hide the content. The word list's only opens the case. */
-export function fileReport(
-  { db, now }: Services,
+export async function fileReport(
+  services: Services,
   target: Target,
   content: Content,
   reporterId: string,
   reason: Reason,
 ): Promise<void> {
-  const key = { type: target.type, target_id: target.id };
-  return db.transaction().execute(async (tx) => {
-    // This locks the case, so reports that come together are counted one by one.
-    const { cleared, is_open: wasOpen } = await tx
-      .insertInto('cases')
-      .values({
-        ...key,
-        author_id: content.authorId,
-        is_open: 0,
-        is_hidden: 0,
-        cleared: '',
-        changed_at: now(),
-      })
-      .onConflict((conflict) =>
-        conflict.columns(['target_id', 'type']).doUpdateSet({ author_id: content.authorId }),
-      )
-      .returningAll()
-      .executeTakeFirstOrThrow();
+  const { db, now } = services;
+  const isHidden = await db.transaction().execute(async (tx) => {
+    const { cleared, is_open: wasOpen } = await lockCase(tx, target, content, now());
     const isCleared = cleared === content.hash;
     const filed = await tx
       .insertInto('reports')
-      .values({ ...key, reporter_id: reporterId, reason, is_open: 1 })
+      .values({
+        type: target.type,
+        target_id: target.id,
+        reporter_id: reporterId,
+        reason,
+        is_open: 1,
+      })
       .onConflict((conflict) =>
         reporterId || isCleared
           ? conflict.doNothing()
@@ -67,11 +78,24 @@ export function fileReport(
       )
       .returning('reason')
       .executeTakeFirst();
-    if (!filed) return;
+    if (!filed) return false;
     if (!wasOpen) await updateCase(tx, target).set({ is_open: 1, changed_at: now() }).execute();
     const reporters = (await openReports(tx, target)).filter((report) => report.reporter_id);
-    if (reporters.length >= REPORTS_TO_HIDE && !isCleared)
-      await setHidden(tx, target, content, true);
+    if (reporters.length < REPORTS_TO_HIDE || isCleared) return false;
+    await setHidden(tx, target, content, true);
+    return true;
+  });
+  if (isHidden) await logDecision(services, { type: 'hidden', target });
+}
+
+/** After a restore. The case is opened, so that a moderator sees why. */
+export async function hideAgain({ db, now }: Services, target: Target): Promise<void> {
+  const content = await readContent(db, target);
+  if (!content) return;
+  await db.transaction().execute(async (tx) => {
+    await lockCase(tx, target, content, now());
+    await updateCase(tx, target).set({ is_open: 1 }).execute();
+    await setHidden(tx, target, content, true);
   });
 }
 
@@ -106,6 +130,7 @@ export async function decide(
       .execute();
     await setHidden(tx, target, content, decision === 'hide');
   });
+  if (decision === 'hide') await logDecision(services, { type: 'hidden', target });
   return true;
 }
 

@@ -14,7 +14,7 @@ export const moderationRoutes = [
   route(reportContent, async ({ input: { reason, ...target }, viewer, services }) => {
     const content = await readContent(services.db, target);
     if (!content || !(await mayReport(services.db, viewer, target, content))) return notFound();
-    const limited = await overLimit(services.limits.reports, viewer.id);
+    const limited = await overLimit(services, 'reports', viewer.id);
     if (!limited) await fileReport(services, target, content, viewer.id, reason);
     return limited ?? {};
   }),

@@ -36,4 +36,5 @@ export const MODERATION_TABLES = [
     type text NOT NULL, target_id text NOT NULL, reporter_id text NOT NULL, reason text NOT NULL,
     is_open integer NOT NULL, PRIMARY KEY (target_id, type, reporter_id)
   )`,
+  'CREATE INDEX reports_by_reporter ON reports (reporter_id)',
 ];

@@ -1,5 +1,6 @@
 import { PRESENCE_DAYS } from '@doglife/domain/api/neighbours';
 import type { Services } from '../services';
+import { logDecision } from '../backup/privacy-log';
 
 export const dayOf = (instant: number): number => Math.floor(instant / 86_400_000);
 
@@ -28,8 +29,8 @@ export function notePresence(
   });
 }
 
-export function leaveNeighbourhood({ db }: Services, userId: string): Promise<void> {
-  return db.transaction().execute(async (tx) => {
+export async function leaveNeighbourhood(services: Services, userId: string): Promise<void> {
+  await services.db.transaction().execute(async (tx) => {
     await tx
       .updateTable('users')
       .set({ show_in_neighbourhood: 0 })
@@ -37,6 +38,7 @@ export function leaveNeighbourhood({ db }: Services, userId: string): Promise<vo
       .execute();
     await tx.deleteFrom('presence').where('user_id', '=', userId).execute();
   });
+  await logDecision(services, { type: 'left-neighbourhood', userId });
 }
 
 export async function eraseOldPresence({ db, now }: Services): Promise<void> {

@@ -41,6 +41,7 @@ export async function findNeighbours(
     .filter(
       (dog) =>
         dog.visibility === 'public' &&
+        !dog.diedOn &&
         reachOf(sight, dog) &&
         !sight.householdIds.has(dog.householdId),
     );

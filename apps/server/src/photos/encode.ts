@@ -2,11 +2,14 @@ import { MAX_UPLOAD_PIXELS, PHOTO_SIZES, type PhotoSize } from '@doglife/domain/
 import PQueue from 'p-queue';
 import sharp, { type Sharp } from 'sharp';
 import { Refusal } from '../http/refusal';
-import type { PhotoFiles } from './store';
+import type { PhotoFiles } from './files';
 
 // No other decoder ever sees an upload: sharp would otherwise render SVG, for one.
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'] });
+
+// No picture is ever decoded twice, so a cache would only hold memory.
+sharp.cache(false);
 
 /** A decoded photo takes up to 200 MB, so only a few are worked on at once. */
 const queue = new PQueue({ concurrency: 2 });
@@ -39,7 +42,7 @@ async function encodeSizes(upload: Buffer): Promise<PhotoFiles> {
   const { data, info } = await fitted(upright, 'full').raw().toBuffer({ resolveWithObject: true });
   const raw = { width: info.width, height: info.height, channels: info.channels };
   const encode = (size: PhotoSize, quality: number) =>
-    fitted(sharp(data, { raw }), size).jpeg({ quality }).toBuffer();
+    fitted(sharp(data, { raw }), size).jpeg({ quality }).toBuffer() as Promise<Buffer<ArrayBuffer>>;
   return {
     full: await encode('full', 88),
     medium: await encode('medium', 80),

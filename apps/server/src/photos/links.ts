@@ -1,6 +1,7 @@
 import { photosOf } from '@doglife/domain/records/kinds';
 import type { Row } from '@doglife/domain/sync/wire';
 import { type Db, inParts } from '../db/db';
+import { discardPhotoFiles } from './files';
 
 export async function readPhotos(db: Db, ids: Iterable<string>) {
   const photos = new Map<string, { ownerId: string; isStored: boolean }>();
@@ -28,14 +29,14 @@ export async function recordIdsNaming(db: Db, photoIds: string[]): Promise<strin
 
 /**
  * Makes the photos' rows follow these records: a photo named for the first time becomes the
- * writer's, and one that no record names any more goes. Returns the keys of the files to remove.
+ * writer's, and one that no record names any more goes. Tells whether files wait to be swept.
  */
 export async function relinkPhotos(
   tx: Db,
   rows: Pick<Row, 'id' | 'fields'>[],
   writerId: string,
   now: number,
-): Promise<string[]> {
+): Promise<boolean> {
   const released = new Set<string>();
   for (const part of inParts(rows.map(({ id }) => id))) {
     const old = await tx
@@ -83,5 +84,6 @@ export async function relinkPhotos(
       .execute();
     keys.push(...dropped.flatMap((photo) => photo.storage_key ?? []));
   }
-  return keys;
+  await discardPhotoFiles(tx, keys, now);
+  return keys.length > 0;
 }

@@ -9,6 +9,8 @@ export interface PhotoTables {
     created_at: number;
   };
   record_photos: { photo_id: string; record_id: string };
+  /** Files that no photo names, or whose upload has not finished. */
+  discarded_photos: { storage_key: string; due_at: number };
 }
 
 export const PHOTO_TABLES = [
@@ -16,7 +18,8 @@ export const PHOTO_TABLES = [
     id text PRIMARY KEY, owner_id text NOT NULL, storage_key text, bytes integer NOT NULL,
     created_at bigint NOT NULL
   )`,
-  'CREATE INDEX photos_by_owner ON photos (owner_id)',
+  'CREATE INDEX photos_by_owner ON photos (owner_id, bytes)',
+  'CREATE TABLE discarded_photos (storage_key text PRIMARY KEY, due_at bigint NOT NULL)',
   `CREATE TABLE record_photos (
     photo_id text NOT NULL, record_id text NOT NULL, PRIMARY KEY (photo_id, record_id)
   )`,

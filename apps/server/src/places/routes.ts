@@ -17,6 +17,7 @@ import { saveContribution, selectOwnReview } from '../community/write';
 import { notFound } from '../http/refusal';
 import { route } from '../http/route';
 import { isNear } from './near';
+import { FORMER_MEMBER } from '@doglife/domain/records/rescue';
 
 /** About twice what central Seoul has within 10 km. */
 const MAX_PLACES = 3000;
@@ -27,6 +28,7 @@ const placeOf = (row: Seen, viewer: Viewer): Place => ({
   nickname: null,
   rating: row.child_count > 0 ? row.rating_sum / row.child_count : null,
   ratingCount: row.child_count,
+  isFromFormerMember: row.author_id === FORMER_MEMBER,
 });
 
 const reviewOf = (row: Seen, viewer: Viewer): Review =>

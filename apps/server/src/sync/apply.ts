@@ -12,7 +12,9 @@ import {
 import type { Household, Mutation, Refusal, Row } from '@doglife/domain/sync/wire';
 import { readPhotos } from '../photos/links';
 import type { Commit } from './commit';
-import { dropSides, sidesOfDogs } from '../friends/sides';
+import { followRescue } from '../households/rescue';
+import { removeDog } from './remove-dog';
+import { FORMER_MEMBER } from '@doglife/domain/records/rescue';
 
 type Write = Exclude<Mutation, { op: 'delete' }>;
 
@@ -29,14 +31,19 @@ export async function applyMutation(
 ): Promise<Refusal | null> {
   const { recordId: id, householdId, kind } = mutation;
   const household = households.find((each) => each.id === householdId);
-  if (!household) return 'not-a-member';
   const stored = commit.get(id);
+  const hasMovedOut = stored?.authorId === FORMER_MEMBER && !stored.fields;
+  if (!household || hasMovedOut) {
+    const followed = await followRescue(commit, writerId, mutation);
+    if (followed) return applyMutation(commit, { id: writerId, households }, followed);
+    return household ? 'gone' : 'not-a-member';
+  }
   if (stored && (stored.householdId !== householdId || stored.kind !== kind)) return 'forbidden';
   const row: Row = stored ?? { id, householdId, kind, authorId: writerId, trail: '', fields: null };
   if (!mayWrite(writerId, { kind, authorId: row.authorId }, household.keeperId)) return 'forbidden';
 
   const isTombstone = stored && !stored.fields;
-  if (mutation.op === 'delete') return isTombstone ? null : remove(commit, row, mutation);
+  if (mutation.op === 'delete') return isTombstone ? null : remove(commit, row, writerId, mutation);
   // What is offered again was accepted once, and a deletion is meant to take it.
   const isOffer = mutation.op === 'offer';
   if (isTombstone) return isOffer && !missedByWithdrawal(row, mutation.trail) ? null : 'gone';
@@ -46,7 +53,13 @@ export async function applyMutation(
   if (!next.value) return null;
   const fields = await checkReferences(commit, row, next.value.fields, writerId);
   if (fields.ok) commit.put({ ...row, trail: next.value.trail, fields: fields.value });
-  else if (fields.problem === 'dog-gone' && isOffer) return remove(commit, row, {});
+  else if (fields.problem === 'dog-gone' && isOffer) {
+    // Where someone else deleted the dog, the refusal has the phone rescue the record.
+    const isOwnDoing = next.value.fields.dogIds?.every(
+      (dogId) => commit.get(dogId)?.authorId === writerId,
+    );
+    if (isOwnDoing) return remove(commit, row, writerId, {});
+  }
   return fields.ok ? null : fields.problem;
 }
 
@@ -118,6 +131,7 @@ async function checkReferences(
 async function remove(
   commit: Commit,
   row: Row,
+  writerId: string,
   { seen, trail = '' }: { seen?: string; trail?: string },
 ): Promise<Refusal | null> {
   if (seen && row.kind === 'entry' && row.fields && !descendsFrom(seen, row.trail)) {
@@ -125,16 +139,7 @@ async function remove(
     commit.put({ ...row, fields: { ...row.fields, visibility: 'household' } });
     return 'changed';
   }
-  commit.put({ ...row, trail: seen ?? trail, fields: null });
-  if (row.kind !== 'dog') return null;
-  await dropSides(commit, await sidesOfDogs(commit.tx, [row.id]));
-  for (const record of await commit.recordsOfDog(row.id)) {
-    const dogIds = record.fields?.dogIds?.filter((id) => id !== row.id) ?? [];
-    commit.put(
-      dogIds.length > 0
-        ? { ...record, fields: { ...record.fields, dogIds } }
-        : { ...record, trail: '', fields: null },
-    );
-  }
+  if (row.kind === 'dog') await removeDog(commit, row, writerId);
+  else commit.put({ ...row, trail: seen ?? trail, fields: null });
   return null;
 }

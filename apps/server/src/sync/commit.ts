@@ -6,6 +6,7 @@ import type { HouseholdRow } from '../households/tables';
 import { relinkPhotos } from '../photos/links';
 import type { Services } from '../services';
 import { pullOrderOf } from './pull-order';
+import { sweepPhotoFiles } from '../photos/files';
 
 /** Records being changed in locked households. They are written together when the work ends. */
 export interface Commit {
@@ -18,6 +19,8 @@ export interface Commit {
   put(row: Row): void;
   /** Every record that names this dog. */
   recordsOfDog(dogId: string): Promise<Row[]>;
+  /** A user's records and tombstones in a household, as stored. */
+  recordsBy(householdId: string, userId: string): Promise<Row[]>;
 }
 
 export async function commitTo<Value>(
@@ -27,16 +30,16 @@ export async function commitTo<Value>(
   work: (commit: Commit) => Promise<Value>,
 ): Promise<Value> {
   const changed = new Map<string, Row>();
-  const { value, unusedKeys } = await services.db.transaction().execute(async (tx) => {
+  const { value, hasUnusedFiles } = await services.db.transaction().execute(async (tx) => {
     const households = await lockHouseholds(tx, householdIds);
     const value = await work(openCommit(tx, changed));
     const rows = [...changed.values()];
     await writeRows(tx, households, rows);
-    return { value, unusedKeys: await relinkPhotos(tx, rows, writerId, services.now()) };
+    return { value, hasUnusedFiles: await relinkPhotos(tx, rows, writerId, services.now()) };
   });
   for (const id of new Set([...changed.values()].map((row) => row.householdId)))
     services.wakeups.emit(id);
-  for (const key of unusedKeys) await services.photos.remove(key);
+  if (hasUnusedFiles) await sweepPhotoFiles(services);
   return value;
 }
 
@@ -84,6 +87,16 @@ function openCommit(tx: Db, changed: Map<string, Row>): Commit {
       loaded.set(row.id, row);
       changed.set(row.id, row);
     },
+    async recordsBy(householdId, userId) {
+      const rows = await tx
+        .selectFrom('records')
+        .select('id')
+        .where('author_id', '=', userId)
+        .where('household_id', '=', householdId)
+        .execute();
+      await load(rows.map(({ id }) => id));
+      return rows.flatMap(({ id }) => loaded.get(id) ?? []);
+    },
     async recordsOfDog(dogId) {
       const links = await tx
         .selectFrom('record_dogs')
@@ -126,6 +139,7 @@ async function writeRows(tx: Db, households: Map<string, HouseholdRow>, rows: Ro
         conflict
           .column('id')
           .doUpdateSet((eb) => ({
+            author_id: eb.ref('excluded.author_id'),
             version: eb.ref('excluded.version'),
             pull_order: eb.ref('excluded.pull_order'),
             trail: eb.ref('excluded.trail'),

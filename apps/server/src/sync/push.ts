@@ -5,6 +5,7 @@ import type { Services } from '../services';
 import { applyMutation, type Writer } from './apply';
 import { type Commit, commitTo } from './commit';
 import { sidesOfDogs } from '../friends/sides';
+import { homesOfMembers, householdsOf } from '../households/households';
 
 export interface Pushed {
   outcomes: Outcome[];
@@ -20,7 +21,7 @@ export async function push(
   { mutations, uploadedPhotoIds }: SyncRequest,
 ): Promise<Pushed> {
   const householdIds = writer.households.map(({ id }) => id);
-  // Deleting a dog ends its friendships, which are records of other households too.
+  // Deleting a dog ends its friendships and rescues members' records, in other households too.
   const dogIds = mutations
     .filter(({ op, kind }) => op === 'delete' && kind === 'dog')
     .map(({ recordId }) => recordId);
@@ -28,16 +29,25 @@ export async function push(
     (side) =>
       householdIds.includes(side.household_id) || householdIds.includes(side.other_household_id),
   );
+  const homes = dogIds.length > 0 ? await homesOfMembers(services.db, householdIds) : [];
   return commitTo(
     services,
     writer.id,
-    [...householdIds, ...sides.map((side) => side.household_id)],
+    [
+      ...householdIds,
+      ...sides.map((side) => side.household_id),
+      ...homes.map(({ homeId }) => homeId),
+    ],
     async (commit) => {
+      // Read again under the locks, so that nothing lands after its writer's removal.
+      const households = (await householdsOf(commit.tx, writer.id)).filter(({ id }) =>
+        householdIds.includes(id),
+      );
       const own = (id: string) => {
         const row = commit.get(id);
-        return row && householdIds.includes(row.householdId) ? [row] : [];
+        return row && households.some(({ id }) => id === row.householdId) ? [row] : [];
       };
-      const outcomes = await applyOnce(commit, writer, mutations);
+      const outcomes = await applyOnce(commit, { id: writer.id, households }, mutations);
 
       // A new version tells other devices that the photo is there, and puts it behind a cursor.
       const photoHolderIds = await recordIdsNaming(commit.tx, uploadedPhotoIds);

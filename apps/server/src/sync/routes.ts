@@ -9,23 +9,38 @@ export const syncRoutes = [
     c.body(await answerSync(services, viewer, input), 200, { 'Content-Type': 'application/json' }),
   ),
 
-  route(events, async ({ viewer, services: { db, wakeups }, c }) => {
-    const households = await householdsOf(db, viewer.id);
+  route(events, ({ viewer, services: { db, wakeups }, c }) => {
     c.header('X-Accel-Buffering', 'no');
-    return streamSSE(c, async (stream) => {
-      const wake = () => void stream.writeSSE({ event: 'sync', data: '{}' });
-      const alert = () => void stream.writeSSE({ event: 'alerts', data: '{}' });
-      const heartbeat = setInterval(() => void stream.write(':\n\n'), HEARTBEAT_MS);
-      const end = () => stream.abort();
-      const ended = new Promise<void>((resolve) => stream.onAbort(resolve));
-      for (const { id } of households) wakeups.on(id, wake);
-      wakeups.on(viewer.signInId, end).on(viewer.id, alert);
-      // The first event covers whatever changed while the app was not listening.
-      wake();
-      await ended;
-      clearInterval(heartbeat);
-      for (const { id } of households) wakeups.off(id, wake);
-      wakeups.off(viewer.signInId, end).off(viewer.id, alert);
-    });
+    return Promise.resolve(
+      streamSSE(c, async (stream) => {
+        const send = (event: string) => void stream.writeSSE({ event, data: '{}' });
+        const end = () => stream.abort();
+        const ended = new Promise<void>((resolve) => stream.onAbort(resolve));
+        const following = new Map<string, () => void>();
+
+        /** Listens to the user's households as they are now, and covers what changed before. */
+        async function follow() {
+          const households = await householdsOf(db, viewer.id);
+          for (const stop of following.values()) stop();
+          following.clear();
+          if (stream.aborted) return;
+          for (const { id } of households)
+            following.set(
+              id,
+              wakeups.on(id, () => send('sync')),
+            );
+          send('sync');
+        }
+        const heartbeat = setInterval(() => void stream.write(':\n\n'), HEARTBEAT_MS);
+        const stops = [
+          ...[viewer.signInId, 'missed', 'closing'].map((topic) => wakeups.on(topic, end)),
+          wakeups.on(viewer.id, () => void follow().then(() => send('alerts'), end)),
+        ];
+        await follow().catch(end);
+        await ended;
+        clearInterval(heartbeat);
+        for (const stop of [...stops, ...following.values()]) stop();
+      }),
+    );
   }),
 ];

@@ -27,6 +27,7 @@ export const SYNC_TABLES = [
     version bigint NOT NULL, pull_order text NOT NULL, trail text NOT NULL, fields text
   )`,
   'CREATE INDEX records_by_version ON records (household_id, version)',
+  'CREATE INDEX records_by_author ON records (author_id)',
   'CREATE INDEX records_by_pull_order ON records (household_id, pull_order)',
   `CREATE TABLE record_dogs (
     dog_id text NOT NULL, record_id text NOT NULL, pull_order text NOT NULL, audience text,

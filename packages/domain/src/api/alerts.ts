@@ -51,6 +51,8 @@ export const registerPushToken = endpoint({
   input: v.object({
     token: v.pipe(v.string(), v.regex(/^Expo(nent)?PushToken\[[\w-]{1,200}\]$/)),
     language: v.picklist(['en', 'ko']),
+    /** Kinds of alert that are listed in the app but not pushed. */
+    muted: v.optional(v.pipe(v.array(v.picklist(['friends', 'comments'])), v.maxLength(2)), []),
   }),
   output: Nothing,
 });

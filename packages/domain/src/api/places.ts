@@ -15,6 +15,8 @@ export const Place = v.object({
   ...PlaceFields.entries,
   rating: v.nullable(v.number()),
   ratingCount: v.number(),
+  /** Whoever added it has deleted their account. */
+  isFromFormerMember: v.boolean(),
 });
 export type Place = v.InferOutput<typeof Place>;
 

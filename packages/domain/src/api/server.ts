@@ -4,10 +4,16 @@ import { endpoint, Nothing } from './endpoint';
 export const health = endpoint({
   method: 'GET',
   path: '/healthz',
-  summary: 'Answers when the server and its database are up',
+  summary: 'Answers while this process is up',
   access: 'anyone',
   input: Nothing,
   output: v.object({ status: v.literal('ok') }),
+});
+
+export const readiness = endpoint({
+  ...health,
+  path: '/readyz',
+  summary: 'Answers while this process can reach its database',
 });
 
 export const openApi = endpoint({

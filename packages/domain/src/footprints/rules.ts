@@ -1,13 +1,15 @@
 import type { EntryFields } from '../records/entry';
 import type { FriendshipFields } from '../records/friendship';
 import type { WalkTotals } from '../walks/rules';
+import type { WalkFields } from '../records/walk';
+import { isCountedElsewhere } from '../walks/same-walk';
 
 export const LONG_WALK_SECONDS = 600;
 export const WALK_FOOTPRINTS_PER_DAY = 5;
 export const FRIENDSHIP_FOOTPRINTS = 2;
 
 export type Activity = { id: string; at: number } & (
-  | ({ kind: 'walk' } & WalkTotals)
+  | ({ kind: 'walk' } & WalkTotals & Pick<WalkFields, 'outingId' | 'sameAs'>)
   | ({ kind: 'entry' } & Pick<EntryFields, 'imported'>)
   | ({ kind: 'friendship' } & Pick<FriendshipFields, 'state'>)
 );
@@ -21,7 +23,11 @@ export function dayFootprints<Source extends Activity>(
   activities: Source[],
 ): { source: Source; amount: number }[] {
   const left = { walk: WALK_FOOTPRINTS_PER_DAY, entry: 1, friendship: Infinity };
-  return [...activities]
+  const walks = activities.flatMap((each: Activity) => (each.kind === 'walk' ? each : []));
+  return activities
+    .filter(
+      (each: Activity) => each.kind !== 'walk' || !each.sameAs || !isCountedElsewhere(each, walks),
+    )
     .sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1))
     .flatMap((source) => {
       const amount = Math.min(worthOf(source), left[source.kind]);

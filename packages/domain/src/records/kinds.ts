@@ -5,6 +5,8 @@ import { DogFields } from './dog';
 import { EntryFields } from './entry';
 import { FriendshipFields } from './friendship';
 import { WalkFields } from './walk';
+import { DoneFields, ReminderFields } from './reminder';
+import { WeightFields } from './weight';
 
 /** Every kind of synced record, and who may write it. */
 export const RECORD_KINDS = {
@@ -12,6 +14,9 @@ export const RECORD_KINDS = {
   entry: { fields: EntryFields, writer: 'author' },
   walk: { fields: WalkFields, writer: 'author' },
   care: { fields: CareFields, writer: 'author' },
+  weight: { fields: WeightFields, writer: 'author' },
+  reminder: { fields: ReminderFields, writer: 'author' },
+  done: { fields: DoneFields, writer: 'author' },
   friendship: { fields: FriendshipFields, writer: 'server' },
 } as const;
 

@@ -3,6 +3,7 @@ import { fail, ok, type Result } from '../result';
 import { isBlank } from '../text';
 import { type Fields, type FieldsOf, type Kind, RECORD_KINDS } from './kinds';
 import { PHOTOS_MAX } from './moment';
+import { FORMER_MEMBER } from './rescue';
 
 export interface FieldProblem {
   code: string;
@@ -40,12 +41,13 @@ export function hasStory({ text = '', otherTexts = [], photos = [] }: Fields): b
   return !isBlank(text) || otherTexts.length > 0 || photos.length > 0;
 }
 
-/** Members change only their own records; the keeper alone changes dogs. */
+/** Members change only their own records; the keeper changes dogs, and what former members left. */
 export function mayWrite(
   userId: string,
-  record: { kind: Kind; authorId: string },
+  { kind, authorId }: { kind: Kind; authorId: string },
   keeperId: string,
 ): boolean {
-  const { writer } = RECORD_KINDS[record.kind];
-  return userId === (writer === 'keeper' ? keeperId : writer === 'author' ? record.authorId : null);
+  const { writer } = RECORD_KINDS[kind];
+  if (writer === 'server') return false;
+  return userId === (writer === 'keeper' || authorId === FORMER_MEMBER ? keeperId : authorId);
 }

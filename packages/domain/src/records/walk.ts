@@ -12,6 +12,8 @@ export const WalkFields = v.object({
   ...storyFields,
   /** Shared by the records of one walk that spans two households. */
   outingId: Id,
+  /** Another member's outing that was this same walk, and counts in its place. */
+  sameAs: v.nullish(Id),
   endedAt: Instant,
   activeSeconds: Seconds,
   sniffSeconds: Seconds,

@@ -46,3 +46,7 @@ export function joinTrails(a: string, b: string, mutationId: string): string {
 export function missedByWithdrawal(tombstone: { trail: string }, trail: string): boolean {
   return tombstone.trail !== '' && !descendsFrom(tombstone.trail, trail);
 }
+
+/** Whether two copies have a version in common that both still remember. */
+export const shareAncestor = (a: string, b: string): boolean =>
+  stampsOf(a).some((stamp) => stampsOf(b).includes(stamp));

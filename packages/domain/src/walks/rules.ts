@@ -3,6 +3,7 @@ import { addDays, daysBetween, type LocalDate } from '../local-date';
 import type { WalkFields } from '../records/walk';
 import type { Point } from './line';
 import { isPausedAt, type Measure, type Track } from './meter';
+import { isCountedElsewhere } from './same-walk';
 
 export type WalkTotals = Pick<WalkFields, 'activeSeconds' | 'distanceM'>;
 
@@ -33,10 +34,11 @@ export function weekOf(date: LocalDate): LocalDate {
 
 /** By the days that the walks store, so no change of zone or clock moves one. Each outing counts once. */
 export function weeklyTotals(
-  walks: (WalkTotals & Pick<WalkFields, 'date' | 'outingId'>)[],
+  walks: (WalkTotals & Pick<WalkFields, 'date' | 'outingId' | 'sameAs'>)[],
   weeks: LocalDate[],
 ) {
-  const outings = [...new Map(walks.map((walk) => [walk.outingId, walk])).values()];
+  const counted = walks.filter((walk) => !walk.sameAs || !isCountedElsewhere(walk, walks));
+  const outings = [...new Map(counted.map((walk) => [walk.outingId, walk])).values()];
   return weeks.map((week) => {
     const inWeek = outings.filter(({ date }) => weekOf(date) === week);
     const sum = (name: keyof WalkTotals) => inWeek.reduce((total, walk) => total + walk[name], 0);

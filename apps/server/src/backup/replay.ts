@@ -1,0 +1,89 @@
+import { eraseAccount } from '../accounts/delete-account';
+import { setSuspended } from '../accounts/standing';
+import { dropSignIn } from '../auth/sign-ins';
+import { removeContribution } from '../community/remove';
+import type { Db } from '../db/db';
+import type { FileStore } from '../files/store';
+import { blockUser } from '../friends/block';
+import { homesOfMembers } from '../households/households';
+import { addMember, endMembership, handOver, householdOf } from '../households/membership';
+import { hideAgain } from '../moderation/cases';
+import { leaveNeighbourhood } from '../neighbours/presence';
+import type { Services } from '../services';
+import { type Decision, PRIVACY_LOG } from './privacy-log';
+
+/** Queues the logged decisions that a backup does not hold, in the transaction that restores it. */
+export async function noteUndoneDecisions(
+  tx: Db,
+  files: FileStore,
+  heldNames: string[],
+): Promise<void> {
+  const held = new Set(heldNames);
+  for (const name of await files.list(PRIVACY_LOG)) {
+    const bytes = held.has(name) ? null : await files.get(name);
+    if (bytes)
+      await tx
+        .insertInto('undone_decisions')
+        .values({ name, decision: new TextDecoder().decode(bytes) })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+  }
+}
+
+/** Returns how many there were. */
+export async function replayDecisions(services: Services): Promise<number> {
+  const { db } = services;
+  const undone = await db.selectFrom('undone_decisions').selectAll().orderBy('name').execute();
+  for (const { name, decision } of undone) {
+    await decideAgain({ ...services, isReplaying: true }, JSON.parse(decision) as Decision);
+    await db.deleteFrom('undone_decisions').where('name', '=', name).execute();
+  }
+  return undone.length;
+}
+
+async function decideAgain(services: Services, decision: Decision): Promise<unknown> {
+  const { db } = services;
+  const exists = (id: string) =>
+    db.selectFrom('users').select('id').where('id', '=', id).executeTakeFirst();
+  // An account that is newer than the backup is not there to protect.
+  if ('userId' in decision && !(await exists(decision.userId))) return;
+  switch (decision.type) {
+    case 'account-deleted':
+      return eraseAccount(services, decision.userId);
+    case 'suspended':
+      return setSuspended(services, decision.userId, true);
+    case 'left-neighbourhood':
+      return leaveNeighbourhood(services, decision.userId);
+    case 'signed-out':
+      return dropSignIn(services, decision.signInId);
+    case 'blocked':
+      return (
+        (await exists(decision.blockedId)) &&
+        blockUser(services, { id: decision.userId }, decision.blockedId, {
+          name: '…',
+          named: 'owner',
+        })
+      );
+    case 'hidden':
+      return hideAgain(services, decision.target);
+    case 'contribution-deleted':
+      return removeContribution(services, decision.userId, decision.id);
+    case 'joined':
+      return (
+        (await homesOfMembers(db, [decision.householdId])).length > 0 && addMember(db, decision)
+      );
+    case 'removed':
+      return endMembership(services, decision, decision.userId);
+    case 'handed-over': {
+      const household = await householdOf(db, decision);
+      const isHeld = await db
+        .selectFrom('households')
+        .select('id')
+        .where('id', '=', decision.newHomeId)
+        .executeTakeFirst();
+      return (
+        household && !isHeld && handOver(services, decision, household.keeperId, decision.newHomeId)
+      );
+    }
+  }
+}

@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+import { photosOf } from '@doglife/domain/records/kinds';
+import { followsWriter, FORMER_MEMBER } from '@doglife/domain/records/rescue';
+import { logDecision } from '../backup/privacy-log';
+import type { Db } from '../db/db';
+import type { Services } from '../services';
+import { type Commit, commitTo } from '../sync/commit';
+import { createHousehold, homesOfMembers, householdsOf } from './households';
+import { rescueRecords } from './rescue';
+
+export interface Membership {
+  householdId: string;
+  userId: string;
+}
+
+/** The household, if this user is in it. */
+export const householdOf = async (db: Db, { householdId, userId }: Membership) =>
+  (await householdsOf(db, userId)).find(({ id }) => id === householdId);
+
+/** Tells the members' open apps, and the log that outlives a restore. */
+export async function announceMembership(
+  services: Services,
+  decision: Membership &
+    ({ type: 'joined' | 'removed' } | { type: 'handed-over'; newHomeId: string }),
+): Promise<void> {
+  for (const topic of [decision.householdId, decision.userId]) services.wakeups.emit(topic);
+  await logDecision(services, decision);
+}
+
+export async function addMember(tx: Db, { householdId, userId }: Membership): Promise<void> {
+  await tx
+    .insertInto('members')
+    .values({ household_id: householdId, user_id: userId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** Open invitations end too, since whoever leaves may have seen one. */
+async function dropMember(commit: Commit, { householdId, userId }: Membership) {
+  await commit.tx
+    .deleteFrom('members')
+    .where('household_id', '=', householdId)
+    .where('user_id', '=', userId)
+    .execute();
+  await commit.tx.deleteFrom('invitations').where('household_id', '=', householdId).execute();
+}
+
+/**
+ * Takes a member out, as long as `askerId` is that member or the keeper. With `rescue` their
+ * entries and walks go with them; with `erase` all that they wrote is deleted.
+ */
+export async function endMembership(
+  services: Services,
+  membership: Membership,
+  askerId: string,
+  records: 'rescue' | 'erase' = 'rescue',
+): Promise<void> {
+  const { householdId, userId } = membership;
+  const home = (await homesOfMembers(services.db, [householdId])).find(
+    (member) => member.userId === userId,
+  );
+  if (!home) return;
+  const hasEnded = await commitTo(services, userId, [householdId, home.homeId], async (commit) => {
+    const keeperId = (await householdOf(commit.tx, membership))?.keeperId;
+    if (!keeperId || keeperId === userId || ![keeperId, userId].includes(askerId)) return false;
+    await dropMember(commit, membership);
+    const rows = await commit.recordsBy(householdId, userId);
+    const leaving = new Set(
+      records === 'rescue'
+        ? rows.filter(({ kind, fields }) => fields && followsWriter(kind, fields))
+        : [],
+    );
+    await rescueRecords(commit, home, [...leaving]);
+    for (const row of rows) {
+      if (records === 'erase')
+        commit.put({ ...row, authorId: FORMER_MEMBER, trail: '', fields: null });
+      else if (row.fields && !leaving.has(row)) commit.put({ ...row, authorId: FORMER_MEMBER });
+    }
+    return true;
+  });
+  if (hasEnded) await announceMembership(services, { type: 'removed', ...membership });
+}
+
+/** The dogs' profiles and their photos pass to the new keeper. The old one gets a new home. */
+export async function handOver(
+  services: Services,
+  membership: Membership,
+  keeperId: string,
+  newHomeId: string = randomUUID(),
+): Promise<boolean> {
+  const { householdId, userId } = membership;
+  const isDone = await commitTo(services, keeperId, [householdId], async (commit) => {
+    const { tx } = commit;
+    if (userId === keeperId || (await householdOf(tx, membership))?.keeperId !== keeperId)
+      return false;
+    await tx
+      .updateTable('households')
+      .set({ keeper_id: userId })
+      .where('id', '=', householdId)
+      .execute();
+    await tx.deleteFrom('invitations').where('household_id', '=', householdId).execute();
+    const hadHomeHere = await tx
+      .updateTable('users')
+      .set({ household_id: newHomeId })
+      .where('id', '=', keeperId)
+      .where('household_id', '=', householdId)
+      .returning('id')
+      .executeTakeFirst();
+    if (hadHomeHere) await createHousehold(tx, keeperId, newHomeId);
+    for (const dog of await commit.recordsBy(householdId, keeperId)) {
+      if (dog.kind !== 'dog' || !dog.fields) continue;
+      commit.put({ ...dog, authorId: userId });
+      await tx
+        .updateTable('cases')
+        .set({ author_id: userId })
+        .where('target_id', '=', dog.id)
+        .execute();
+      for (const { id } of photosOf(dog.fields))
+        await tx.updateTable('photos').set({ owner_id: userId }).where('id', '=', id).execute();
+    }
+    return true;
+  });
+  if (!isDone) return false;
+  services.wakeups.emit(keeperId);
+  await announceMembership(services, { type: 'handed-over', ...membership, newHomeId });
+  return true;
+}
