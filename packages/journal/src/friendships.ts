@@ -4,7 +4,7 @@ import type { Journal } from './journal';
 import type { ApiResult } from './ports';
 import { type JournalRecord, selectRecords } from './records/read';
 import type { Reader } from './store/database';
-import { syncNow } from './sync/sync-now';
+import { callAndSync } from './sync/call-and-sync';
 
 export type Friendship = JournalRecord<'friendship'>;
 
@@ -22,14 +22,9 @@ export async function actOnFriendship(
   action: FriendAction,
   pair: { dogId: string; otherDogId: string; hello?: string },
 ): Promise<ApiResult<unknown>> {
-  // The server must have the dog first, with its latest visibility.
-  const flushed = await syncNow(journal, 'records');
-  const changed = flushed.ok
-    ? await journal.api.call(changeFriendship, {
-        action,
-        ...pair,
-        date: localDateAt(journal.now()),
-      })
-    : flushed;
-  return changed.ok ? syncNow(journal, 'records') : changed;
+  return callAndSync(journal, changeFriendship, {
+    action,
+    ...pair,
+    date: localDateAt(journal.now()),
+  });
 }

@@ -18,6 +18,7 @@ export interface Files {
   /** Rejects when the disk is full. */
   write(name: string, bytes: Uint8Array): Promise<void>;
   has(name: string): Promise<boolean>;
+  read(name: string): Promise<Uint8Array | null>;
   /** Does nothing if the file is absent. */
   remove(name: string): Promise<void>;
   /** The file as something that this platform's `fetch` takes in a form. */
@@ -42,6 +43,21 @@ export interface Api {
   listen(onEvent: (name: string) => void, signal: AbortSignal): Promise<void>;
 }
 
+/** The app's folder in iCloud. Calls reject while it cannot be reached. */
+export interface Cloud {
+  /** Null while iCloud is off. It changes with a reinstall, and on a phone set up from this one. */
+  deviceId(): Promise<string | null>;
+  /** The names in a folder, as far as they are known yet. */
+  list(folder: string): Promise<string[]>;
+  /** Succeeds with no network too: `stateOf` tells whether it has left the phone. */
+  write(name: string, bytes: Uint8Array): Promise<void>;
+  /** Downloads it first. Null if it is not there, or not yet. */
+  read(name: string): Promise<Uint8Array | null>;
+  /** Removes a file or a whole folder. */
+  remove(name: string): Promise<void>;
+  stateOf(name: string): Promise<'missing' | 'waiting' | 'full' | 'uploaded'>;
+}
+
 /** Everything that the journal takes from the device it runs on. */
 export interface Ports {
   driver: SqlDriver;
@@ -50,6 +66,10 @@ export interface Ports {
   now: () => number;
   /** A random UUID in lower case. */
   newId: () => string;
+  /** In hexadecimal. The device's own is many times faster than one in JavaScript. */
+  sha256: (bytes: Uint8Array) => Promise<string>;
+  /** The smaller sizes of a photo that comes from an archive, or null if it is no picture. */
+  shrink: (full: Uint8Array) => Promise<{ small: Uint8Array; medium: Uint8Array } | null>;
   /** Told of errors in background work, which has no caller to reject. */
   reportError: (error: unknown) => void;
 }

@@ -16,18 +16,26 @@ export const photoFileName = (id: string, size: PhotoSize): string => `${id}.${s
 export async function addPhoto(
   journal: Journal,
   { width, height, files }: PreparedPhoto,
+  id = journal.newId(),
 ): Promise<Result<PhotoRef, { code: 'disk-full' }>> {
-  const id = journal.newId();
   try {
-    await journal.write((tx) => tx.run('INSERT INTO loose_photos VALUES (?)', [id]));
-    for (const size of PhotoSize.options) {
-      await journal.files.write(photoFileName(id, size), files[size]);
-    }
+    await journal.write((tx) => tx.run('INSERT OR IGNORE INTO loose_photos VALUES (?)', [id]));
+    await writePhotoFiles(journal, id, files);
     return ok({ id, width, height });
   } catch {
     await removePhotoFiles(journal, id);
     return fail({ code: 'disk-full' });
   }
+}
+
+/** The full size goes last, so a photo that has it has them all. */
+export async function writePhotoFiles(
+  journal: Journal,
+  id: string,
+  files: PreparedPhoto['files'],
+): Promise<void> {
+  for (const size of PhotoSize.options)
+    await journal.files.write(photoFileName(id, size), files[size]);
 }
 
 /** The name of a photo's file on this device, fetched and kept if it is not here yet. */

@@ -1,14 +1,14 @@
 import type { Journal } from '../journal';
 import { removePhotoFiles } from './files';
+import { isUnsettled } from '../sync/progress';
 
 /**
  * Removes the files of photos that nothing names any more. It runs at start, when no open form can
- * be holding one, and not while the server could still refuse a deletion.
+ * be holding one.
  */
 export async function sweepPhotos(journal: Journal): Promise<void> {
-  const loose = await journal.all<{ id: string }>(
-    `SELECT photo_id AS id FROM loose_photos WHERE NOT EXISTS (SELECT 1 FROM outbox WHERE op != 'create')`,
-  );
+  if (await isUnsettled(journal)) return;
+  const loose = await journal.all<{ id: string }>('SELECT photo_id AS id FROM loose_photos');
   for (const { id } of loose) {
     // Inside the transaction, so that nothing can name the photo between the check and the removal.
     await journal.write(async (tx) => {

@@ -1,10 +1,9 @@
 import type { Fields } from '@doglife/domain/records/kinds';
 import type { Writer } from '../journal';
 import { LIST, type Reader } from '../store/database';
-import { type Queued, queuedFor } from '../sync/outbox';
-import { replay } from '../sync/replay';
-import { serverRowsOf } from '../sync/server-rows';
+import { readShared } from '../sync/replay';
 import { privateRecordsOf } from './private-records';
+import { foldWords } from '@doglife/domain/text';
 
 const BATCH = 500;
 
@@ -14,7 +13,9 @@ interface Derived {
   kind: string;
   authorId: string;
   isPrivate: 0 | 1;
+  trail: string;
   fields: string;
+  foldedText: string | null;
 }
 
 /** Brings `records` up to date for these ids. Whatever changes a record's sources calls this. */
@@ -40,7 +41,7 @@ async function rebuildBatch(tx: Writer, ids: string[]): Promise<string[]> {
   const deletedDogIds = await readDeletedDogIds(tx);
   const wanted = await derive(tx, ids, deletedDogIds);
   const stored = await tx.all<Derived>(
-    `SELECT id, household_id AS householdId, kind, author_id AS authorId, fields FROM records
+    `SELECT id, household_id AS householdId, kind, author_id AS authorId, fields, trail FROM records
      WHERE id IN ${LIST}`,
     [JSON.stringify(ids)],
   );
@@ -48,9 +49,14 @@ async function rebuildBatch(tx: Writer, ids: string[]): Promise<string[]> {
   tx.changed(...new Set([...stored, ...wanted.values()].map(({ kind }) => kind)));
 
   const staleIds: string[] = [];
-  for (const { id, fields, householdId, authorId } of stored) {
+  for (const { id, fields, householdId, authorId, trail } of stored) {
     const next = wanted.get(id);
-    if (next?.fields === fields && next.householdId === householdId && next.authorId === authorId) {
+    if (
+      next?.fields === fields &&
+      next.trail === trail &&
+      next.householdId === householdId &&
+      next.authorId === authorId
+    ) {
       wanted.delete(id);
     } else staleIds.push(id);
   }
@@ -62,7 +68,7 @@ async function rebuildBatch(tx: Writer, ids: string[]): Promise<string[]> {
       `INSERT INTO records
        SELECT value ->> 'id', value ->> 'householdId', value ->> 'kind', value ->> 'authorId',
               value ->> 'isPrivate', value ->> 'fields' ->> 'date', value ->> 'fields' ->> 'at',
-              value ->> 'fields'
+         value ->> 'fields', value ->> 'trail', value ->> 'foldedText'
        FROM json_each(?)`,
       [JSON.stringify([...wanted.values()])],
     );
@@ -75,23 +81,22 @@ async function derive(
   ids: string[],
   deletedDogIds: Set<string>,
 ): Promise<Map<string, Derived>> {
-  const rows = new Map((await serverRowsOf(tx, ids)).map((row) => [row.id, row]));
-  const queues = new Map<string, Queued[]>();
-  for (const queued of await queuedFor(tx, ids)) {
-    const { recordId } = queued.mutation;
-    queues.set(recordId, [...(queues.get(recordId) ?? []), queued]);
-  }
-
   const derived = new Map<string, Derived>();
-  const add = (record: Omit<Derived, 'fields'>, fields: Fields) => {
+  const add = (record: Omit<Derived, 'fields' | 'foldedText'>, fields: Fields) => {
     const dogIds = fields.dogIds?.filter((id) => !deletedDogIds.has(id));
     // A private entry outlives its dog: whoever deleted the dog did not know of it.
     if (dogIds?.length === 0 && !record.isPrivate) return;
-    derived.set(record.id, { ...record, fields: JSON.stringify({ ...fields, dogIds }) });
+    const foldedText = fields.text
+      ? foldWords([fields.text, ...(fields.otherTexts ?? [])].join(' '))
+      : null;
+    derived.set(record.id, {
+      ...record,
+      foldedText,
+      fields: JSON.stringify({ ...fields, dogIds }),
+    });
   };
-  for (const id of ids) {
-    const row = replay(rows.get(id), queues.get(id) ?? [], tx.userId);
-    if (row?.fields) add({ ...row, isPrivate: 0 }, row.fields);
+  for (const row of (await readShared(tx, ids)).values()) {
+    if (row.fields) add({ ...row, isPrivate: 0 }, row.fields);
   }
   for (const record of await privateRecordsOf(tx, ids)) {
     if (record.fields) add({ ...record, authorId: tx.userId, isPrivate: 1 }, record.fields);

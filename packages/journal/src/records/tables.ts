@@ -9,10 +9,13 @@ CREATE TABLE private_records (
   fields TEXT
 );
 
+CREATE INDEX private_tombstones ON private_records (id) WHERE fields IS NULL;
 CREATE TABLE records (
   id TEXT PRIMARY KEY, household_id TEXT NOT NULL, kind TEXT NOT NULL, author_id TEXT NOT NULL,
-  is_private INTEGER NOT NULL, date TEXT, at INTEGER, fields TEXT NOT NULL
+  is_private INTEGER NOT NULL, date TEXT, at INTEGER,
+  fields TEXT NOT NULL, trail TEXT NOT NULL, folded_text TEXT
 );
+CREATE INDEX records_by_text ON records (date, at, id, folded_text) WHERE folded_text NOT NULL;
 CREATE INDEX records_by_kind ON records (kind, date, at);
 CREATE INDEX records_stranded ON records (id) WHERE is_private AND fields ->> '$.dogIds[0]' IS NULL;
 

@@ -71,6 +71,11 @@ export function createDatabase(driver: SqlDriver): Database {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    close: () => enqueue(() => driver.close()),
+    // Work that was under way stops at its next call, as it would if the app were closed.
+    close: () =>
+      new Promise(
+        (resolve, reject) =>
+          void enqueue(() => new Promise(() => void driver.close().then(resolve, reject))),
+      ),
   };
 }

@@ -5,6 +5,9 @@ import { SYNC_TABLES } from '../sync/tables';
 import { DRAFT_TABLES } from './drafts';
 import { STATE_TABLES } from './state';
 import { WALK_TABLES } from '../walks/tables';
+import { BACKUP_TABLES } from '../backup/tables';
+import { CARE_TABLES } from '../care/tables';
+import { IMPORT_TABLES } from '../photos/import-tables';
 
 /** Each migration is a list of scripts, run in one transaction. */
 export const MIGRATIONS: string[][] = [
@@ -17,5 +20,8 @@ export const MIGRATIONS: string[][] = [
     SYNC_TABLES,
     FOOTPRINT_TABLES,
     WALK_TABLES,
+    BACKUP_TABLES,
+    IMPORT_TABLES,
+    CARE_TABLES,
   ],
 ];

@@ -4,11 +4,10 @@ import { ok } from '@doglife/domain/result';
 import {
   MAX_MUTATIONS_PER_SYNC,
   type Mutation,
-  type Refusal,
   type SyncRequest,
   type SyncResponse,
 } from '@doglife/domain/sync/wire';
-import { storedAccount, storedHouseholds, unsentLeave, unsentNickname } from '../account';
+import { storedAccount, unsentLeave, unsentNickname } from '../account';
 import type { Journal, Writer } from '../journal';
 import { confirmUploads, sentUploadIds } from '../photos/uploads';
 import type { ApiResult } from '../ports';
@@ -20,6 +19,7 @@ import { selectQueued } from './outbox';
 import { pullProgress, storedCursors } from './progress';
 import { requeue } from './requeue';
 import { storeServerRows } from './server-rows';
+import { keepLostDogs, rehome, storeHouseholds } from '../households/rehome';
 
 /** In UTF-16 units. At three bytes each, a request stays well under the server's limit. */
 const MAX_BATCH_LENGTH = 500_000;
@@ -32,14 +32,18 @@ export async function exchange(journal: Journal): Promise<ApiResult<{ again: boo
   const response = answer.value;
   return journal.write(async (tx) => {
     await storedAccount.write(tx, response.account);
-    await storedHouseholds.write(tx, response.households);
+    await storeHouseholds(tx, response.households, response.restored.length > 0);
     if (response.restored.length > 0) {
       await offerAgain(tx, response.restored);
       return ok({ again: true });
     }
     await storeResponse(tx, request, response);
-    const unsent = await tx.get('SELECT 1 FROM outbox WHERE refusal IS NULL LIMIT 1');
-    return ok({ again: response.more || !!unsent });
+    const hasUnsent = async () =>
+      !!(await tx.get('SELECT 1 FROM outbox WHERE refusal IS NULL LIMIT 1'));
+    if (response.more || (await hasUnsent())) return ok({ again: true });
+    await rehome(tx);
+    await dropMootWrites(tx);
+    return ok({ again: await hasUnsent() });
   });
 }
 
@@ -67,6 +71,7 @@ async function storeResponse(tx: Writer, request: SyncRequest, response: SyncRes
   }
   if (request.leaveNeighbourhood) await unsentLeave.write(tx, null);
   await keepMissedWords(tx, response);
+  await keepLostDogs(tx, response.rows);
   await storeServerRows(tx, response.rows);
   await storeOutcomes(tx, request.mutations, response);
   await confirmUploads(tx, request.uploadedPhotoIds, response.missingPhotoIds);
@@ -93,7 +98,7 @@ async function storeOutcomes(tx: Writer, sent: Mutation[], { outcomes }: SyncRes
   for (const mutation of sent) {
     const refusal = refusals.get(mutation.id);
     if (refusal === undefined) continue;
-    if (refusal === null || isMoot(mutation, refusal)) doneIds.push(mutation.id);
+    if (refusal === null) doneIds.push(mutation.id);
     else {
       // Later writes to the record wait behind the refused one; other records move on.
       await tx.run(
@@ -108,8 +113,21 @@ async function storeOutcomes(tx: Writer, sent: Mutation[], { outcomes }: SyncRes
 }
 
 /** A write to something deleted meanwhile is worth keeping only for its words and pictures. */
-function isMoot(mutation: Mutation, refusal: Refusal): boolean {
-  if (refusal !== 'gone' && refusal !== 'dog-gone') return false;
-  if (mutation.op === 'delete') return true;
-  return !hasStory(mutation.op === 'edit' ? mutation.changes : mutation.fields);
+async function dropMootWrites(tx: Writer) {
+  const moot = (await selectQueued(tx, "refusal IN ('gone', 'dog-gone')"))
+    .map(({ mutation }) => mutation)
+    .filter(
+      (mutation) =>
+        mutation.op === 'delete' ||
+        !hasStory(mutation.op === 'edit' ? mutation.changes : mutation.fields),
+    );
+  if (moot.length === 0) return;
+  await tx.run(`DELETE FROM outbox WHERE id IN ${LIST}`, [
+    JSON.stringify(moot.map(({ id }) => id)),
+  ]);
+  tx.changed('sync');
+  await rebuild(
+    tx,
+    moot.map(({ recordId }) => recordId),
+  );
 }

@@ -8,6 +8,7 @@ import { enqueue } from './outbox';
 import { storedCursors } from './progress';
 import { selectServerRows } from './server-rows';
 import { rebuild } from '../records/rebuild';
+import { FORMER_MEMBER } from '@doglife/domain/records/rescue';
 
 const BATCH = 500;
 
@@ -41,6 +42,8 @@ export async function offerAgain(tx: Writer, householdIds: string[]): Promise<vo
       [householdId],
     );
     const offers = rows.flatMap(({ id, kind, authorId, trail, fields }): Mutation[] => {
+      // The server makes these again, when it replays the departure.
+      if (authorId === FORMER_MEMBER) return [];
       if (!v.is(Kind, kind) || !mayWrite(tx.userId, { kind, authorId }, keeperId)) return [];
       const target = { id: tx.newId(), householdId, kind, recordId: id };
       return [

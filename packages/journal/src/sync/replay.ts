@@ -1,7 +1,9 @@
 import { applyEdit, reconcile } from '@doglife/domain/sync/merge';
 import { extendTrail } from '@doglife/domain/sync/trail';
 import type { Row } from '@doglife/domain/sync/wire';
-import type { Queued } from './outbox';
+import type { Reader } from '../store/database';
+import { type Queued, queuedFor } from './outbox';
+import { serverRowsOf } from './server-rows';
 
 /** A record as this device sees it: the server's row with the queued mutations on top. */
 export function replay(row: Row | undefined, queue: Queued[], userId: string): Row | undefined {
@@ -40,4 +42,17 @@ export function replay(row: Row | undefined, queue: Queued[], userId: string): R
     }
   }
   return row;
+}
+
+/** The shared records and tombstones that this device knows, by id. */
+export async function readShared(
+  db: Reader & { userId: string },
+  ids: string[],
+): Promise<Map<string, Row>> {
+  const rows = new Map((await serverRowsOf(db, ids)).map((row) => [row.id, row]));
+  for (const queued of await queuedFor(db, ids)) {
+    const row = replay(rows.get(queued.mutation.recordId), [queued], db.userId);
+    if (row) rows.set(row.id, row);
+  }
+  return rows;
 }

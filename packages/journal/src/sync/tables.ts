@@ -1,4 +1,7 @@
-/** `server_rows` has no constraint but its key, so that no row can wedge a pull. */
+/**
+ * `server_rows` has no constraint but its key, so that no row can wedge a pull. `lost_dogs` holds
+ * the last known profile of each dog that someone else took away, for the user's private copy.
+ */
 export const SYNC_TABLES = `
 CREATE TABLE server_rows (
   id TEXT PRIMARY KEY, household_id TEXT, kind TEXT, author_id TEXT, trail TEXT, fields TEXT
@@ -13,6 +16,7 @@ CREATE INDEX outbox_by_record ON outbox (record_id);
 CREATE INDEX outbox_refused ON outbox (refusal) WHERE refusal NOT NULL;
 CREATE INDEX outbox_deleted_dogs ON outbox (record_id) WHERE kind = 'dog' AND op = 'delete';
 
+CREATE TABLE lost_dogs (id TEXT PRIMARY KEY, fields TEXT NOT NULL) WITHOUT ROWID;
 CREATE TABLE withdrawals (
   record_id TEXT PRIMARY KEY, private_id TEXT NOT NULL, known TEXT NOT NULL
 ) WITHOUT ROWID;

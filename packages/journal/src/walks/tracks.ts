@@ -1,6 +1,8 @@
 import type { Fix } from '@doglife/domain/walks/line';
 import type { Track } from '@doglife/domain/walks/meter';
 import type { Reader, Transaction } from '../store/database';
+import * as v from 'valibot';
+import { isUnsettled } from '../sync/progress';
 
 /** A walk's route, with when each of its photos was taken. */
 export interface WalkTrack extends Track {
@@ -42,8 +44,22 @@ export async function readTrack(db: Reader, outingId: string): Promise<WalkTrack
   const row = await db.get<{ track: string }>('SELECT track FROM tracks WHERE outing_id = ?', [
     outingId,
   ]);
-  if (!row) return null;
-  const { steps, ...track } = JSON.parse(row.track) as Omit<WalkTrack, 'fixes'> & { steps: Step[] };
+  return row ? unpackTrack(JSON.parse(row.track) as StoredTrack) : null;
+}
+
+const Span = v.object({ from: v.number(), to: v.nullable(v.number()) });
+
+/** As it lies in the database and in an archive. */
+export const StoredTrack = v.object({
+  startedAt: v.number(),
+  endedAt: v.number(),
+  pauses: v.array(Span),
+  photoTimes: v.record(v.string(), v.number()),
+  steps: v.array(v.tuple([v.number(), v.number(), v.number(), v.number()])),
+});
+type StoredTrack = v.InferOutput<typeof StoredTrack>;
+
+export function unpackTrack({ steps, ...track }: StoredTrack): WalkTrack {
   let at: Step = [0, 0, 0, 0];
   return {
     ...track,
@@ -55,8 +71,7 @@ export async function readTrack(db: Reader, outingId: string): Promise<WalkTrack
 
 /** Removes the routes of walks that were deleted on another device, or with their dog. */
 export async function sweepTracks(tx: Transaction): Promise<void> {
-  // The server could still refuse a deletion that is queued.
-  if (await tx.get("SELECT 1 FROM outbox WHERE op != 'create' LIMIT 1")) return;
+  if (await isUnsettled(tx)) return;
   await tx.run(
     `DELETE FROM tracks WHERE outing_id IN (SELECT outing_id FROM loose_tracks) AND NOT EXISTS (
        SELECT 1 FROM records WHERE kind IN ('walk', 'care') AND fields ->> 'outingId' = +outing_id AND +kind = 'walk')`,

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import Sqlite from 'better-sqlite3';
 import { openJournal } from '../../src/journal';
 
@@ -31,6 +31,7 @@ export function memoryFiles() {
       stored.set(name, bytes);
     },
     has: async (name) => stored.has(name),
+    read: async (name) => stored.get(name) ?? null,
     remove: async (name) => void stored.delete(name),
     formPart: async (name) =>
       stored.has(name) ? new Blob([stored.get(name)], { type: 'image/jpeg' }) : null,
@@ -68,6 +69,8 @@ export function openTestJournal(ports = {}, account = someAccount()) {
     api: offlineApi,
     now: Date.now,
     newId: randomUUID,
+    sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
+    shrink: async (full) => ({ small: full, medium: full }),
     reportError(error) {
       throw error;
     },

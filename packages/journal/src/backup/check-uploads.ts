@@ -1,0 +1,43 @@
+import type { Journal } from '../journal';
+import type { Cloud } from '../ports';
+import { LIST } from '../store/database';
+import { forgetBackup, type Install } from './state';
+
+export const KEPT_GENERATIONS = 3;
+
+/** Notes what iCloud has uploaded. Old generations go only once the newest is whole up there. */
+export async function checkUploads(
+  journal: Journal,
+  cloud: Cloud,
+  { generation }: Install,
+): Promise<'done' | 'waiting' | 'icloud-full'> {
+  const states = new Map<string, Awaited<ReturnType<Cloud['stateOf']>>>();
+  for (const { name } of await journal.all<{ name: string }>(
+    'SELECT name FROM backup_files WHERE NOT is_uploaded',
+  ))
+    states.set(name, await cloud.stateOf(name));
+  const namesThatAre = (wanted: string) =>
+    [...states].flatMap(([name, state]) => (state === wanted ? name : []));
+  if (namesThatAre('missing').length > 0) return forgetBackup(journal).then(() => 'waiting');
+  await journal.write((tx) =>
+    tx.run(`UPDATE backup_files SET is_uploaded = 1 WHERE name IN ${LIST}`, [
+      JSON.stringify(namesThatAre('uploaded')),
+    ]),
+  );
+  if (namesThatAre('full').length > 0) return 'icloud-full';
+  if (namesThatAre('waiting').length > 0) return 'waiting';
+
+  // Manifests first, and each forgotten before it is removed: a kill then leaves only a spare file.
+  const retired = await journal.all<{ name: string }>(
+    'SELECT name FROM backup_files WHERE retired_in <= ? ORDER BY hash NOT NULL',
+    [generation - KEPT_GENERATIONS + 1],
+  );
+  if (retired.length > 0)
+    await journal.write((tx) =>
+      tx.run(`DELETE FROM backup_files WHERE name IN ${LIST}`, [
+        JSON.stringify(retired.map(({ name }) => name)),
+      ]),
+    );
+  for (const { name } of retired) await cloud.remove(name);
+  return 'done';
+}

@@ -1,0 +1,3 @@
+export const CARE_TABLES = `
+CREATE INDEX done_by_reminder ON records (fields ->> 'reminderId', fields ->> 'dueOn') WHERE kind = 'done';
+`;

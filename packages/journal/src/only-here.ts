@@ -1,0 +1,11 @@
+import type { Reader } from './store/database';
+
+/** What the server does not have, and erasing this device would take. */
+export async function countOnlyHere(db: Reader) {
+  const counts = await db.get<Record<'privateEntries' | 'routes' | 'unsent', number>>(
+    `SELECT (SELECT count(*) FROM private_records WHERE fields NOT NULL) AS privateEntries,
+       (SELECT count(*) FROM tracks) AS routes,
+       (SELECT count(DISTINCT record_id) FROM outbox) + (SELECT count(*) FROM uploads) + (SELECT count(*) FROM drafts) AS unsent`,
+  );
+  return counts ?? { privateEntries: 0, routes: 0, unsent: 0 };
+}
