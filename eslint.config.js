@@ -67,7 +67,7 @@ export default defineConfig(
   { files: ['apps/mobile/src/**'], extends: [hooks.configs.flat.recommended] },
   // Metro's and Jest's files are CommonJS, and the phone tests load the app afresh for each launch.
   {
-    files: ['apps/mobile/*.js', 'apps/mobile/test/**'],
+    files: ['apps/mobile/**/*.js', 'apps/mobile/test/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

@@ -33,6 +33,7 @@ export default {
   plugins: [
     'expo-router',
     'expo-notifications',
+    './modules/icloud/app.plugin.js',
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [

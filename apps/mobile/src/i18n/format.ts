@@ -34,6 +34,9 @@ function createFormat(t: TFunction, language: string) {
     date,
     months: inMonths,
     month: (day: LocalDate) => format(noonOf(day), { year: 'numeric', month: 'long' }),
+    monthName: (day: LocalDate) => format(noonOf(day), { month: 'short' }),
+    bytes: (bytes: number) =>
+      bytes < 1e9 ? `${Math.ceil(bytes / 1e6)} MB` : `${(bytes / 1e9).toFixed(1)} GB`,
     shortDate: (day: LocalDate) => format(noonOf(day), { month: 'numeric', day: 'numeric' }),
     weekday: (day: LocalDate) => format(noonOf(day), { weekday: 'narrow' }),
     time: (instant: number) => format(new Date(instant), { hour: 'numeric', minute: '2-digit' }),
@@ -46,9 +49,14 @@ function createFormat(t: TFunction, language: string) {
       return format(noonOf(day), { weekday: 'long', month: 'long', day: 'numeric' });
     },
 
-    age(birthDate: LocalDate): string {
-      const days = Math.max(0, daysBetween(birthDate, today()));
-      const months = monthsBetween(birthDate, today());
+    /** A dog's age on a day. It stops when she dies, and is empty before she was born. */
+    age(
+      { birthDate, diedOn }: { birthDate: LocalDate | null; diedOn: LocalDate | null },
+      day = today(),
+    ): string {
+      const on = diedOn && diedOn < day ? diedOn : day;
+      if (!birthDate || on < birthDate) return '';
+      const [days, months] = [daysBetween(birthDate, on), monthsBetween(birthDate, on)];
       if (months < 3)
         return days < 14
           ? t('common.days', { count: days })

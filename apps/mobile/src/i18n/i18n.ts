@@ -10,9 +10,27 @@ import * as walks from './locales/walks';
 import * as neighbours from './locales/neighbours';
 import * as community from './locales/community';
 import * as places from './locales/places';
+import * as backup from './locales/backup';
+import * as care from './locales/care';
+import * as household from './locales/household';
+import * as story from './locales/story';
 
 /** Each file holds a feature's text in both languages. The Korean is model-made. */
-const FEATURES = { common, problems, account, dogs, entries, walks, neighbours, community, places };
+const FEATURES = {
+  common,
+  problems,
+  account,
+  dogs,
+  entries,
+  walks,
+  neighbours,
+  community,
+  places,
+  backup,
+  care,
+  household,
+  story,
+};
 
 type Catalogue = { [Name in keyof typeof FEATURES]: (typeof FEATURES)[Name]['en'] };
 

@@ -1,12 +1,45 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import type { LargeFile } from '@doglife/journal/archive/zip';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 /** Any file may be chosen: phones know no type for GPX, and would grey it out. */
-export async function pickDocument(): Promise<{ size: number; text(): Promise<string> } | null> {
+export async function pickDocument(): Promise<(LargeFile & { text(): Promise<string> }) | null> {
   const [asset] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
-  return asset ? new File(asset.uri) : null;
+  if (!asset) return null;
+  const file = new File(asset.uri);
+  // Not `slice`, which reads the whole file first.
+  function read(offset: number, length: number) {
+    const handle = file.open(FileMode.ReadOnly);
+    handle.offset = offset;
+    const bytes = handle.readBytes(length);
+    handle.close();
+    return Promise.resolve(bytes);
+  }
+  return { size: file.size, text: () => file.text(), read };
+}
+
+/** A file that is written a piece at a time and then shared. It replaces the last of its kind. */
+export async function createLargeDocument(name: string, mimeType: string) {
+  await eraseLargeDocuments();
+  const folder = new Directory(Paths.cache, 'export');
+  folder.create();
+  const file = new File(folder, name);
+  file.create();
+  const handle = file.open(FileMode.WriteOnly);
+  return {
+    append: (bytes: Uint8Array) => Promise.resolve(handle.writeBytes(bytes)),
+    close: () => Promise.resolve(handle.close()),
+    share: () => shareAsync(file.uri, { mimeType }),
+    discard: () => Promise.resolve(file.delete()),
+  };
+}
+
+/** An export holds the whole journal, so erasing the journal takes it too. */
+export function eraseLargeDocuments(): Promise<void> {
+  const folder = new Directory(Paths.cache, 'export');
+  return Promise.resolve(folder.exists ? folder.delete() : undefined);
 }
 
 /** Opens the share sheet, from which the file can be saved or sent. */

@@ -5,6 +5,9 @@ export interface PhotoFolder extends Files {
   /** An address that an image can show, to be released when it no longer does. */
   uriOf(name: string): Promise<string | null>;
   release(uri: string): void;
+  /** In a browser, of everything that the site stores. */
+  usedBytes(): Promise<number>;
+  erase(): Promise<void>;
 }
 
 const later = <Value>(work: () => Value | Promise<Value>) => Promise.resolve().then(work);
@@ -27,6 +30,9 @@ export function openPhotoFolder(folderName: string): Promise<PhotoFolder> {
         part.moveSync(new File(folder, name), { overwrite: true });
       }),
     has: async (name) => !!(await existing(name)),
+    read: async (name) => (await (await existing(name))?.bytes()) ?? null,
+    usedBytes: () => later(() => folder.size ?? 0),
+    erase: () => later(() => folder.delete()),
     remove: async (name) => (await existing(name))?.delete(),
     formPart: existing,
     uriOf: async (name) => (await existing(name))?.uri ?? null,

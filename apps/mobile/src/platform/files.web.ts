@@ -16,6 +16,12 @@ export const openPhotoFolder: typeof Phone.openPhotoFolder = async (folderName) 
       await new Blob([bytes as Uint8Array<ArrayBuffer>]).stream().pipeTo(stream);
     },
     has: async (name) => !!(await existing(name)),
+    async read(name) {
+      const file = await existing(name);
+      return file && new Uint8Array(await file.arrayBuffer());
+    },
+    usedBytes: async () => (await navigator.storage.estimate()).usage ?? 0,
+    erase: () => root.removeEntry(folder.name, { recursive: true }),
     remove: async (name) => void (await folder.removeEntry(name).catch(ignoreAbsence)),
     formPart: existing,
     async uriOf(name) {

@@ -1,6 +1,15 @@
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 
+export const hasNotifications = true as boolean;
+
+/** Android shows its permission dialog only once a channel exists. */
+const ensureChannel = () =>
+  Notifications.setNotificationChannelAsync('default', {
+    name: 'Dog Life',
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+
 /** On iOS this asks nothing: provisional notifications arrive quietly until the owner decides. */
 export async function allowQuietNotifications(): Promise<void> {
   if (
@@ -22,11 +31,7 @@ export async function notifyNow(content: { title: string; body: string }): Promi
 export async function pushToken(ask: boolean): Promise<string | null> {
   const { projectId } = (Constants.expoConfig?.extra?.eas ?? {}) as { projectId?: string };
   if (!projectId) return null;
-  // Android shows its permission dialog only once a channel exists.
-  await Notifications.setNotificationChannelAsync('default', {
-    name: 'Dog Life',
-    importance: Notifications.AndroidImportance.DEFAULT,
-  });
+  await ensureChannel();
   if (!ask) await allowQuietNotifications();
   const { granted, ios } = await (ask
     ? Notifications.requestPermissionsAsync()
@@ -45,4 +50,28 @@ export function onNotificationTap(open: (data: unknown) => void): () => void {
   handle(Notifications.getLastNotificationResponse());
   const subscription = Notifications.addNotificationResponseReceivedListener(handle);
   return () => subscription.remove();
+}
+
+export interface Planned {
+  title: string;
+  body: string;
+  at: Date;
+  data: Record<string, string>;
+}
+
+export async function askForNotifications(): Promise<void> {
+  await ensureChannel();
+  await Notifications.requestPermissionsAsync();
+}
+
+/** Replaces everything that is planned. */
+export async function planNotifications(planned: Planned[]): Promise<void> {
+  if (planned.length > 0) await ensureChannel().then(allowQuietNotifications);
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  for (const { at, ...content } of planned) {
+    await Notifications.scheduleNotificationAsync({
+      content: { ...content, sound: 'default' },
+      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at },
+    });
+  }
 }

@@ -1,6 +1,6 @@
 import { fitPhoto, type PhotoSize } from '@doglife/domain/photo';
 import { fail, ok, type Result } from '@doglife/domain/result';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';
 import {
@@ -8,8 +8,11 @@ import {
   MAX_PICKED_BYTES,
   MAX_PICKED_PIXELS,
   type PhotoSource,
-  type PickedPhoto,
 } from './picked-photo';
+import { sha256 } from './sha256';
+import type { PickedPhoto } from '@doglife/journal/photos/import';
+import type { Ports } from '@doglife/journal/ports';
+import { randomUUID } from 'expo-crypto';
 
 /** `limit` is at least 1: to the picker, 0 means no limit. */
 export async function pickPhotos(
@@ -25,6 +28,7 @@ export async function pickPhotos(
     allowsMultipleSelection: limit > 1,
     selectionLimit: limit,
     orderedSelection: true,
+    exif: true,
   };
   // On iOS the picker fails a whole selection for one picture that it cannot load.
   const picked = await Picker.launchImageLibraryAsync({ mediaTypes: 'images', ...options }).catch(
@@ -42,14 +46,38 @@ export async function recoverPickedPhotos(): Promise<PickedPhoto[]> {
 function photosOf({ assets }: Picker.ImagePickerResult): PickedPhoto[] {
   return (assets ?? []).map((asset, index) => ({
     name: asset.fileName ?? `#${index + 1}`,
+    inspect: () => inspect(asset),
     prepare: () => prepare(asset),
+    // The picker's copy of the original still has its position in it.
+    release: () => {
+      const file = new File(asset.uri);
+      if (file.exists) file.delete();
+    },
   }));
 }
 
-async function prepare(asset: Picker.ImagePickerAsset): ReturnType<PickedPhoto['prepare']> {
-  if ((asset.fileSize ?? 0) > MAX_PICKED_BYTES || asset.width * asset.height > MAX_PICKED_PIXELS) {
+async function inspect(asset: Picker.ImagePickerAsset): ReturnType<PickedPhoto['inspect']> {
+  if ((asset.fileSize ?? 0) > MAX_PICKED_BYTES || asset.width * asset.height > MAX_PICKED_PIXELS)
     return fail({ code: 'photo-too-large' });
+  const bytes = await new File(asset.uri).bytes().catch(() => null);
+  return bytes
+    ? ok({ fingerprint: await sha256(bytes), takenAt: asset.exif?.DateTimeOriginal as unknown })
+    : fail({ code: 'not-a-photo' });
+}
+
+export const shrink: Ports['shrink'] = async (full) => {
+  const file = new File(Paths.cache, `${randomUUID()}.jpg`);
+  file.write(full);
+  const image = await render(file.uri).catch(() => null);
+  try {
+    return image && { medium: await encode(image, 'medium'), small: await encode(image, 'small') };
+  } finally {
+    image?.release();
+    file.delete();
   }
+};
+
+async function prepare(asset: Picker.ImagePickerAsset): ReturnType<PickedPhoto['prepare']> {
   // Decoding also turns the picture upright.
   const image = await render(asset.uri).catch(() => null);
   if (!image) return fail({ code: 'not-a-photo' });

@@ -2,12 +2,9 @@ import { fitPhoto, type PhotoSize } from '@doglife/domain/photo';
 import { fail, ok } from '@doglife/domain/result';
 import { chooseFiles } from './choose-files.web';
 import type * as Phone from './photos';
-import {
-  JPEG_QUALITY,
-  MAX_PICKED_BYTES,
-  MAX_PICKED_PIXELS,
-  type PickedPhoto,
-} from './picked-photo';
+import { JPEG_QUALITY, MAX_PICKED_BYTES, MAX_PICKED_PIXELS } from './picked-photo';
+import { sha256 } from './sha256';
+import type { PickedPhoto } from '@doglife/journal/photos/import';
 
 /** Not Expo's picker, which in a browser drops the whole choice for one file that is no photo. */
 export const pickPhotos: typeof Phone.pickPhotos = async (source, limit) => {
@@ -16,13 +13,44 @@ export const pickPhotos: typeof Phone.pickPhotos = async (source, limit) => {
     multiple: limit > 1,
     capture: source === 'camera' ? 'environment' : undefined,
   });
-  return ok(files.map((file) => ({ name: file.name, prepare: () => prepare(file) })));
+  return ok(
+    files.map((file) => ({
+      name: file.name,
+      inspect: () => inspect(file),
+      prepare: () => prepare(file),
+    })),
+  );
 };
 
 export const recoverPickedPhotos: typeof Phone.recoverPickedPhotos = () => Promise.resolve([]);
 
-async function prepare(file: File): ReturnType<PickedPhoto['prepare']> {
+async function inspect(file: File): ReturnType<PickedPhoto['inspect']> {
   if (file.size > MAX_PICKED_BYTES) return fail({ code: 'photo-too-large' });
+  const bytes = await file.arrayBuffer().catch(() => null);
+  if (!bytes) return fail({ code: 'not-a-photo' });
+  const { load } = await import('exifreader');
+  const tags = await Promise.resolve()
+    .then(() => load(bytes))
+    .catch(() => null);
+  return ok({
+    fingerprint: await sha256(new Uint8Array(bytes)),
+    takenAt: tags?.DateTimeOriginal?.description,
+  });
+}
+
+export const shrink: typeof Phone.shrink = async (full) => {
+  const image = await createImageBitmap(new Blob([full as Uint8Array<ArrayBuffer>])).catch(
+    () => null,
+  );
+  if (!image) return null;
+  const [medium, small] = await Promise.all([
+    encode(image, 'medium'),
+    encode(image, 'small'),
+  ]).finally(() => image.close());
+  return { medium, small };
+};
+
+async function prepare(file: File): ReturnType<PickedPhoto['prepare']> {
   const image = await createImageBitmap(file)
     .catch(() => decodeHeic(file))
     .catch(() => null);

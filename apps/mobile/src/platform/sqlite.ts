@@ -1,5 +1,5 @@
 import type { SqlDriver } from '@doglife/journal/ports';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 /** Only the asynchronous calls are used: the synchronous ones corrupt results in the browser. */
 export async function openSqlite(name: string): Promise<SqlDriver> {
@@ -10,3 +10,6 @@ export async function openSqlite(name: string): Promise<SqlDriver> {
     close: () => db.closeAsync(),
   };
 }
+
+/** It must be closed first. */
+export const eraseSqlite = (name: string): Promise<void> => deleteDatabaseAsync(`${name}.db`);

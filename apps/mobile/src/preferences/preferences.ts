@@ -7,6 +7,11 @@ interface Preferences {
   language: 'system' | 'en' | 'ko';
   theme: 'system' | 'light' | 'dark';
   distanceUnit: 'km' | 'mi';
+  weightUnit: 'kg' | 'lb';
+  /** Kinds of notification that this device does not show. */
+  muted: ('friends' | 'comments' | 'reminders' | 'walk')[];
+  /** Whether a tap on Home's strip logs for every dog. */
+  caresForAll: boolean;
   /** The dog that Home shows. */
   dogId: string | null;
   /** The dogs of the last walk, which the next one starts with. */
@@ -21,6 +26,9 @@ export const usePreferences = create<Preferences>()(
       language: 'system',
       theme: 'system',
       distanceUnit: 'km',
+      weightUnit: 'kg',
+      muted: [],
+      caresForAll: false,
       dogId: null,
       walkDogIds: [],
       knowsPrivate: false,

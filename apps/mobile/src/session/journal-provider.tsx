@@ -6,6 +6,8 @@ import { AppState } from 'react-native';
 import { watchNetwork } from '@/platform/network';
 import type { OpenAccount } from './open-account';
 import { keepRemoteCache } from './remote-cache';
+import { startAutoBackup } from '@doglife/journal/backup/auto-backup';
+import { cloud } from '@/platform/icloud';
 
 /** How a query follows the journal. */
 export interface JournalMeta extends Record<string, unknown> {
@@ -40,9 +42,11 @@ export function JournalProvider({ open, children }: { open: OpenAccount; childre
   useEffect(() => {
     const sync = startAutoSync(journal);
     const stopKeeping = keepRemoteCache(journal, queries);
-    const appState = AppState.addEventListener('change', (state) =>
-      sync.setActive(state !== 'background'),
-    );
+    const backup = cloud && startAutoBackup(journal, cloud);
+    const appState = AppState.addEventListener('change', (state) => {
+      sync.setActive(state !== 'background');
+      backup?.now();
+    });
     const stopWatching = watchNetwork(() => sync.wake());
     const unsubscribe = journal.subscribe((changed) => {
       if (changed.has('wake')) sync.wake();
@@ -56,6 +60,7 @@ export function JournalProvider({ open, children }: { open: OpenAccount; childre
     });
     return () => {
       sync.stop();
+      backup?.stop();
       stopKeeping();
       appState.remove();
       stopWatching();

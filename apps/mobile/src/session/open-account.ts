@@ -10,6 +10,10 @@ import { openPhotoFolder, type PhotoFolder } from '@/platform/files';
 import { server } from '@/platform/server';
 import { tokenStore } from '@/platform/tokens';
 import { useSession } from './session';
+import { eraseLargeDocuments } from '@/platform/documents';
+import { shrink } from '@/platform/photos';
+import { sha256 as hashBytes } from '@/platform/sha256';
+import { eraseSqlite } from '@/platform/sqlite';
 
 export interface OpenAccount {
   journal: Journal;
@@ -32,6 +36,16 @@ export function openAccount(account: Account): Promise<OpenAccount> {
   return opening;
 }
 
+/** Removes an account's database and photos from this device. No screen may be showing them. */
+export async function eraseAccountHere(account: Account): Promise<void> {
+  const { journal, photos } = await openAccount(account);
+  await journal.close();
+  await photos.erase();
+  await eraseLargeDocuments();
+  opened.delete(account.id);
+  await eraseSqlite(storageName(account.id));
+}
+
 async function open(account: Account): Promise<OpenAccount> {
   const name = storageName(account.id);
   const photos = await openPhotoFolder(name);
@@ -41,6 +55,8 @@ async function open(account: Account): Promise<OpenAccount> {
     api: createApi(server, account.id, tokensOf(account.id)),
     now: () => Date.now(),
     newId: randomUUID,
+    sha256: hashBytes,
+    shrink,
     reportError: console.error,
   });
   const follow = async () => {

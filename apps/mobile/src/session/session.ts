@@ -11,11 +11,18 @@ interface Session {
   unendedIds: string[];
   /** Set by choosing a first nickname, which leads to Add Dog. */
   isNew: boolean;
+  /** Every account with a journal on this device. One address can have several, one after another. */
+  known: Account[];
+  /** Accounts whose journal is being erased here. A kill leaves it to the next start. */
+  erasing: Account[];
 }
 
 export const useSession = create<Session>()(
-  persist((): Session => ({ account: null, unendedIds: [], isNew: false }), {
-    name: `session ${server.url}`,
-    storage: createJSONStorage(() => deviceStorage),
-  }),
+  persist(
+    (): Session => ({ account: null, unendedIds: [], isNew: false, known: [], erasing: [] }),
+    {
+      name: `session ${server.url}`,
+      storage: createJSONStorage(() => deviceStorage),
+    },
+  ),
 );

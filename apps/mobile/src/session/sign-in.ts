@@ -4,15 +4,21 @@ import { callServer } from '@doglife/journal/api/client';
 import { server } from '@/platform/server';
 import { tokensOf } from './open-account';
 import { useSession } from './session';
+import { finishErasures } from './erase';
 
 export async function signIn(email: string, code: string): Promise<Result<null, { code: string }>> {
   // First, so that a late sign-out cannot end the new sign-in.
   await finishSignOuts();
+  await finishErasures();
   const verified = await callServer(server, verifyCode, { email, code, useCookies: !tokensOf('') });
   if (!verified.ok) return fail(verified.problem);
   const { account, accessToken, refreshToken } = verified.value;
   if (accessToken && refreshToken) await tokensOf(account.id)?.write({ accessToken, refreshToken });
-  useSession.setState({ account, unendedIds: [] });
+  useSession.setState(({ known }) => ({
+    account,
+    unendedIds: [],
+    known: [...known.filter(({ id }) => id !== account.id), account],
+  }));
   return ok(null);
 }
 

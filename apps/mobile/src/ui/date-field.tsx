@@ -11,10 +11,12 @@ import { useColours } from './theme';
 
 export interface DateFieldProps {
   label: string;
-  /** `YYYY-MM-DD` for a date, which cannot be in the future, and `HH:MM` for a time. */
+  /** `YYYY-MM-DD` for a date, and `HH:MM` for a time. */
   value: string | null;
   mode?: 'date' | 'time';
   optional?: boolean;
+  /** Lets a date be in the future. */
+  ahead?: boolean;
   error?: string;
   onChange: (value: string | null) => void;
 }
@@ -25,6 +27,7 @@ export function DateField({
   value,
   mode = 'date',
   optional,
+  ahead,
   error,
   onChange,
 }: DateFieldProps) {
@@ -41,7 +44,7 @@ export function DateField({
     close();
     onChange(date && (isDate ? localDateAt(date.getTime()) : date.toTimeString().slice(0, 5)));
   };
-  const shared = { mode, maximumDate: isDate ? new Date() : undefined };
+  const shared = { mode, maximumDate: isDate && !ahead ? new Date() : undefined };
   return (
     <>
       <SelectField

@@ -5,7 +5,7 @@ import { Labelled } from './field';
 import { useColours } from './theme';
 import { RADIUS, SPACE } from './tokens';
 
-export function DateField({ label, value, mode = 'date', error, onChange }: DateFieldProps) {
+export function DateField({ label, value, mode = 'date', ahead, error, onChange }: DateFieldProps) {
   const { card, line, ink, danger } = useColours();
   const [today] = useState(() => localDateAt(Date.now()));
   return (
@@ -13,8 +13,10 @@ export function DateField({ label, value, mode = 'date', error, onChange }: Date
       <input
         type={mode}
         aria-label={label}
+        // Not `value`, which would wipe a date that is half typed.
+        ref={(input) => void (input && value && input.value !== value && (input.value = value))}
         defaultValue={value ?? ''}
-        max={mode === 'date' ? today : undefined}
+        max={mode === 'date' && !ahead ? today : undefined}
         onChange={({ target }) => onChange(target.value || null)}
         style={{
           height: 50,

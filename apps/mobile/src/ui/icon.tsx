@@ -44,6 +44,17 @@ import Heart from 'lucide-react-native/icons/heart';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Trees from 'lucide-react-native/icons/trees';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Cake from 'lucide-react-native/icons/cake';
+import Download from 'lucide-react-native/icons/download';
+import Utensils from 'lucide-react-native/icons/utensils';
+import Pill from 'lucide-react-native/icons/pill';
+import Search from 'lucide-react-native/icons/search';
+import Weight from 'lucide-react-native/icons/weight';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 
 /** Imported one by one: the library's index would put every icon into the bundle. */
 const ICONS = {
@@ -90,6 +101,17 @@ const ICONS = {
   trim: Scissors,
   upload: FileInput,
   walk: Footprints,
+  backup: CloudUpload,
+  calendar: CalendarDays,
+  birthday: Cake,
+  download: Download,
+  meal: Utensils,
+  medicine: Pill,
+  search: Search,
+  weight: Weight,
+  reminder: AlarmClock,
+  invite: UserPlus,
+  memory: Sparkles,
 };
 export type IconName = keyof typeof ICONS;
 

@@ -1,63 +1,64 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePreferences } from '@/preferences/preferences';
+import { useBackupStatus } from '@/features/backup/icloud-section';
+import { VisibilityChoice } from '@/features/neighbours/opt-in';
+import { cloud } from '@/platform/icloud';
 import { useSession } from '@/session/session';
 import { signOut } from '@/session/sign-in';
 import { Button } from '@/ui/button';
-import { Choice } from '@/ui/chip';
+import { Icon, type IconName } from '@/ui/icon';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
-import { SelectField } from '@/ui/select-field';
+import { Section } from '@/ui/section';
 import { Confirm } from '@/ui/sheet';
-import { Text } from '@/ui/text';
-import { VisibilityChoice } from '@/features/neighbours/opt-in';
+import { DeviceSettings } from './device-settings';
+import { EraseButton } from './erase-button';
+
+const link = (icon: IconName, title: string, href: Href, detail?: string) => (
+  <ListRow
+    title={title}
+    detail={detail}
+    leading={<Icon name={icon} colour="accent" />}
+    onPress={() => router.push(href)}
+  />
+);
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   const account = useSession((session) => session.account);
-  const preferences = usePreferences();
+  const backup = useBackupStatus();
   const [isAsking, setAsking] = useState(false);
   return (
     <Screen title={t('account.settings')}>
-      <SelectField
-        label={t('account.nickname')}
-        value={account?.nickname ?? null}
-        placeholder={t('common.notSet')}
-        onPress={() => router.push('/nickname')}
-      />
+      <Column>
+        {link('edit', t('account.nickname'), '/nickname', account?.nickname ?? undefined)}
+        {link('household', t('household.title'), '/household')}
+        {link(
+          'backup',
+          t('backup.title'),
+          '/backup',
+          cloud ? (backup.problem ?? backup.summary) : undefined,
+        )}
+        {link('album', t('story.import'), '/import')}
+        {link('block', t('neighbours.blocked'), '/friends/blocked')}
+        {link('private', t('community.about'), '/privacy')}
+      </Column>
       <VisibilityChoice />
-      <Button
-        look="secondary"
-        icon="block"
-        label={t('neighbours.blocked')}
-        onPress={() => router.push('/friends/blocked')}
-      />
-      <Choice
-        label={t('account.language')}
-        options={['system', 'en', 'ko'] as const}
-        labelOf={(language) => t(`account.language-${language}`)}
-        value={preferences.language}
-        onChange={(language) => usePreferences.setState({ language })}
-      />
-      <Choice
-        label={t('account.theme')}
-        options={['system', 'light', 'dark'] as const}
-        labelOf={(theme) => t(`account.theme-${theme}`)}
-        value={preferences.theme}
-        onChange={(theme) => usePreferences.setState({ theme })}
-      />
-      <Choice
-        label={t('walks.units')}
-        options={['km', 'mi'] as const}
-        labelOf={(unit) => t(`walks.units-${unit}`)}
-        value={preferences.distanceUnit}
-        onChange={(distanceUnit) => usePreferences.setState({ distanceUnit })}
-      />
-      <Button look="plain" label={t('community.about')} onPress={() => router.push('/privacy')} />
-      <Text variant="caption" colour="inkSoft">
-        {t('account.signedInAs', { email: account?.email })}
-      </Text>
-      <Button look="secondary" label={t('account.signOut')} onPress={() => setAsking(true)} />
+      <DeviceSettings />
+      <Section
+        title={t('backup.account')}
+        message={t('account.signedInAs', { email: account?.email })}
+      >
+        <Button look="secondary" label={t('account.signOut')} onPress={() => setAsking(true)} />
+        <EraseButton />
+        <Button
+          look="danger"
+          label={t('backup.deleteAccount')}
+          onPress={() => router.push('/delete-account')}
+        />
+      </Section>
       {isAsking && (
         <Confirm
           title={t('account.signOutTitle')}

@@ -9,6 +9,7 @@ import { onNotificationTap, pushToken } from '@/platform/notifications';
 import { languageOf, usePreferences } from '@/preferences/preferences';
 import { useJournal } from '@/session/journal-provider';
 import { useSyncStatus } from '@/session/queries';
+import { Id } from '@doglife/domain/values';
 
 export function openAlert({ type, id }: AlertTarget): void {
   if (type === 'request') router.push('/friends');
@@ -19,8 +20,13 @@ export function openAlert({ type, id }: AlertTarget): void {
 /** Nothing waits for this: getting a token needs the network, and the list of alerts is the truth. */
 function register(journal: Journal, ask: boolean) {
   const language = languageOf(usePreferences.getState());
+  const muted = usePreferences
+    .getState()
+    .muted.filter((kind) => kind === 'friends' || kind === 'comments');
   pushToken(ask)
-    .then((token) => (token ? journal.api.call(registerPushToken, { token, language }) : null))
+    .then((token) =>
+      token ? journal.api.call(registerPushToken, { token, language, muted }) : null,
+    )
     .catch(() => undefined);
 }
 
@@ -31,15 +37,18 @@ export const offerPush = (journal: Journal): void => register(journal, true);
 export function usePush(): void {
   const journal = useJournal();
   const { language } = useTranslation().i18n;
+  const muted = usePreferences((preferences) => preferences.muted);
   const isReachable = useSyncStatus()?.problem === null;
   useEffect(() => {
     if (isReachable) register(journal, false);
-  }, [journal, language, isReachable]);
+  }, [journal, language, muted, isReachable]);
   useEffect(
     () =>
-      onNotificationTap((data) =>
-        v.is(AlertTarget, data) ? openAlert(data) : router.navigate('/walk'),
-      ),
+      onNotificationTap((data) => {
+        if (v.is(AlertTarget, data)) openAlert(data);
+        else if (v.is(v.object({ dogId: Id }), data)) router.push(`/dogs/${data.dogId}/care`);
+        else router.navigate('/walk');
+      }),
     [],
   );
 }

@@ -15,6 +15,8 @@ import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
+import { router } from 'expo-router';
+import { IconButton } from '@/ui/button';
 
 export function AlbumScreen() {
   return <WithRecord kind="dog">{(dog) => <Album dog={dog} />}</WithRecord>;
@@ -54,7 +56,19 @@ function Album({ dog }: { dog: Dog }) {
   );
 
   return (
-    <Screen hasList title={t('dogs.albumOf', { name: dog.name })}>
+    <Screen
+      hasList
+      title={t('dogs.albumOf', { name: dog.name })}
+      right={
+        <IconButton
+          icon="add"
+          colour="accent"
+          label={t('story.import')}
+          onPress={() => router.push('/import')}
+        />
+      }
+    >
+      {' '}
       {moments?.length === 0 ? (
         <EmptyState
           drawing="photos"

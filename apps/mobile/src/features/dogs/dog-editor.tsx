@@ -1,7 +1,9 @@
 import { isDescribed } from '@doglife/domain/breeds/breeds';
 import { BREED_NAME_MAX, DOG_NAME_MAX, type DogFields } from '@doglife/domain/records/dog';
 import { fail } from '@doglife/domain/result';
-import { parseTypedNumber } from '@doglife/domain/typed-number';
+import { parseWeightKg } from '@doglife/domain/records/weight';
+import { logWeight } from '@doglife/journal/care/weights';
+import { useWeightFormat } from '@/features/care/use-weight-format';
 import { addDog, type Dog, editDog } from '@doglife/journal/dogs/dogs';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -23,10 +25,19 @@ import { BreedField } from './breed-field';
 import { DeleteDog } from './delete-dog';
 import { DogAvatar } from './dog-avatar';
 import { selectDog } from './use-dogs';
+import { MemorialField } from './memorial-field';
 
 interface Values extends Pick<
   DogFields,
-  'name' | 'breed' | 'breedName' | 'birthDate' | 'neutered' | 'photo' | 'visibility'
+  | 'name'
+  | 'breed'
+  | 'breedName'
+  | 'birthDate'
+  | 'neutered'
+  | 'photo'
+  | 'visibility'
+  | 'adoptedOn'
+  | 'diedOn'
 > {
   sex: DogFields['sex'] | null;
   weight: string;
@@ -39,6 +50,8 @@ const BLANK: Values = {
   breed: '',
   breedName: '',
   birthDate: null,
+  adoptedOn: null,
+  diedOn: null,
   sex: null,
   neutered: false,
   weight: '',
@@ -61,9 +74,10 @@ export function EditDogScreen() {
 }
 
 function EditDog({ dog }: { dog: Dog }) {
+  const { typed } = useWeightFormat();
   const draft = useDraft<Values>(`dog ${dog.id}`, {
     ...dog,
-    weight: String(dog.weightKg ?? ''),
+    weight: typed(dog.weightKg),
     seen: dog,
   });
   return draft && <DogForm draft={draft} />;
@@ -77,17 +91,24 @@ function DogForm({ draft }: { draft: Draft<Values> }) {
   const { values, change } = draft;
   const picker = usePhotoPicker({ max: 1, taken: 0, onAdd: (photo) => change({ photo }) });
   const { seen, weight, sex, ...rest } = values;
+  const { unit, typed } = useWeightFormat();
 
   async function save() {
-    if (values.birthDate && values.birthDate > today())
-      return fail({ code: 'future-date', field: 'birthDate' });
+    for (const field of ['birthDate', 'adoptedOn', 'diedOn'] as const) {
+      const date = values[field];
+      if (date && date > today()) return fail({ code: 'future-date', field });
+      if (date && date < (values.birthDate ?? '')) return fail({ code: 'before-birth', field });
+    }
+    const isReweighed = weight !== typed(seen?.weightKg ?? null);
+    const weightKg = isReweighed ? parseWeightKg(weight, unit) : (seen?.weightKg ?? null);
     // A missing sex is for the schema to refuse, in the form's order.
-    const fields = {
-      ...rest,
-      sex: sex as DogFields['sex'],
-      weightKg: parseTypedNumber(weight, ['kg', '킬로']),
-    };
-    return seen ? editDog(journal, seen, fields, draft.key) : addDog(journal, fields, draft.key);
+    const fields = { ...rest, sex: sex as DogFields['sex'], weightKg };
+    const saved = await (seen
+      ? editDog(journal, seen, fields, draft.key)
+      : addDog(journal, fields, draft.key));
+    if (saved.ok && isReweighed && weightKg)
+      await logWeight(journal, saved.value, today(), weightKg);
+    return saved;
   }
 
   function onSaved(id: string) {
@@ -162,8 +183,15 @@ function DogForm({ draft }: { draft: Draft<Values> }) {
         value={values.birthDate}
         onChange={(birthDate) => change({ birthDate })}
       />
+      <DateField
+        optional
+        label={t('story.adoptedOn')}
+        error={action.errorOf('adoptedOn')}
+        value={values.adoptedOn}
+        onChange={(adoptedOn) => change({ adoptedOn })}
+      />
       <TextField
-        label={t('dogs.weight')}
+        label={t('dogs.weight', { unit })}
         inputMode="decimal"
         error={action.errorOf('weightKg')}
         value={weight}
@@ -177,6 +205,14 @@ function DogForm({ draft }: { draft: Draft<Values> }) {
         value={values.visibility}
         onChange={(visibility) => change({ visibility })}
       />
+      {seen && (
+        <MemorialField
+          name={seen.name}
+          value={values.diedOn}
+          error={action.errorOf('diedOn')}
+          onChange={(diedOn) => change({ diedOn })}
+        />
+      )}
       {seen && <DeleteDog dog={seen} onDeleted={() => void draft.discard().finally(goBack)} />}
     </EditorScreen>
   );

@@ -45,13 +45,15 @@ interface Props {
   label?: string;
   dogIds: string[];
   error?: string;
+  /** Leaves out dogs who have died. */
+  livingOnly?: boolean;
   onChange: (dogIds: string[]) => void;
 }
 
 /** One or more of the owner's dogs. */
-export function DogPicker({ label, dogIds, error, onChange }: Props) {
+export function DogPicker({ label, dogIds, error, livingOnly, onChange }: Props) {
   const { t } = useTranslation();
-  const dogs = useDogs() ?? [];
+  const dogs = useDogs()?.filter(({ diedOn }) => !livingOnly || !diedOn) ?? [];
   const toggle = (dogId: string) =>
     onChange(dogs.flatMap(({ id }) => (dogIds.includes(id) !== (id === dogId) ? id : [])));
   return (

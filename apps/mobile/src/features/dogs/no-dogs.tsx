@@ -15,6 +15,11 @@ export function NoDogs() {
   return (
     <EmptyState drawing="dog" title={t('dogs.noneTitle')} message={t('dogs.noneMessage')}>
       <Button large icon="add" label={t('dogs.add')} onPress={addDog} />
+      <Button
+        look="plain"
+        label={t('household.joinTitle')}
+        onPress={() => router.push('/household/join')}
+      />
     </EmptyState>
   );
 }

@@ -3,9 +3,19 @@ import { type Dog, listDogs } from '@doglife/journal/dogs/dogs';
 import { useTranslation } from 'react-i18next';
 import { usePreferences } from '@/preferences/preferences';
 import { useJournalQuery } from '@/session/queries';
+import { useIsMine } from '@/features/household/use-households';
 
 /** Undefined while they load. */
 export const useDogs = (): Dog[] | undefined => useJournalQuery(['dogs'], ['dog'], listDogs).data;
+
+/** Those who can be walked and cared for. */
+export const useLivingDogs = (): Dog[] | undefined => useDogs()?.filter(({ diedOn }) => !diedOn);
+
+/** Those whose profile and friendships are the user's to change. */
+export function useKeptDogs(): Dog[] | undefined {
+  const isMine = useIsMine();
+  return useDogs()?.filter(isMine);
+}
 
 /** The dog that Home shows. */
 export function useSelectedDog(): Dog | undefined {

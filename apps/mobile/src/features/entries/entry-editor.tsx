@@ -11,7 +11,7 @@ import { selectDog, useDogs, useSelectedDog } from '@/features/dogs/use-dogs';
 import { DeleteButton } from '@/features/shell/delete-button';
 import { WithRecord } from '@/features/shell/with-record';
 import { useFailedWrites } from '@/features/sync/sync-notices';
-import { today } from '@/i18n/format';
+import { today, useFormat } from '@/i18n/format';
 import { usePreferences } from '@/preferences/preferences';
 import { useJournal } from '@/session/journal-provider';
 import { useRecord } from '@/session/queries';
@@ -78,6 +78,8 @@ function EntryForm({ draft, unsentId }: { draft: Draft<Values>; unsentId?: strin
   const journal = useJournal();
   const action = useAction();
   const picker = useStoryPicker(draft);
+  const { takenOn } = picker;
+  const format = useFormat();
   const { knowsPrivate, dogId } = usePreferences();
   const [isAsking, setAsking] = useState(false);
   const { values, change } = draft;
@@ -136,6 +138,13 @@ function EntryForm({ draft, unsentId }: { draft: Draft<Values>; unsentId?: strin
         value={date}
         onChange={(date) => change({ date: date ?? '' })}
       />
+      {!!takenOn && takenOn !== date && takenOn <= today() && (
+        <Banner
+          icon="calendar"
+          text={t('story.takenOn', { date: format.date(takenOn) })}
+          action={{ label: t('story.useDate'), onPress: () => change({ date: takenOn }) }}
+        />
+      )}
       <Choice
         label={t('entries.visibility')}
         options={EntryVisibility.options}

@@ -10,28 +10,32 @@ import { Badge } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { Story } from './story';
+import { useAuthorOf, useIsMine } from '@/features/household/use-households';
 
 export function EntryScreen() {
   const { t } = useTranslation();
   const format = useFormat();
+  const [isMine, authorOf] = [useIsMine(), useAuthorOf()];
   const namesOf = useDogNames();
   return (
     <WithRecord kind="entry">
       {(entry) => (
         <Screen
           right={
-            <Button
-              look="plain"
-              icon="edit"
-              label={t('common.edit')}
-              onPress={() => router.push(`/entries/${entry.id}/edit`)}
-            />
+            isMine(entry) && (
+              <Button
+                look="plain"
+                icon="edit"
+                label={t('common.edit')}
+                onPress={() => router.push(`/entries/${entry.id}/edit`)}
+              />
+            )
           }
           notice={<RefusalBanner record={entry} />}
         >
           <Column gap="s">
             <Text variant="label" colour="accent">
-              {namesOf(entry.dogIds)}
+              {[namesOf(entry.dogIds), authorOf(entry)].filter(Boolean).join(' · ')}
             </Text>
             <Text variant="display" role="heading">
               {format.date(entry.date)}

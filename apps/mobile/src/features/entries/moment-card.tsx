@@ -2,7 +2,8 @@ import type { Moment } from '@doglife/journal/timeline/timeline';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDogNames } from '@/features/dogs/use-dogs';
+import { useAuthorOf } from '@/features/household/use-households';
+import { useDogNames, useDogs } from '@/features/dogs/use-dogs';
 import { PhotoCollage } from '@/features/photos/photo-collage';
 import { RefusalBanner, SyncBadge } from '@/features/sync/sync-badge';
 import { useFormat } from '@/i18n/format';
@@ -23,12 +24,21 @@ export function MomentCard({
   children,
 }: {
   moment: Moment;
-  dogId: string;
+  /** The dog whose timeline it is in. */
+  dogId?: string;
   children?: ReactNode;
 }) {
   const { t } = useTranslation();
   const format = useFormat();
   const names = useDogNames()(moment.dogIds.filter((id) => id !== dogId));
+  const dog = useDogs()?.find(({ id }) => id === dogId);
+  const details = [
+    dog && format.age(dog, moment.date),
+    names && (dog ? t('entries.with', { names }) : names),
+    useAuthorOf()(moment),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Card role="article">
       <PhotoCollage photos={moment.photos} />
@@ -47,9 +57,9 @@ export function MomentCard({
         </Row>
         {children}
         {!!moment.text && <Text numberOfLines={5}>{moment.text}</Text>}
-        {!!names && (
+        {!!details && (
           <Text variant="caption" colour="inkSoft">
-            {t('entries.with', { names })}
+            {details}{' '}
           </Text>
         )}
       </Touchable>

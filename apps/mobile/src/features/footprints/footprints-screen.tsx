@@ -1,4 +1,4 @@
-import { addDays } from '@doglife/domain/local-date';
+import { addDays, firstOfMonth } from '@doglife/domain/local-date';
 import type { Dog } from '@doglife/journal/dogs/dogs';
 import {
   FOOTPRINT_TOPICS,
@@ -19,8 +19,6 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
 import { MonthGrid } from './month-grid';
-
-const firstOfMonth = (date: string) => `${date.slice(0, 8)}01`;
 
 export function FootprintsScreen() {
   return <WithRecord kind="dog">{(dog) => <Footprints dog={dog} />}</WithRecord>;

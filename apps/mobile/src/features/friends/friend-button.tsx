@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DogAvatar } from '@/features/dogs/dog-avatar';
-import { useDogNames, useDogs } from '@/features/dogs/use-dogs';
+import { useDogNames, useKeptDogs } from '@/features/dogs/use-dogs';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -16,7 +16,7 @@ export function FriendButton({ otherDogId, hello }: { otherDogId: string; hello?
   const namesOf = useDogNames();
   const { act, error, isBusy } = useFriendAction(otherDogId, hello);
   const [isChoosing, setChoosing] = useState(false);
-  const dogs = useDogs() ?? [];
+  const dogs = useKeptDogs() ?? [];
   const ties = useFriendships()?.filter((friendship) => friendship.otherDogId === otherDogId);
   if (!ties) return null;
   const askers = dogs.filter(

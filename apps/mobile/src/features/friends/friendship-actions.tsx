@@ -10,6 +10,7 @@ import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { ErrorBanner } from '@/ui/notice';
 import { Confirm } from '@/ui/sheet';
+import { useKeptDogs } from '@/features/dogs/use-dogs';
 
 export const useFriendships = () =>
   useJournalQuery(['friendships'], ['friendship'], listFriendships).data;
@@ -36,6 +37,7 @@ export function FriendshipActions({
   const { act, error, isBusy } = useFriendAction(otherDogId);
   const [isAsking, setAsking] = useState(false);
   const [dogId = ''] = dogIds;
+  if (!useKeptDogs()?.some(({ id }) => id === dogId)) return null;
   const button = (name: FriendAction, onPress: () => void = () => act(name, dogId)) => (
     <Button
       look={name === 'accept' ? 'primary' : 'secondary'}

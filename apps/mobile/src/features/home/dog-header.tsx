@@ -16,12 +16,21 @@ import { RADIUS, SPACE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { OptInCard } from '@/features/neighbours/opt-in';
 import { RecordHiddenBadge } from '@/features/moderation/hidden-badge';
+import { TodayStrip } from '@/features/care/today-strip';
+import { useIsMine } from '@/features/household/use-households';
+import { Memories } from '@/features/story/memories';
+import { SameWalkOffer } from '@/features/walks/same-walk';
 
 export function DogHeader({ dog }: { dog: Dog }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const facts = [useBreedName()(dog), dog.birthDate && format.age(dog.birthDate)];
+  const facts = [
+    useBreedName()(dog),
+    format.age(dog),
+    dog.diedOn && t('story.remembered', { date: format.date(dog.diedOn) }),
+  ];
+  const isMine = useIsMine();
   const { data: count } = useJournalQuery(['footprints', dog.id], FOOTPRINT_TOPICS, (journal) =>
     footprintTotal(journal, dog.id),
   );
@@ -37,8 +46,16 @@ export function DogHeader({ dog }: { dog: Dog }) {
             {facts.filter(Boolean).join('\n')}
           </Text>
           <SyncBadge record={dog} />
-          <RecordHiddenBadge id={dog.id} />
+          <RecordHiddenBadge id={dog.id} />{' '}
         </Column>
+        {isMine(dog) && (
+          <IconButton
+            icon="edit"
+            colour="inkSoft"
+            label={t('dogs.editNamed', { name: dog.name })}
+            onPress={() => router.push(`/dogs/${dog.id}/edit`)}
+          />
+        )}
       </Row>
       <RefusalBanner record={dog} />
       <Row wrap>
@@ -59,12 +76,15 @@ export function DogHeader({ dog }: { dog: Dog }) {
           onPress={() => router.push(`/dogs/${dog.id}/album`)}
         />
         <IconButton
-          icon="edit"
+          icon="search"
           colour="inkSoft"
-          label={t('dogs.editNamed', { name: dog.name })}
-          onPress={() => router.push(`/dogs/${dog.id}/edit`)}
+          label={t('story.find')}
+          onPress={() => router.push(`/dogs/${dog.id}/find`)}
         />
       </Row>
+      {!dog.diedOn && <TodayStrip dog={dog} />}
+      <SameWalkOffer />
+      <Memories dog={dog} />
       <OptInCard once />
     </Column>
   );

@@ -13,6 +13,7 @@ import { SPACE } from '@/ui/tokens';
 import { Timeline } from './timeline';
 import { AlertsButton } from '@/features/alerts/alerts-button';
 import { HiddenRecords } from '@/features/moderation/hidden-badge';
+import { RestoreOffer } from '@/features/backup/restore-offer';
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -52,7 +53,12 @@ export function HomeScreen() {
           />
         </>
       }
-      notice={<SyncNotices />}
+      notice={
+        <>
+          <SyncNotices />
+          <RestoreOffer />
+        </>
+      }
     >
       <HiddenRecords>
         {dog ? <Timeline key={dog.id} dog={dog} /> : dogs && <NoDogs />}

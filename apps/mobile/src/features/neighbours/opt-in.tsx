@@ -5,7 +5,7 @@ import {
   storedHasAnswered,
 } from '@doglife/journal/neighbourhood';
 import { useTranslation } from 'react-i18next';
-import { useDogs } from '@/features/dogs/use-dogs';
+import { useKeptDogs } from '@/features/dogs/use-dogs';
 import { currentPosition, locationAccess } from '@/platform/location';
 import { useJournal } from '@/session/journal-provider';
 import { useJournalQuery } from '@/session/queries';
@@ -34,7 +34,7 @@ export function OptInCard({ once }: { once?: boolean }) {
   const { t } = useTranslation();
   const journal = useJournal();
   const { action, isShown, join } = useVisibility();
-  const dog = useDogs()?.find(({ visibility }) => visibility === 'public');
+  const dog = useKeptDogs()?.find(({ visibility, diedOn }) => visibility === 'public' && !diedOn);
   const { data: hasAnswered } = useJournalQuery(['answered'], [storedHasAnswered.topic], (db) =>
     storedHasAnswered.read(db),
   );

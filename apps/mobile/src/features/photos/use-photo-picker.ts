@@ -1,10 +1,10 @@
 import type { PhotoRef } from '@doglife/domain/photo';
-import { addPhoto } from '@doglife/journal/photos/files';
+import { addPickedPhoto, type PickedPhoto } from '@doglife/journal/photos/import';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProblemText } from '@/i18n/problems';
 import { pickPhotos, recoverPickedPhotos } from '@/platform/photos';
-import type { PhotoSource, PickedPhoto } from '@/platform/picked-photo';
+import type { PhotoSource } from '@/platform/picked-photo';
 import { useJournal } from '@/session/journal-provider';
 
 /** Adds picked photos one by one. A file that fails is named, and the others are kept. */
@@ -21,6 +21,7 @@ export function usePhotoPicker({
   const problemText = useProblemText();
   const journal = useJournal();
   const [isBusy, setBusy] = useState(false);
+  const [takenOn, setTakenOn] = useState<string | null>(null);
   const [messages, setMessages] = useState<string[]>([]);
 
   async function add(files: PickedPhoto[]) {
@@ -32,16 +33,18 @@ export function usePhotoPicker({
         leftOut++;
         continue;
       }
-      const prepared = await file.prepare();
-      const added = prepared.ok ? await addPhoto(journal, prepared.value) : prepared;
+      const added = await addPickedPhoto(journal, file);
       if (added.ok) {
-        await onAdd(added.value);
+        const { photo, date } = added.value;
+        setTakenOn((before) => before ?? date);
+        await onAdd(photo);
         room--;
       } else
         problems.push(
           t('entries.skipped', { name: file.name, reason: problemText(added.problem) }),
         );
     }
+    for (const file of files) file.release?.();
     if (leftOut > 0) problems.push(t('entries.noRoom', { max, count: leftOut }));
     setMessages(problems);
     setBusy(false);
@@ -63,6 +66,8 @@ export function usePhotoPicker({
   return {
     isBusy,
     hasRoom: taken < max,
+    /** The day of the first picked photo that has one. */
+    takenOn: taken > 0 ? takenOn : null,
     error: messages.join('\n') || undefined,
     pick(source: PhotoSource) {
       pickPhotos(source, max - taken)

@@ -122,6 +122,11 @@ function PlaceFacts({ place }: { place: Place }) {
           </Row>
         ))}
       </Card>
+      {place.isFromFormerMember && (
+        <Text variant="caption" colour="inkSoft">
+          {t('household.addedByFormer')}
+        </Text>
+      )}
       {isStarter(place.id) && (
         <Text variant="caption" colour="inkSoft">
           {t('places.credit')}

@@ -6,7 +6,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useDogs } from '@/features/dogs/use-dogs';
+import { useLivingDogs } from '@/features/dogs/use-dogs';
 import { HiddenBadge } from '@/features/moderation/hidden-badge';
 import { RemoteList, StaleNotice } from '@/features/shell/remote-list';
 import { useLocationAccess } from '@/features/walks/use-location-access';
@@ -48,7 +48,7 @@ export function PlacesTab() {
   const [category, setCategory] = useState<Category | 'all'>('all');
   const [onlyFitting, setOnlyFitting] = useState(false);
   const [query, setQuery] = useState('');
-  const weights = useDogs()?.map(({ weightKg }) => weightKg) ?? [];
+  const weights = useLivingDogs()?.map(({ weightKg }) => weightKg) ?? [];
 
   const centre = position === null ? mapCentre : position;
   const { remote, places } = usePlacesAround(centre, radiusKm);

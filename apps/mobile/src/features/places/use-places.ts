@@ -26,6 +26,7 @@ const STARTERS: Place[] = STARTER_PLACES.map(({ id, fields }) => ({
   createdAt: 0,
   rating: null,
   ratingCount: 0,
+  isFromFormerMember: false,
 }));
 
 export const isStarter = (id: string): boolean => STARTERS.some((place) => place.id === id);

@@ -14,6 +14,8 @@ const EDITORS = [
   'walks/new',
   'walks/[id]/edit',
   'walks/[id]/summary',
+  'reminders/new',
+  'reminders/[id]',
   'posts/new',
   'posts/[id]/edit',
   'places/new',

@@ -10,6 +10,7 @@ import { finishSignOuts } from '@/session/sign-in';
 import { EmptyState } from '@/ui/empty-state';
 import { Themed, useStackOptions } from './themed';
 import { followSignIn } from '@/features/walks/recording';
+import { finishErasures } from '@/session/erase';
 
 export function RootLayout() {
   return (
@@ -26,6 +27,7 @@ function Routes() {
   useEffect(() => {
     const finish = () => void finishSignOuts().catch(console.warn);
     finish();
+    finishErasures().catch(console.error);
     return watchNetwork(finish);
   }, []);
   useEffect(followSignIn, []);

@@ -10,6 +10,7 @@ import { LiveWalkBar } from '@/features/walks/live-walk-bar';
 import { usePush } from '@/features/alerts/use-push';
 import { usePresence } from '@/features/neighbours/use-presence';
 import { useKeptLink } from './use-kept-link';
+import { useReminderNotifications } from '@/features/care/use-reminders';
 
 const TABS = [
   { name: 'index', icon: 'home', label: 'common.home' },
@@ -26,6 +27,7 @@ export function TabsLayout() {
   // The tabs are always under whatever else is open.
   usePresence();
   usePush();
+  useReminderNotifications();
   useKeptLink();
   return (
     <Tabs

@@ -8,14 +8,16 @@ let keptPath: string | undefined;
 
 function keep(url: string | null) {
   if (!useSession.getState().account)
-    keptPath = /\/neighbours\/[\w-]+\?hello=[\w.-]+/.exec(url ?? '')?.[0] ?? keptPath;
+    keptPath =
+      /\/(neighbours\/[\w-]+\?hello|household\/join\?code)=[\w.-]+/.exec(url ?? '')?.[0] ??
+      keptPath;
 }
 
 // As the app loads, before the router sends a visitor to the welcome screen.
 keep(getLinkingURL());
 Linking.addEventListener('url', ({ url }) => keep(url));
 
-/** Opens a hello link that arrived before its owner had signed in. */
+/** Opens a hello link or an invitation that arrived before its owner had signed in. */
 export function useKeptLink(): void {
   useEffect(() => {
     if (keptPath) router.push(keptPath);

@@ -15,7 +15,14 @@ export function SyncNotices() {
   const failedCount = useFailedWrites()?.length ?? 0;
   return (
     <>
-      {problem?.kind === 'signed-out' ? (
+      {problem?.code === 'account-deleted' ? (
+        <Banner
+          isProblem
+          icon="alert"
+          text={t('backup.accountDeleted')}
+          action={{ label: t('backup.export'), onPress: () => router.push('/backup') }}
+        />
+      ) : problem?.kind === 'signed-out' ? (
         <Banner
           icon="alert"
           text={t('account.ended')}

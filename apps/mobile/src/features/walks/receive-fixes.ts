@@ -4,6 +4,7 @@ import { i18n } from '@/i18n/i18n';
 import { receiveFixes, stopTracking } from '@/platform/location';
 import { notifyNow } from '@/platform/notifications';
 import { currentRecorder, useRecording } from './recording';
+import { usePreferences } from '@/preferences/preferences';
 
 /** The `confirmedAt` of the walk when it was last asked about, so that each doubt is raised once. */
 let askedSince: number | undefined;
@@ -20,7 +21,8 @@ receiveFixes(async (fixes) => {
   const { walk } = useRecording.getState();
   if (!walk || walk.isPaused) return wasStartedForThis ? stopTracking() : undefined;
   const doubt = doubtAbout(walk.measure, walk.confirmedAt, Date.now());
-  if (!doubt || askedSince === walk.confirmedAt) return;
+  if (!doubt || askedSince === walk.confirmedAt || usePreferences.getState().muted.includes('walk'))
+    return;
   askedSince = walk.confirmedAt;
   await notifyNow({ title: i18n.t('walks.tracking'), body: i18n.t(`walks.doubt-${doubt}`) }).catch(
     console.warn,

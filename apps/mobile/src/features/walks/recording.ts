@@ -75,9 +75,10 @@ export function followSignIn(): () => void {
   const stopFollowingWalk = useRecording.subscribe(({ walk }, before) => {
     if (walk?.isPaused !== before.walk?.isPaused) void matchTracking();
   });
-  const stopFollowingAccount = useSession.subscribe(({ account }, { account: before }) => {
+  const stopFollowingAccount = useSession.subscribe(({ account, erasing }, { account: before }) => {
+    for (const { id } of erasing) for (const kept of [recorders, walks]) kept.delete(id);
     if (account?.id === before?.id) return;
-    if (before)
+    if (before && erasing.every(({ id }) => id !== before.id))
       recorderOf(before)
         .then((recorder) => recorder.pause())
         .catch(console.error);

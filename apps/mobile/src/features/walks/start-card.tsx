@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { DogPicker } from '@/features/dogs/dog-picker';
-import { useDogs } from '@/features/dogs/use-dogs';
+import { useLivingDogs } from '@/features/dogs/use-dogs';
 
 import { allowQuietNotifications } from '@/platform/notifications';
 import { usePreferences } from '@/preferences/preferences';
@@ -15,7 +15,7 @@ import { LocationObstacle } from './location-obstacle';
 /** The dogs of the last walk, or all of them before the first. */
 export function useWalkDogIds(): string[] {
   const lastIds = usePreferences((preferences) => preferences.walkDogIds);
-  const ids = useDogs()?.map(({ id }) => id) ?? [];
+  const ids = useLivingDogs()?.map(({ id }) => id) ?? [];
   const chosen = ids.filter((id) => lastIds.includes(id));
   return chosen.length > 0 ? chosen : ids;
 }
@@ -35,6 +35,7 @@ export function StartCard() {
   return (
     <Card padded gap="l">
       <DogPicker
+        livingOnly
         label={t('walks.who')}
         dogIds={dogIds}
         onChange={(walkDogIds) => walkDogIds.length > 0 && usePreferences.setState({ walkDogIds })}
@@ -45,7 +46,7 @@ export function StartCard() {
         large
         icon="play"
         label={t('walks.start')}
-        disabled={!!permission.obstacle}
+        disabled={!!permission.obstacle || dogIds.length === 0}
         busy={action.isBusy}
         onPress={() => action.run(start)}
       />

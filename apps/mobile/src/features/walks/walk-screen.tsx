@@ -15,6 +15,8 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { WalkOverview } from './walk-overview';
 import { type OutingProps, WithOuting } from './with-outing';
+import { useAuthorOf, useIsMine } from '@/features/household/use-households';
+import { CountedOnce } from './same-walk';
 
 export const WalkScreen = () => <WithOuting screen={WalkDetail} />;
 
@@ -23,6 +25,7 @@ function WalkDetail({ walk, outing }: OutingProps) {
   const format = useFormat();
   const action = useAction();
   const names = useDogNames()(outing.dogIds);
+  const [isMine, authorOf] = [useIsMine(), useAuthorOf()];
   const { track } = outing;
   const share = (route: Track) =>
     shareDocument(
@@ -33,23 +36,28 @@ function WalkDetail({ walk, outing }: OutingProps) {
   return (
     <Screen
       right={
-        <Button
-          look="plain"
-          icon="edit"
-          label={t('common.edit')}
-          onPress={() => router.push(`/walks/${walk.id}/edit`)}
-        />
+        isMine(walk) && (
+          <Button
+            look="plain"
+            icon="edit"
+            label={t('common.edit')}
+            onPress={() => router.push(`/walks/${walk.id}/edit`)}
+          />
+        )
       }
       notice={<RefusalBanner record={walk} />}
     >
       <Column gap="s" style={{ alignItems: 'flex-start' }}>
-        <Text variant="label" colour="accent">{`${names} · ${format.time(walk.at)}`}</Text>
+        <Text variant="label" colour="accent">
+          {[names, format.time(walk.at), authorOf(walk)].filter(Boolean).join(' · ')}
+        </Text>
         <Text variant="display" role="heading">
           {format.date(walk.date)}
         </Text>
         <SyncBadge record={walk} />
       </Column>
       <WalkOverview walk={walk} outing={outing} />
+      <CountedOnce walk={walk} />
       <Story moment={walk} />
       <ErrorBanner text={action.error} />
       {!!track?.fixes.length && (

@@ -25,6 +25,7 @@ import { useRecording } from './recording';
 import { StartCard, useWalkDogIds } from './start-card';
 import { useWalkFormat } from './use-walk-format';
 import { WeeksChart } from './weeks-chart';
+import { useAuthorOf } from '@/features/household/use-households';
 
 export function WalkTab() {
   const { t } = useTranslation();
@@ -42,6 +43,7 @@ function History() {
   const { t } = useTranslation();
   const format = useFormat();
   const { totals } = useWalkFormat();
+  const authorOf = useAuthorOf();
   const namesOf = useDogNames();
   const { moments: walks, loadMore } = useMoments(['walks'], ['walk'], (journal, before) =>
     listWalks(journal, before),
@@ -72,7 +74,13 @@ function History() {
       renderItem={({ item }) => (
         <ListRow
           title={totals(item)}
-          detail={`${format.day(item.date)}, ${format.time(item.at)} · ${namesOf(item.dogIds)}`}
+          detail={[
+            `${format.day(item.date)}, ${format.time(item.at)}`,
+            namesOf(item.dogIds),
+            authorOf(item),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
           trailing={<SyncBadge record={item} />}
           onPress={() => router.push(`/walks/${item.id}`)}
         />

@@ -35,6 +35,7 @@ export const en = {
   crashMessage: 'Your journal is safe. Try again, and restart the app if it keeps happening.',
   otherTabTitle: 'Dog Life is open in another tab',
   otherTabMessage: 'Close that tab and your journal will open here.',
+  stop: 'Stop',
 };
 
 export const ko: typeof en = {
@@ -74,4 +75,5 @@ export const ko: typeof en = {
   crashMessage: '일기는 안전해요. 다시 시도해 보고, 계속되면 앱을 다시 실행해 주세요.',
   otherTabTitle: '다른 탭에서 Dog Life가 열려 있어요',
   otherTabMessage: '그 탭을 닫으면 여기에서 일기가 열려요.',
+  stop: '멈추기',
 };

@@ -18,7 +18,7 @@ export const en = {
   'nickname/too-short': 'A nickname has 2 to 16 characters.',
   'nickname/too-long': 'A nickname has 2 to 16 characters.',
   'too-long': 'The text is over its limit. Shorten it to save.',
-  'weightKg/not-a-number': 'Enter the weight in kilograms, like 4.5.',
+  'weightKg/not-a-number': 'Enter the weight as a number, like 4.5.',
   'weightKg/too-small': 'The weight must be above 0.',
   'weightKg/too-large': 'The weight can be at most 160 kg.',
   'invalid-date': 'Choose a date.',
@@ -64,6 +64,37 @@ export const en = {
     'This account is suspended. The operator’s contact is under Privacy, rules and contact.',
   'photos-not-loaded':
     'The library could not hand over one of those photos, so none was added. It may be only in iCloud: connect, or pick again without it.',
+  stopped: 'Stopped. Nothing was harmed, and you can start it again.',
+  'icloud-off':
+    'iCloud is off on this device. Turn on iCloud Drive for Dog Life in the phone’s Settings.',
+  'icloud-full':
+    'The backup is stuck because iCloud or this phone is full. Free some space and it goes on.',
+  'icloud-failed': 'The last backup failed. It is tried again by itself.',
+  'icloud-kept':
+    'Your account is deleted, but its iCloud copy could not be. Try again, or switch that off.',
+  'no-backup-yet':
+    'No backup from another install was found yet. On a new phone iCloud can take some minutes to list it, so try again soon.',
+  'archive-newer': 'This was made by a newer version of Dog Life. Update the app, then try again.',
+  'archive-damaged': 'Its list of contents is damaged or has not arrived, so nothing was read.',
+  'archive-unreachable':
+    'The files could not be fetched. Connect and try again; it goes on where it stopped.',
+  'not-an-export':
+    'This is not a Dog Life export, or it is cut short. Choose the ZIP that Export made.',
+  'two-exports': 'This ZIP holds more than one export. Import them one at a time.',
+  'export-offline': 'Some photos are only on the server. Connect to the internet and try again.',
+  'account-deleted': 'This account was deleted.',
+  'choose-successor': 'Choose what happens to each household that you share.',
+  'no-invitation': 'This is not an invitation, or it has expired or was used. Ask for a new one.',
+  'household-full': 'A household has at most 20 members, and a person at most 20 households.',
+  'keeper-stays': 'Hand the household over before you leave it.',
+  'over-quota':
+    'Your photos have used this account’s space on the server. Delete some, or keep this entry private.',
+  'future-time': 'That time has not come yet.',
+  'before-birth': 'That is before the birth date.',
+  'too-many-picked': 'Choose at most 2,000 photos at a time. You can add more afterwards.',
+  'every.count/not-a-number': 'Enter a whole number from 1 to 365.',
+  'every.count/too-small': 'Enter a whole number from 1 to 365.',
+  'every.count/too-large': 'Enter a whole number from 1 to 365.',
 };
 
 export const ko: typeof en = {
@@ -86,7 +117,7 @@ export const ko: typeof en = {
   'nickname/too-short': '닉네임은 2~16자로 정해 주세요.',
   'nickname/too-long': '닉네임은 2~16자로 정해 주세요.',
   'too-long': '글자 수를 넘었어요. 줄인 뒤 저장해 주세요.',
-  'weightKg/not-a-number': '몸무게를 4.5처럼 kg 단위 숫자로 입력해 주세요.',
+  'weightKg/not-a-number': '몸무게를 4.5처럼 숫자로 적어 주세요.',
   'weightKg/too-small': '몸무게는 0보다 커야 해요.',
   'weightKg/too-large': '몸무게는 160kg까지 입력할 수 있어요.',
   'invalid-date': '날짜를 선택해 주세요.',
@@ -132,4 +163,32 @@ export const ko: typeof en = {
   suspended: '정지된 계정이에요. ‘개인정보, 규칙, 문의’에서 운영자에게 연락할 수 있어요.',
   'photos-not-loaded':
     '사진 하나를 불러오지 못해 아무것도 넣지 못했어요. iCloud에만 있는 사진일 수 있으니 인터넷에 연결하거나 그 사진을 빼고 다시 골라 주세요.',
+  stopped: '멈췄어요. 잃은 것은 없고, 다시 시작할 수 있어요.',
+  'icloud-off': '이 기기에서 iCloud가 꺼져 있어요. 설정에서 Dog Life의 iCloud Drive를 켜 주세요.',
+  'icloud-full': 'iCloud나 휴대폰의 공간이 부족해 백업이 멈췄어요. 공간을 비우면 이어서 진행돼요.',
+  'icloud-failed': '마지막 백업에 실패했어요. 자동으로 다시 시도해요.',
+  'icloud-kept':
+    '계정은 삭제됐지만 iCloud 사본은 지우지 못했어요. 다시 시도하거나 그 항목을 꺼 주세요.',
+  'no-backup-yet':
+    '다른 설치에서 만든 백업을 아직 찾지 못했어요. 새 휴대폰에서는 몇 분 걸릴 수 있으니 잠시 뒤 다시 시도해 주세요.',
+  'archive-newer':
+    '더 새로운 버전의 Dog Life에서 만든 파일이에요. 앱을 업데이트한 뒤 다시 시도해 주세요.',
+  'archive-damaged': '목록 파일이 손상됐거나 아직 도착하지 않아 아무것도 읽지 못했어요.',
+  'archive-unreachable': '파일을 가져오지 못했어요. 연결한 뒤 다시 시도하면 멈춘 곳부터 이어져요.',
+  'not-an-export':
+    'Dog Life에서 내보낸 파일이 아니거나 중간에 잘렸어요. 내보내기로 만든 ZIP을 골라 주세요.',
+  'two-exports': '이 ZIP에는 내보낸 파일이 둘 이상 있어요. 하나씩 가져와 주세요.',
+  'export-offline': '일부 사진은 서버에만 있어요. 인터넷에 연결한 뒤 다시 시도해 주세요.',
+  'account-deleted': '삭제된 계정이에요.',
+  'choose-successor': '함께 쓰는 가족마다 어떻게 할지 골라 주세요.',
+  'no-invitation': '초대 링크가 아니거나, 만료됐거나, 이미 사용됐어요. 새로 받아 주세요.',
+  'household-full': '한 가족은 20명까지, 한 사람은 20개 가족까지 함께할 수 있어요.',
+  'keeper-stays': '나가기 전에 대표를 넘겨 주세요.',
+  'over-quota': '서버의 사진 공간을 다 썼어요. 일부를 지우거나 이 기록을 비공개로 두세요.',
+  'future-time': '아직 오지 않은 시각이에요.',
+  'before-birth': '생일보다 앞선 날짜예요.',
+  'too-many-picked': '한 번에 2,000장까지 고를 수 있어요. 그 뒤에 더 추가할 수 있어요.',
+  'every.count/not-a-number': '1부터 365까지의 정수를 적어 주세요.',
+  'every.count/too-small': '1부터 365까지의 정수를 적어 주세요.',
+  'every.count/too-large': '1부터 365까지의 정수를 적어 주세요.',
 };

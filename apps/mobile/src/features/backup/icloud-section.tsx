@@ -1,0 +1,84 @@
+import { localDateAt } from '@doglife/domain/local-date';
+import type { MergeProgress } from '@doglife/journal/archive/merge';
+import { backUp, deleteBackup } from '@doglife/journal/backup/back-up';
+import { restoreBackup } from '@doglife/journal/backup/restore';
+import { BACKUP_STATUS_TOPICS, readBackupStatus, setBackupOn } from '@doglife/journal/backup/state';
+import type { Cloud } from '@doglife/journal/ports';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DeleteButton } from '@/features/shell/delete-button';
+import { useFormat } from '@/i18n/format';
+import { useProblemText } from '@/i18n/problems';
+import { useJournal } from '@/session/journal-provider';
+import { useJournalQuery } from '@/session/queries';
+import { useAction } from '@/session/use-action';
+import { useLongAction } from '@/session/use-long-action';
+import { Button } from '@/ui/button';
+import { Banner, ErrorBanner } from '@/ui/notice';
+import { Section } from '@/ui/section';
+import { SwitchRow } from '@/ui/switch-row';
+import { MergeStatus } from './merge-status';
+
+/** When the backup last succeeded, what is waiting and what failed. */
+export function useBackupStatus() {
+  const { t } = useTranslation();
+  const [format, problemText] = [useFormat(), useProblemText()];
+  const { data: status } = useJournalQuery(
+    ['backup-status'],
+    BACKUP_STATUS_TOPICS,
+    readBackupStatus,
+  );
+  if (!status?.isOn) return { isOn: false, summary: status ? t('backup.off') : '' };
+  const { backedUpAt: at, waitingFiles, problem } = status;
+  const lines = [
+    at
+      ? t('backup.last', { when: `${format.day(localDateAt(at))}, ${format.time(at)}` })
+      : t('backup.never'),
+    waitingFiles > 0 && problem !== 'icloud-off' && t('backup.waiting', { count: waitingFiles }),
+  ];
+  return {
+    isOn: true,
+    summary: lines.filter(Boolean).join(' '),
+    problem: problem ? problemText({ code: problem }) : undefined,
+  };
+}
+
+export function ICloudSection({ cloud }: { cloud: Cloud }) {
+  const { t } = useTranslation();
+  const [journal, action, restoring, status] = [
+    useJournal(),
+    useAction(),
+    useLongAction<MergeProgress>(),
+    useBackupStatus(),
+  ];
+  const isAsked = !!useLocalSearchParams<{ restore?: string }>().restore;
+  const restore = () => restoring.start((options) => restoreBackup(journal, cloud, options));
+  const backUpNow = () => action.run(async () => void (await backUp(journal, cloud)));
+  const arrive = useEffectEvent(() => (isAsked ? restore() : backUpNow()));
+  useEffect(() => arrive(), []);
+  return (
+    <Section title={t('backup.icloud')} message={t('backup.icloudMessage')}>
+      <SwitchRow
+        label={t('backup.switch')}
+        value={status.isOn}
+        onChange={(isOn) => void setBackupOn(journal, isOn).catch(journal.reportError)}
+      />
+      {!!status.summary && <Banner icon="backup" text={status.summary} />}
+      <ErrorBanner text={action.error ?? status.problem} />
+      {status.isOn && (
+        <Button look="secondary" label={t('backup.now')} busy={action.isBusy} onPress={backUpNow} />
+      )}
+      <MergeStatus action={restoring} />
+      {!restoring.isBusy && (
+        <Button look="secondary" icon="download" label={t('backup.restore')} onPress={restore} />
+      )}
+      <DeleteButton
+        label={t('backup.delete')}
+        title={t('backup.deleteTitle')}
+        message={t('backup.deleteMessage')}
+        remove={() => deleteBackup(journal, cloud)}
+      />
+    </Section>
+  );
+}

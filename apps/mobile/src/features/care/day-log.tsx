@@ -1,0 +1,122 @@
+import { addDays } from '@doglife/domain/local-date';
+import { type Care, correctCareTime, undoCare } from '@doglife/journal/care/care';
+import type { Dog } from '@doglife/journal/dogs/dogs';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openMoment } from '@/features/entries/moment-card';
+import { useAuthorOf, useIsMine } from '@/features/household/use-households';
+import { useWalkFormat } from '@/features/walks/use-walk-format';
+import { useFormat } from '@/i18n/format';
+import { useJournal } from '@/session/journal-provider';
+import { useAction } from '@/session/use-action';
+import { useToday } from '@/session/use-today';
+import { Button, IconButton } from '@/ui/button';
+import { DateField } from '@/ui/date-field';
+import { Icon } from '@/ui/icon';
+import { Card, Column, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { SPACE } from '@/ui/tokens';
+import { useDay } from './today-strip';
+
+/** What was done on a day, and by whom. */
+export function DayLog({ dog }: { dog: Dog }) {
+  const { t } = useTranslation();
+  const [format, today, isMine, authorOf, { totals }] = [
+    useFormat(),
+    useToday(),
+    useIsMine(),
+    useAuthorOf(),
+    useWalkFormat(),
+  ];
+  const [date, setDate] = useState(today);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const day = useDay(dog.id, date);
+  const records = day && [...day.care, ...day.walks].sort((a, b) => a.at - b.at);
+  return (
+    <Card style={{ padding: SPACE.s }}>
+      <Row>
+        <IconButton
+          icon="back"
+          label={t('care.previousDay')}
+          onPress={() => setDate(addDays(date, -1))}
+        />
+        <Text variant="heading" role="heading" centred style={{ flex: 1 }}>
+          {format.day(date)}
+        </Text>
+        <IconButton
+          icon="forward"
+          label={t('care.nextDay')}
+          disabled={date >= today}
+          onPress={() => setDate(addDays(date, 1))}
+        />
+      </Row>
+      <Column style={{ padding: SPACE.s }}>
+        {records?.length === 0 && (
+          <Text colour="inkSoft" centred>
+            {t('care.nothing')}
+          </Text>
+        )}
+        {records?.map((record) => {
+          const detail = [format.time(record.at), authorOf(record)].filter(Boolean).join(' · ');
+          if (record.kind === 'walk')
+            return (
+              <ListRow
+                key={record.id}
+                title={totals(record)}
+                detail={detail}
+                leading={<Icon name="walk" colour="accent" />}
+                onPress={() => openMoment(record)}
+              />
+            );
+          return (
+            <Column key={record.id}>
+              <ListRow
+                title={t(`care.${record.type}`)}
+                detail={detail}
+                leading={<Icon name={record.type} colour="accent" />}
+                onPress={
+                  isMine(record)
+                    ? () => setOpenId(openId === record.id ? null : record.id)
+                    : undefined
+                }
+              />
+              {openId === record.id && <Correction care={record} onDone={() => setOpenId(null)} />}
+            </Column>
+          );
+        })}
+      </Column>
+    </Card>
+  );
+}
+
+function Correction({ care, onDone }: { care: Care; onDone: () => void }) {
+  const { t } = useTranslation();
+  const [journal, action] = [useJournal(), useAction()];
+  const [time, setTime] = useState<string | null>(new Date(care.at).toTimeString().slice(0, 5));
+  const save = () => correctCareTime(journal, care, new Date(`${care.date}T${time}:00`).getTime());
+  return (
+    <Column gap="s" style={{ paddingVertical: SPACE.m }}>
+      <DateField
+        mode="time"
+        label={t('care.time')}
+        error={action.error}
+        value={time}
+        onChange={setTime}
+      />
+      <Row>
+        <Button
+          look="danger"
+          label={t('common.delete')}
+          style={{ flexGrow: 1 }}
+          onPress={() => action.run(() => undoCare(journal, [care.id]))}
+        />
+        <Button
+          label={t('common.save')}
+          style={{ flexGrow: 1 }}
+          onPress={() => action.run(save, onDone)}
+        />
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,68 @@
+import { deleteOwn, markDone, type Reminder } from '@doglife/journal/care/reminders';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useAuthorOf, useIsMine } from '@/features/household/use-households';
+import { useFormat } from '@/i18n/format';
+import { useJournal } from '@/session/journal-provider';
+import { useAction } from '@/session/use-action';
+import { useToday } from '@/session/use-today';
+import { Button, IconButton } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { SPACE } from '@/ui/tokens';
+
+export function ReminderRow({ reminder, editable }: { reminder: Reminder; editable?: boolean }) {
+  const { t } = useTranslation();
+  const [journal, action, format, today, isMine, authorOf] = [
+    useJournal(),
+    useAction(),
+    useFormat(),
+    useToday(),
+    useIsMine(),
+    useAuthorOf(),
+  ];
+  const { id, title, dueOn, lastDone } = reminder;
+  const isDue = !!dueOn && dueOn <= today;
+  const done = lastDone && (!dueOn || (!isDue && lastDone.date === today)) ? lastDone : null;
+  const details = [
+    done &&
+      [t('care.doneOn', { day: format.day(done.date) }), authorOf(done)].filter(Boolean).join(' '),
+    dueOn && t(isDue ? 'care.due' : 'care.next', { day: format.day(dueOn) }),
+  ];
+  return (
+    <Row style={{ paddingVertical: SPACE.xs }}>
+      <Icon name={done ? 'check' : 'reminder'} colour={isDue ? 'accent' : 'inkSoft'} />
+      <Column grow>
+        <Text variant="label">{title}</Text>
+        <Text variant="caption" colour={action.error ? 'danger' : 'inkSoft'}>
+          {action.error ?? details.filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
+      {done ? (
+        isMine(done) && (
+          <IconButton
+            icon="undo"
+            colour="inkSoft"
+            label={t('care.undoNamed', { title })}
+            onPress={() => action.run(() => deleteOwn(journal, done))}
+          />
+        )
+      ) : (
+        <Button
+          look={isDue ? 'secondary' : 'plain'}
+          label={t('common.done')}
+          onPress={() => action.run(() => markDone(journal, reminder))}
+        />
+      )}
+      {editable && isMine(reminder) && (
+        <IconButton
+          icon="edit"
+          colour="inkSoft"
+          label={t('dogs.editNamed', { name: title })}
+          onPress={() => router.push(`/reminders/${id}`)}
+        />
+      )}
+    </Row>
+  );
+}

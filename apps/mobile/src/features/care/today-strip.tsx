@@ -1,0 +1,185 @@
+import { CareFields } from '@doglife/domain/records/care';
+import { logCare, readDay, undoCare } from '@doglife/journal/care/care';
+import type { Dog } from '@doglife/journal/dogs/dogs';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLivingDogs } from '@/features/dogs/use-dogs';
+import { useFormat } from '@/i18n/format';
+import { usePreferences } from '@/preferences/preferences';
+import { useJournal } from '@/session/journal-provider';
+import { useJournalQuery } from '@/session/queries';
+import { useAction } from '@/session/use-action';
+import { useToday } from '@/session/use-today';
+import { Chip } from '@/ui/chip';
+import { Icon, type IconName } from '@/ui/icon';
+import { Card, Column, Row } from '@/ui/layout';
+import { Banner, ErrorBanner } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { makeStyles } from '@/ui/theme';
+import { RADIUS, SPACE } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { ReminderRow } from './reminder-row';
+import { useReminders } from './use-reminders';
+
+const UNDO_MS = 8000;
+
+export const useDay = (dogId: string, date: string) =>
+  useJournalQuery(['day', dogId, date], ['care', 'walk'], (db) => readDay(db, dogId, date)).data;
+
+/** Answers "has she been fed and walked?", and logs with one tap. */
+export function TodayStrip({ dog }: { dog: Dog }) {
+  const { t } = useTranslation();
+  const [journal, action, today, dogs = []] = [
+    useJournal(),
+    useAction(),
+    useToday(),
+    useLivingDogs(),
+  ];
+  const day = useDay(dog.id, today);
+  const due = useReminders()?.filter(
+    ({ dogIds, dueOn, lastDone }) =>
+      dogIds.includes(dog.id) && ((dueOn && dueOn <= today) || lastDone?.date === today),
+  );
+  const isForAll = usePreferences(({ caresForAll }) => caresForAll) && dogs.length > 1;
+  const [last, setLast] = useState<{ text: string; ids: string[] } | null>(null);
+  useEffect(() => {
+    const timer = last && setTimeout(() => setLast(null), UNDO_MS);
+    return () => clearTimeout(timer ?? undefined);
+  }, [last]);
+
+  function log(type: CareFields['type']) {
+    const cared = isForAll ? dogs : [dog];
+    const text = t('care.logged', {
+      what: t(`care.${type}`),
+      names: cared.map(({ name }) => name).join(', '),
+    });
+    action.run(
+      () =>
+        logCare(
+          journal,
+          type,
+          cared.map(({ id }) => id),
+        ),
+      (ids) => setLast({ text, ids }),
+    );
+  }
+  return (
+    <Card role="group" aria-label={t('common.today')} gap="xs" style={{ padding: SPACE.s }}>
+      <Row>
+        <Touchable
+          label={t('care.open')}
+          style={{ flex: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.s }}
+          onPress={() => router.push(`/dogs/${dog.id}/care`)}
+        >
+          <Text variant="heading">{t('common.today')}</Text>
+          <Icon name="forward" size={18} colour="inkSoft" />
+        </Touchable>
+        {dogs.length > 1 && (
+          <Chip
+            role="checkbox"
+            label={t('care.allDogs')}
+            selected={isForAll}
+            onPress={() => usePreferences.setState({ caresForAll: !isForAll })}
+          />
+        )}
+      </Row>
+      <Row gap="xs" style={{ alignItems: 'stretch' }}>
+        {CareFields.entries.type.options.map((type) => (
+          <Tally
+            key={type}
+            icon={type}
+            name={t(`care.${type}`)}
+            records={day?.care.filter((care) => care.type === type)}
+            onPress={() => log(type)}
+          />
+        ))}
+        <Tally
+          icon="walk"
+          name={t('care.walk')}
+          records={day?.walks}
+          onPress={() => router.navigate('/walk')}
+        />
+      </Row>
+      <ErrorBanner text={action.error} />
+      {last && (
+        <Banner
+          icon="check"
+          text={last.text}
+          action={{
+            label: t('care.undo'),
+            onPress: () =>
+              action.run(
+                () => undoCare(journal, last.ids),
+                () => setLast(null),
+              ),
+          }}
+        />
+      )}
+      {!!due?.length && (
+        <Column style={{ paddingHorizontal: SPACE.s }}>
+          {due.map((reminder) => (
+            <ReminderRow key={reminder.id} reminder={reminder} />
+          ))}
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+function Tally({
+  icon,
+  name,
+  records = [],
+  onPress,
+}: {
+  icon: IconName;
+  name: string;
+  records?: { at: number }[];
+  onPress: () => void;
+}) {
+  const { t } = useTranslation();
+  const [styles, format] = [useStyles(), useFormat()];
+  const last = records.at(-1);
+  const colour = last ? 'accent' : 'inkSoft';
+  const label = last
+    ? t('care.tally', { what: name, count: records.length, time: format.time(last.at) })
+    : t('care.notYet', { what: name });
+  return (
+    <Touchable label={label} style={[styles.tally, last && styles.done]} onPress={onPress}>
+      <Row style={{ gap: 2 }}>
+        <Icon name={icon} colour={colour} />
+        {records.length > 1 && (
+          <Text variant="small" colour={colour} maxFontSizeMultiplier={1.2}>
+            {records.length}
+          </Text>
+        )}
+      </Row>
+      {[name, last ? format.time(last.at) : '–'].map((line, index) => (
+        <Text
+          key={index}
+          variant="small"
+          colour={colour}
+          centred
+          maxFontSizeMultiplier={1.2}
+          style={index > 0 && styles.time}
+        >
+          {line}
+        </Text>
+      ))}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ wash, accentWash }) => ({
+  tally: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: SPACE.s,
+    borderRadius: RADIUS.field,
+    backgroundColor: wash,
+  },
+  done: { backgroundColor: accentWash },
+  time: { fontSize: 11, fontWeight: '400' },
+}));

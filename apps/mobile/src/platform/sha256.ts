@@ -1,0 +1,7 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+
+export const sha256 = async (bytes: Uint8Array): Promise<string> =>
+  bytesToHex(
+    new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>)),
+  );
