@@ -124,7 +124,7 @@ test('an ended sign-in and a sign-out erase nothing, and another account sees no
   await addEntry(page, 'Written while signed out');
   await tap(page, 'Sign in');
   await enterCode(page, server, email);
-  await expect(cards(page)).toHaveText([/^TodayWritten while signed out$/]);
+  await expect(cards(page)).toHaveText([/^TodayWritten while signed out\d+ years/]);
   await addEntry(page, 'Only here', { visibility: 'Private' });
 
   const signOut = async () => {

@@ -30,6 +30,7 @@ const SECRETS = [
   /private-words/,
   /draft-words/,
   /taken-back/,
+  /2019-09-19/,
   new RegExp(EXIF_MARKER),
 ];
 
@@ -84,6 +85,17 @@ test("after a day of use, no request, file or log of the server's holds a positi
   await goOnline(page);
   await addEntry(page, 'shared-words', { photos: [await photo(640)], visibility: 'Public' });
   await expect(cards(page).getByText('Pending')).toHaveCount(0);
+  await tap(page, 'Album');
+  await tap(page, 'Import photos');
+  await pickFiles(page, 'Choose photos', await photo(444));
+  await page.getByLabel('Date', { exact: true }).fill('2019-09-19');
+  await tap(page, 'Date 1 photo');
+  await tap(page, 'Save 1 photo');
+  await tap(page, 'Meal: not yet today');
+  await tap(page, 'Search and calendar');
+  await field(page, 'Search your journal').fill('private-words');
+  await expect(cards(page)).toHaveCount(1);
+  await tap(page, 'Back');
   await tap(page, 'New entry');
   await field(page, 'What happened?').fill('draft-words');
 

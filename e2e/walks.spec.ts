@@ -42,7 +42,7 @@ test('acceptance 3: 12 minutes and 1.4 km show as 12:00 and 1.40 km, and earn 2 
   await expect(text(page, 'This week · 1 walk')).toBeVisible();
   await review(page, 'walk-history');
   await openTab(page, 'Home');
-  await expect(cards(page)).toHaveText([/^Today1\.40 km · 12 minAlong the river$/]);
+  await expect(cards(page)).toHaveText([/^Today1\.40 km · 12 minAlong the river3 years 1 month/]);
   await review(page, 'home-walk');
   await tap(page, 'Album');
   await expect(text(page, 'Bori’s album')).toBeVisible();

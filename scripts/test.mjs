@@ -27,7 +27,10 @@ const SUITES = {
   },
   phone: () => onPhone(words),
   browser: () => inBrowser(words),
-  acceptance: () => inBrowser(['--grep', 'acceptance']),
+  async acceptance() {
+    await onPhone(['backup', '--testNamePattern', 'acceptance']);
+    await inBrowser(['--grep', 'acceptance']);
+  },
   postgres: () =>
     run('node', ['scripts/with-postgres.mjs', 'npx', 'vitest', 'run', '--project', 'server'], {
       env: { SEEDS: '5' },

@@ -13,6 +13,6 @@ module.exports = {
   transform: { '\\.mjs$': babel },
   // These ship only as ES modules.
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@noble|@shopify|lucide|'),
+    pattern.replace('(?!(', '(?!(@noble|@zip\\.js|@shopify|lucide|'),
   ),
 };

@@ -31,9 +31,9 @@ export async function signIn(page, server, email) {
 }
 
 /** Signs in for the first time, and skips Add Dog. */
-export async function signUp(page, server, email = newEmail()) {
+export async function signUp(page, server, email = newEmail(), nickname = 'Mina') {
   await signIn(page, server, email);
-  await field(page, 'Nickname').fill('Mina');
+  await field(page, 'Nickname').fill(nickname);
   await tap(page, 'Continue');
   await tap(page, 'Skip');
   await expect(text(page, 'Who is this journal about?')).toBeVisible();

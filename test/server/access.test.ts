@@ -4,7 +4,7 @@ import { refreshSession, requestCode, signOut, verifyCode } from '@doglife/domai
 import * as friends from '@doglife/domain/api/friends';
 import * as neighbours from '@doglife/domain/api/neighbours';
 import { getPhoto, uploadPhoto } from '@doglife/domain/api/photos';
-import { appSettings, health, openApi } from '@doglife/domain/api/server';
+import { appSettings, health, openApi, readiness } from '@doglife/domain/api/server';
 import { events, sync } from '@doglife/domain/api/sync';
 import { pathOf } from '@doglife/journal/api/transport';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -18,6 +18,8 @@ import * as places from '@doglife/domain/api/places';
 import { cellOf } from '@doglife/domain/geo/cell';
 import { member, placeInput, postInput } from '../support/community';
 import { preparedPhoto } from '../support/pictures';
+import { deleteAccount, getStorage } from '@doglife/domain/api/account';
+import * as households from '@doglife/domain/api/households';
 
 const HOME = ['owner', 'member'];
 const FRIENDLY = [...HOME, 'friend'];
@@ -82,12 +84,17 @@ beforeAll(async () => {
     await act(people.formerFriend, 'remove', as(visibility));
   await owner.api.call(friends.blockOwner, { dogId: people.blocked.dog.recordId });
   await owner.api.call(neighbours.reportPresence, { cell: CELL, join: true });
-  // The role comes from the command line, and no route adds a member.
+  const invite = async () =>
+    (await owner.ask(households.createInvitation, { id: owner.account.householdId })).code;
+  world.usedCode = await invite();
+  await people.member.ask(households.acceptInvitation, { code: world.usedCode });
+  const moment = { dogIds: [dogs.public.recordId], date: today(), at: 1 };
+  await syncAs(owner, [
+    creation(owner, 'weight', { ...moment, weightKg: 6.54321 }),
+    creation(owner, 'reminder', { ...moment, title: 'reminder-title', every: null }),
+    creation(owner, 'care', { ...moment, type: 'medicine', outingId: null }),
+  ]);
   const { db } = server.services;
-  await db
-    .insertInto('members')
-    .values({ household_id: owner.account.householdId, user_id: people.member.account.id })
-    .execute();
   await db
     .updateTable('users')
     .set({ role: 'moderator' })
@@ -148,12 +155,22 @@ function secretsFrom(viewer) {
     ]),
     ...(HOME.includes(viewer)
       ? []
-      : [account.id, account.householdId, '2020-03-14', '7.654321', 'other-version']),
+      : [
+          account.id,
+          account.householdId,
+          '2020-03-14',
+          '7.654321',
+          'other-version',
+          '6.54321',
+          'reminder-title',
+          'medicine',
+        ]),
     ...(viewer === 'owner' ? [] : [account.email, world.blockId, world.alertId]),
   ];
 }
 
 const dogId = (visibility) => world.dogs[visibility].recordId;
+const homeId = () => world.people.owner.account.householdId;
 const open = (endpoint, input = () => ({})) => ({ endpoint, input, allowed: EVERYONE });
 const own = (endpoint, input = () => ({}), shows = {}) => ({
   endpoint,
@@ -165,6 +182,25 @@ const own = (endpoint, input = () => ({}), shows = {}) => ({
 /** `allowed` get 200, and the others a refusal. `shows` is what an answer must contain, and for whom. */
 const TABLE = [
   open(health),
+  open(readiness),
+  own(getStorage),
+  { endpoint: deleteAccount, input: () => ({ successors: 'none' }), allowed: [] },
+  { endpoint: households.createInvitation, input: () => ({ id: homeId() }), allowed: ['owner'] },
+  ...[households.previewInvitation, households.acceptInvitation].map((endpoint) => ({
+    endpoint,
+    input: () => ({ code: world.usedCode }),
+    allowed: ['member'],
+  })),
+  {
+    endpoint: households.removeMember,
+    input: () => ({ id: homeId(), userId: randomUUID() }),
+    allowed: ['owner'],
+  },
+  {
+    endpoint: households.handOverHousehold,
+    input: () => ({ id: homeId(), userId: world.people.stranger.account.id }),
+    allowed: [],
+  },
   open(openApi),
   open(appSettings),
   open(requestCode, () => ({ email: 'someone@example.com' })),
@@ -178,7 +214,7 @@ const TABLE = [
   own(
     sync,
     () => ({ mutations: [], cursors: { [world.people.owner.account.householdId]: '0..0.' } }),
-    { 'walk-note': HOME, 'private-dog': HOME },
+    { 'walk-note': HOME, 'private-dog': HOME, 'reminder-title': HOME, medicine: HOME },
   ),
   {
     endpoint: uploadPhoto,
@@ -357,7 +393,7 @@ test("nobody else's call changes the owner's records, blocks, alerts or sign-in"
   const { owner } = world.people;
   const state = async () =>
     JSON.stringify([
-      (await syncAs(owner)).rows,
+      await syncAs(owner),
       await owner.api.call(friends.listBlocks, {}),
       await owner.api.call(listAlerts, {}),
     ]);
@@ -368,6 +404,11 @@ test("nobody else's call changes the owner's records, blocks, alerts or sign-in"
       cursors: {},
     });
     await ask(viewer, friends.unblockOwner, { id: world.blockId });
+    await ask(viewer, households.removeMember, { id: homeId(), userId: owner.account.id });
+    await ask(viewer, households.handOverHousehold, {
+      id: homeId(),
+      userId: world.people.member.account.id,
+    });
     await ask(viewer, markAlertsRead, { ids: [world.alertId] });
     expect((await ask(viewer, signOut, {})).status).toBe(200);
   }

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { cpSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { requestCode, verifyCode } from '@doglife/domain/api/auth';
 import { callServer, createApi } from '@doglife/journal/api/client';
 import pg from 'pg';
-import { inParts } from '../../apps/server/src/db/db';
+import { backUp } from '../../apps/server/src/backup/back-up';
+import { restore } from '../../apps/server/src/backup/restore';
 import { readConfig } from '../../apps/server/src/config';
 import { serve } from '../../apps/server/src/serve';
 import { must } from '../../packages/journal/test/support/device';
@@ -75,21 +76,11 @@ export async function startServer(settings = {}) {
       return { account, store, api: createApi(remote, account.id, store) };
     },
 
-    /** Copies the tables and the photos. The function that it returns puts the copy back. */
+    /** The function that it returns puts the backup back. */
     async backUp() {
-      const tables = await dump();
-      const [photos, copy] = [join(dataDir, 'photos'), join(dataDir, `backup-${randomUUID()}`)];
-      if (existsSync(photos)) cpSync(photos, copy, { recursive: true });
-      return async () => {
-        await db.transaction().execute(async (tx) => {
-          for (const [name, rows] of Object.entries(tables)) {
-            await tx.deleteFrom(name).execute();
-            for (const part of inParts(rows)) await tx.insertInto(name).values(part).execute();
-          }
-        });
-        rmSync(photos, { recursive: true, force: true });
-        if (existsSync(copy)) cpSync(copy, photos, { recursive: true });
-      };
+      const folder = join(dataDir, `backup-${randomUUID()}`);
+      must(await backUp(running.services, folder));
+      return async () => void must(await restore(running.services, folder, { replace: true }));
     },
 
     async close() {

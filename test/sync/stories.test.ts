@@ -18,6 +18,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { must, openTestJournal } from '../../packages/journal/test/support/device';
 import { preparedPhoto } from '../support/pictures';
 import { startServer } from '../support/server';
+import { syncInOrder } from '../support/journals';
 
 let server;
 beforeAll(async () => void (server = await startServer()));
@@ -34,10 +35,6 @@ async function device(email) {
     store,
   );
   return Object.assign(await openTestJournal({ api }, account), { network });
-}
-
-async function syncInOrder(...devices) {
-  for (const journal of devices) must(await syncNow(journal));
 }
 
 async function twoDevicesWithEntry() {

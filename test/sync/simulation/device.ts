@@ -34,7 +34,11 @@ export async function createDevice(world, signIn) {
         device,
         JSON.stringify([url, typeof init.body === 'string' && JSON.parse(init.body).mutations]),
       );
-    const deliver = (body = init.body) => world.server.app.request(url, { ...init, body });
+    async function deliver(body = init.body) {
+      const response = await world.server.app.request(url, { ...init, body });
+      world.membership?.received(signIn.account.id, await response.clone().text());
+      return response;
+    }
     const lost = () => Promise.reject(new TypeError('Network request failed'));
     const faults = {
       lostRequest: lost,
@@ -71,6 +75,7 @@ export async function createDevice(world, signIn) {
 
   const device = {
     journal: null,
+    userId: signIn.account.id,
     /** Entries as they were when an editor was opened on them. */
     openEditors: [],
     /** Runs an action. If the app is killed meanwhile, it starts again from its disk. */

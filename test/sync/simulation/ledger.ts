@@ -1,4 +1,9 @@
 import { contentOf } from './owner';
+import { derivedId } from '@doglife/domain/derived-id';
+
+/** An id, and those that it gets when it is rescued again and again. */
+const withRescues = (userId, id, times = 4) =>
+  times ? [id, ...withRescues(userId, derivedId(userId, id), times - 1)] : [];
 
 /** What the owner did, kept apart from the journal so that it can judge it. */
 export function createLedger() {
@@ -14,6 +19,7 @@ export function createLedger() {
 
   function put(device, id, { visibility, dogIds }, items) {
     entry(id).items.push(...items);
+    entry(id).userId = device.journal.userId;
     if (visibility !== 'private') entry(id).dogIds.push(...dogIds);
     for (const item of items) {
       if (visibility === 'private') secrets.set(item, device);
@@ -40,10 +46,14 @@ export function createLedger() {
       doomedIds.add(deleted.id);
       this.gaveUp(contentOf(deleted));
     },
-    deletedDog(id, entriesInView) {
+    deletedDog(userId, id, entriesInView) {
       deletedIds.add(id);
-      deletedDogIds.add(id);
-      this.gaveUp(entriesInView.filter(({ dogIds }) => dogIds.join() === id).flatMap(contentOf));
+      deletedDogIds.add(userId + id);
+      this.gaveUp(
+        entriesInView
+          .filter(({ dogIds, authorId }) => authorId === userId && dogIds.join() === id)
+          .flatMap(contentOf),
+      );
     },
     secretsOf: (device) =>
       [...secrets].flatMap(([item, holder]) => (holder === device ? [item] : [])),
@@ -51,7 +61,11 @@ export function createLedger() {
     /** Saved, and not replaced, removed, or in a shared entry that the owner deleted somewhere. */
     expected() {
       const doomed = [...entries].filter(
-        ([id, { dogIds }]) => doomedIds.has(id) || dogIds.some((dogId) => deletedDogIds.has(dogId)),
+        ([id, { dogIds, userId }]) =>
+          withRescues(userId, id).some((each) => doomedIds.has(each)) ||
+          dogIds
+            .flatMap((dogId) => withRescues(userId, dogId))
+            .some((each) => deletedDogIds.has(userId + each)),
       );
       const gone = new Set([...givenUp, ...doomed.flatMap(([, { items }]) => items)]);
       return [...written].filter((item) => !gone.has(item));

@@ -15,7 +15,7 @@ export const contentOf = ({ text = '', otherTexts = [], photos = [] }) => [
 ];
 
 /** What an owner does, each action noting in the ledger what they may expect afterwards. */
-export function ownerActions({ random, ledger, photo }) {
+export function ownerActions({ random, ledger, photo, membership }) {
   let words = 0;
   const newWord = () => `word${words++}x`;
   const visibility = () => random.pick(['private', 'household', 'friends', 'public']);
@@ -37,6 +37,7 @@ export function ownerActions({ random, ledger, photo }) {
     };
     const saved = await addEntry(journal, entry);
     if (saved.ok) ledger.wrote(device, saved.value, entry, contentOf(entry));
+    membership?.wrote(journal.userId, contentOf(entry));
   }
 
   async function edit(device) {
@@ -79,7 +80,7 @@ export function ownerActions({ random, ledger, photo }) {
       return must(await addDog(journal, { name: 'Bori', breed: 'mixed', sex: 'f' }));
     if (random.chance(60)) return editDog(journal, dog, { name: `Dog ${random.below(99)}` });
     const own = await entriesOf(journal);
-    if ((await deleteDog(journal, dog.id)).ok) ledger.deletedDog(dog.id, own);
+    if ((await deleteDog(journal, dog.id)).ok) ledger.deletedDog(journal.userId, dog.id, own);
   }
 
   return { write, edit, remove, keepDogs };

@@ -10,6 +10,7 @@ import { createDevice } from './device';
 import { createLedger } from './ledger';
 import { contentOf, entriesOf, ownerActions } from './owner';
 import { seeded } from './random';
+import { membershipActions } from './membership';
 
 const STEPS = 120;
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
@@ -37,11 +38,16 @@ async function createWorld(seed) {
     delayed: [],
     hasFaults: true,
   };
-  const devices = [];
-  for (let n = 0; n < 4; n++)
-    devices.push(await createDevice(world, await server.signIn('mina@example.com')));
-  onTestFinished(() => Promise.all([server, ...devices].map((part) => part.close())));
-  return { world, devices: devices.slice(1), newDevice: devices[0] };
+  // On even seeds Mina has three devices. On odd ones she and Joon have two each.
+  const names = seed % 2 ? ['mina', 'mina', 'joon', 'joon'] : ['mina', 'mina', 'mina'];
+  const signIn = (name) => server.signIn(`${name}@example.com`);
+  if (seed % 2)
+    world.membership = membershipActions(world, await signIn('mina'), await signIn('joon'));
+  const all = [];
+  for (const name of [...names, ...new Set(names)])
+    all.push(await createDevice(world, await signIn(name)));
+  onTestFinished(() => Promise.all([server, ...all].map((part) => part.close())));
+  return { world, devices: all.slice(0, names.length), newDevices: all.slice(names.length) };
 }
 
 async function live(world, devices) {
@@ -54,6 +60,7 @@ async function live(world, devices) {
     [3, remove],
     [4, keepDogs],
     [3, retryFailed],
+    [world.membership ? 4 : 0, world.membership?.change],
     [34, ({ journal }) => syncNow(journal, random.pick(['all', 'all', 'records']))],
     [7, async () => delayed.splice(random.below(delayed.length || 1), 1)[0]?.()],
     [3, async () => backups.push(await server.backUp())],
@@ -61,11 +68,12 @@ async function live(world, devices) {
   ].flatMap(([weight, action]) => Array(weight).fill(action));
 
   await devices[0].act(keepDogs);
+  await world.membership?.change();
   for (let step = 0; step < STEPS; step++) await random.pick(devices).act(random.pick(weighted));
 }
 
-test.each(SEEDS)('three devices under faults, seed %i', async (seed) => {
-  const { world, devices, newDevice } = await createWorld(seed);
+test.each(SEEDS)('devices under faults, seed %i', async (seed) => {
+  const { world, devices, newDevices } = await createWorld(seed);
   await live(world, devices);
 
   world.hasFaults = false;
@@ -76,14 +84,14 @@ test.each(SEEDS)('three devices under faults, seed %i', async (seed) => {
     }
     for (const deliver of world.delayed.splice(0)) await deliver();
   }
-  must(await syncNow(newDevice.journal));
+  for (const { journal } of newDevices) must(await syncNow(journal));
 
   const sharedOn = ({ journal }) =>
     selectRecords(journal, 'records r WHERE NOT is_private ORDER BY id');
-  const shared = await sharedOn(newDevice);
   const found = new Set();
   for (const device of devices) {
     const { journal } = device;
+    const shared = await sharedOn(newDevices.find(({ userId }) => userId === device.userId));
     expect(await sharedOn(device), 'devices converge').toEqual(shared);
     const entries = await entriesOf(journal);
     const returned = [...shared, ...entries].filter(({ id }) => world.ledger.deletedIds.has(id));
@@ -97,14 +105,15 @@ test.each(SEEDS)('three devices under faults, seed %i', async (seed) => {
     expected.filter((item) => !found.has(item)),
     'no saved words or photos are lost',
   ).toEqual([]);
-  for (const id of shared
-    .flatMap(contentOf)
-    .filter((item) => !item.startsWith('word') && expected.includes(item))) {
-    expect(
-      (await ensurePhoto(newDevice.journal, id, 'full')).ok,
-      'shared photos are on the server',
-    ).toBe(true);
-  }
-  expect(world.leaks, 'nothing private is sent').toEqual([]);
+  for (const newDevice of newDevices)
+    for (const id of (await sharedOn(newDevice))
+      .flatMap(contentOf)
+      .filter((item) => !item.startsWith('word') && expected.includes(item))) {
+      expect(
+        (await ensurePhoto(newDevice.journal, id, 'full')).ok,
+        'shared photos are on the server',
+      ).toBe(true);
+    }
+  expect(world.leaks, 'nothing private is sent, and a removed member receives nothing').toEqual([]);
   expect(world.server.lines.filter((line) => line.includes('request failed'))).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { deviceStorage } from '@/platform/device-storage';
 
-interface Preferences {
+export interface Preferences {
   language: 'system' | 'en' | 'ko';
   theme: 'system' | 'light' | 'dark';
   distanceUnit: 'km' | 'mi';

@@ -12,7 +12,7 @@ function cached(bytes) {
 }
 
 /** Pickers return the original bytes, tags included, in a folder that the system purges. */
-async function pick() {
+async function pick({ exif: wantsExif } = {}) {
   // iOS fails the whole selection for one picture that it cannot load.
   if (phone.picked.some(({ bytes }) => !bytes)) {
     phone.picked = [];
@@ -20,13 +20,19 @@ async function pick() {
   }
   const assets = phone.picked
     .splice(0)
-    .map(({ name, bytes }) => ({ uri: cached(bytes), fileName: name, width: 0, height: 0 }));
+    .map(({ name, bytes, exif }) => ({
+      exif: wantsExif ? exif : undefined,
+      uri: cached(bytes),
+      fileName: name,
+      width: 0,
+      height: 0,
+    }));
   return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
 }
 
 export const imagePicker = {
-  launchImageLibraryAsync: ({ selectionLimit }) =>
-    selectionLimit > 0 ? pick() : Promise.reject(new Error('No limit was set.')),
+  launchImageLibraryAsync: (options) =>
+    options.selectionLimit > 0 ? pick(options) : Promise.reject(new Error('No limit was set.')),
   launchCameraAsync: pick,
   requestCameraPermissionsAsync: async () => ({ granted: phone.mayUseCamera }),
   getPendingResultAsync: async () => null,

@@ -2,15 +2,19 @@ import { mkdirSync, mkdtempSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { randomUUID } from 'node:crypto';
+import { cloudOn } from '../../../../test/support/cloud';
 
 /** The device under the app. It outlives each run of the app, and tests set its switches. */
 export const phone = (globalThis.phone ??= {});
 
-export function unboxPhone() {
+/** Given the folder of its iCloud account, it is the same owner's next phone. */
+export function unboxPhone(iCloudFolder) {
   const folder = mkdtempSync(join(tmpdir(), 'doglife-phone-'));
   for (const name of ['documents', 'cache']) mkdirSync(join(folder, name));
   Object.assign(phone, {
     folder,
+    cloud: cloudOn(iCloudFolder ?? join(folder, 'icloud')),
+    plannedNotifications: [],
     isOnline: true,
     isLocked: false,
     isFull: false,

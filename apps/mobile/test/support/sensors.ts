@@ -56,5 +56,10 @@ export const notifications = {
     },
   clearLastNotificationResponse: () => void (phone.tappedNotification = null),
   addNotificationResponseReceivedListener: () => ({ remove: () => undefined }),
-  scheduleNotificationAsync: async ({ content }) => void phone.notifications.push(content),
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  scheduleNotificationAsync: async ({ content, trigger }) =>
+    void (trigger
+      ? phone.plannedNotifications.push({ ...content, ...trigger })
+      : phone.notifications.push(content)),
+  cancelAllScheduledNotificationsAsync: async () => void (phone.plannedNotifications = []),
 };

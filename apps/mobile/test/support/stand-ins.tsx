@@ -11,7 +11,18 @@ jest.mock('expo-location', () => require('./sensors').location);
 jest.mock('expo-task-manager', () => require('./sensors').taskManager);
 jest.mock('expo-notifications', () => require('./sensors').notifications);
 jest.mock('expo-network', () => require('./network').network);
-jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-crypto', () => ({
+  randomUUID: require('node:crypto').randomUUID,
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  digest: async (algorithm, bytes) =>
+    new Uint8Array(require('node:crypto').createHash(algorithm).update(bytes).digest()).buffer,
+}));
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  const requireOptionalNativeModule = (name) =>
+    name === 'ICloud' ? require('./phone').phone.cloud : expo.requireOptionalNativeModule(name);
+  return { ...expo, requireOptionalNativeModule };
+});
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,

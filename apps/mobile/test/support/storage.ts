@@ -13,10 +13,12 @@ export const whileAlive =
     );
 
 export const sqlite = {
+  deleteDatabaseAsync: async (name) => fs.rmSync(join(phone.folder, name)),
   async openDatabaseAsync(name) {
     const db = new host.Sqlite(join(phone.folder, name));
     run.databases.push(db);
     return {
+      closeAsync: whileAlive(() => void db.close()),
       execAsync: whileAlive((script) => void db.exec(script)),
       getAllAsync: whileAlive((text, values) => {
         const statement = db.prepare(text);
@@ -48,8 +50,20 @@ class Entry {
   get size() {
     return fs.statSync(this.path).size;
   }
-  create = () => void fs.mkdirSync(this.path, { recursive: true });
-  delete = () => fs.rmSync(this.path);
+  create = () => fs.writeFileSync(this.path, '', { flag: 'wx' });
+  delete = () => fs.rmSync(this.path, { recursive: true });
+  open(mode) {
+    const file = fs.openSync(this.path, mode === 'r' ? 'r' : 'r+');
+    return {
+      offset: 0,
+      readBytes(length) {
+        const bytes = new Uint8Array(length);
+        return bytes.slice(0, fs.readSync(file, bytes, 0, length, this.offset));
+      },
+      writeBytes: (bytes) => void fs.writeSync(file, bytes),
+      close: () => fs.closeSync(file),
+    };
+  }
   bytes = async () => new Uint8Array(fs.readFileSync(this.path));
   text = async () => fs.readFileSync(this.path, 'utf8');
   moveSync = (to) => fs.renameSync(this.path, to.path);
@@ -61,7 +75,10 @@ class Entry {
 
 export const fileSystem = {
   File: Entry,
-  Directory: Entry,
+  FileMode: { ReadOnly: 'r', WriteOnly: 'w' },
+  Directory: class extends Entry {
+    create = () => void fs.mkdirSync(this.path, { recursive: true });
+  },
   Paths: { document: join(phone.folder, 'documents'), cache: join(phone.folder, 'cache') },
 };
 

@@ -42,7 +42,7 @@ async function encodeSizes(upload: Buffer): Promise<PhotoFiles> {
   const { data, info } = await fitted(upright, 'full').raw().toBuffer({ resolveWithObject: true });
   const raw = { width: info.width, height: info.height, channels: info.channels };
   const encode = (size: PhotoSize, quality: number) =>
-    fitted(sharp(data, { raw }), size).jpeg({ quality }).toBuffer() as Promise<Buffer<ArrayBuffer>>;
+    fitted(sharp(data, { raw }), size).jpeg({ quality }).toBuffer();
   return {
     full: await encode('full', 88),
     medium: await encode('medium', 80),

@@ -2,7 +2,7 @@ import { getStorage } from '@doglife/domain/api/account';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 import { hasNotifications } from '@/platform/notifications';
-import { usePreferences } from '@/preferences/preferences';
+import { type Preferences, usePreferences } from '@/preferences/preferences';
 import { useOpenAccount } from '@/session/journal-provider';
 import { useJournalQuery } from '@/session/queries';
 import { useRemote } from '@/session/remote';
@@ -10,10 +10,12 @@ import { Choice } from '@/ui/chip';
 import { Section } from '@/ui/section';
 import { SwitchRow } from '@/ui/switch-row';
 
+const set = (change: Partial<Preferences>) => void usePreferences.setState(change);
+
 export function DeviceSettings() {
   const { t } = useTranslation();
   const { language, theme, distanceUnit, weightUnit, muted } = usePreferences();
-  const set = usePreferences.setState;
+
   return (
     <>
       <Choice

@@ -14,6 +14,7 @@ import { Timeline } from './timeline';
 import { AlertsButton } from '@/features/alerts/alerts-button';
 import { HiddenRecords } from '@/features/moderation/hidden-badge';
 import { RestoreOffer } from '@/features/backup/restore-offer';
+import { isInvited } from '@/features/shell/use-kept-link';
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -22,7 +23,7 @@ export function HomeScreen() {
   useEffect(() => {
     if (!isNew) return;
     useSession.setState({ isNew: false });
-    router.push('/dogs/new?first=1');
+    if (!isInvited()) router.push('/dogs/new?first=1');
   }, [isNew]);
 
   const chips = dog && (

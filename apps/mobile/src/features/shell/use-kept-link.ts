@@ -5,12 +5,14 @@ import { Linking } from 'react-native';
 import { useSession } from '@/session/session';
 
 let keptPath: string | undefined;
+let wasInvited = false;
 
 function keep(url: string | null) {
   if (!useSession.getState().account)
     keptPath =
       /\/(neighbours\/[\w-]+\?hello|household\/join\?code)=[\w.-]+/.exec(url ?? '')?.[0] ??
       keptPath;
+  wasInvited ||= !!keptPath?.startsWith('/household');
 }
 
 // As the app loads, before the router sends a visitor to the welcome screen.
@@ -24,3 +26,6 @@ export function useKeptLink(): void {
     keptPath = undefined;
   }, []);
 }
+
+/** Someone who was invited has a dog waiting, and is not asked to add one. */
+export const isInvited = (): boolean => wasInvited;

@@ -1,0 +1,52 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { launch, setUpPhones } from './support/app';
+import { phone } from './support/phone';
+
+setUpPhones();
+
+test('a reminder is planned as notifications, follows Done and its switch, and photos are imported by their EXIF day', async () => {
+  jest.spyOn(Date, 'now').mockImplementation(() => new Date(2031, 0, 31, 8).getTime());
+  const app = launch();
+  await app.signUpWithDog();
+  await app.tap('Today’s care, weight and reminders');
+  await app.tap('Add a reminder');
+  await app.type('What for', 'Heartworm');
+  await app.tap('Months', 'radio');
+  await app.tap('Save');
+  const planned = (...dates) =>
+    app.until(() =>
+      expect(phone.plannedNotifications.slice(0, 2).map(({ date }) => date)).toEqual(dates),
+    );
+  await planned(new Date(2031, 0, 31, 9), new Date(2031, 1, 28, 9));
+  expect(phone.notificationAccess.granted).toBe(true);
+  await app.tap('Done');
+  await planned(new Date(2031, 1, 28, 9), new Date(2031, 2, 31, 9));
+  await app.tap('Back');
+  await app.tap('Settings');
+  for (const label of ['Reminders', 'Friend requests'])
+    app.fire(await app.until(() => app.screen.getByLabelText(label)), 'valueChange', false);
+  await planned();
+  await app.until(() => expect(phone.requests.at(-1)).toContain('"muted":["friends"]'));
+
+  await app.tap('Import photos');
+  const photo = async (background, DateTimeOriginal) => ({
+    name: 'photo.jpg',
+    exif: { DateTimeOriginal },
+    bytes: await host
+      .sharp({ create: { width: 60, height: 40, channels: 3, background } })
+      .jpeg()
+      .toBuffer(),
+  });
+  phone.picked = [
+    await photo('tan', '2019:12:31 23:30:00'),
+    await photo('tan'),
+    await photo('red'),
+  ];
+  await app.tap('Choose photos');
+  for (const words of ['December 31, 2019', 'When were these taken?', /^1 photo was here already/])
+    await app.see(words);
+  expect(readdirSync(join(phone.folder, 'cache')), "the picker's originals are gone").toEqual([]);
+  await app.tap('Leave out 1');
+  await app.seeNo('December 31, 2019');
+});

@@ -1,0 +1,156 @@
+import {
+  addDog,
+  addEntry,
+  button,
+  cards,
+  choose,
+  field,
+  goOffline,
+  goOnline,
+  newEmail,
+  signIn,
+  signUp,
+  tap,
+  text,
+} from './support/steps';
+import { expect, review, test } from './support/test';
+import { openTab } from './support/walking';
+
+const open = (page, name) => page.getByRole('button', { name }).click();
+
+async function addWalk(page) {
+  await openTab(page, 'Walk');
+  await tap(page, 'Add by hand');
+  await field(page, /minutes/i).fill('30');
+  await field(page, /^Distance/).fill('2');
+  await tap(page, 'Save');
+  await openTab(page, 'Home');
+}
+
+test('a partner joins by link, shares the day, counts a walk once, and keeps their words when removed', async ({
+  openDevice,
+  server,
+}) => {
+  const [mina, joon] = [
+    await openDevice({ permissions: ['clipboard-read', 'clipboard-write'] }),
+    await openDevice(),
+  ];
+  await signUp(mina, server);
+  await addDog(mina, 'Bori', { visibility: 'Friends' });
+  await tap(mina, 'Settings');
+  await review(mina, 'settings');
+  await tap(mina, 'Household');
+  await tap(mina, 'Invite someone');
+  await expect(mina.getByRole('img', { name: 'Invitation code' })).toBeVisible();
+  await review(mina, 'invite');
+  await tap(mina, 'Share the link');
+  await joon.goto(await mina.evaluate(() => navigator.clipboard.readText()));
+  await tap(mina, 'Close');
+  await signIn(joon, server, newEmail());
+  await field(joon, 'Nickname').fill('Joon');
+  await tap(joon, 'Continue');
+  await expect(text(joon, 'Mina invites you')).toBeVisible();
+  await review(joon, 'join');
+  await tap(joon, 'Join');
+  await expect(joon.getByRole('heading', { name: 'Bori', exact: true })).toBeVisible();
+  await expect(button(joon, 'Edit Bori')).toBeHidden();
+  await expect(button(mina, 'Options for Joon')).toBeVisible();
+  await review(mina, 'household');
+  await tap(mina, 'Back');
+  await tap(mina, 'Back');
+
+  await tap(joon, 'Meal: not yet today');
+  await expect(button(mina, /^Meal: once today/)).toBeVisible();
+  await Promise.all([mina, joon].map(addWalk));
+  await expect(button(mina, '5 footprints')).toBeVisible();
+  await review(joon, 'same-walk');
+  await tap(joon, 'Count it once');
+  await expect(button(mina, '3 footprints')).toBeVisible();
+  await expect(text(mina, 'Was this the same walk?')).toBeHidden();
+  await addEntry(joon, 'She stole a sock');
+  await cards(mina).filter({ hasText: 'by Joon' }).getByText('She stole a sock').click();
+  await expect(button(mina, 'Edit')).toBeHidden();
+  await tap(mina, 'Back');
+
+  await goOffline(joon);
+  await addEntry(joon, 'Written in the lift');
+  await tap(mina, 'Settings');
+  await tap(mina, 'Household');
+  await tap(mina, 'Options for Joon');
+  await tap(mina, 'Remove from household');
+  await tap(mina, 'Remove from household');
+  await expect(button(mina, 'Options for Joon')).toBeHidden();
+  await goOnline(joon);
+  await expect(button(joon, 'Edit Bori')).toBeVisible();
+  for (const words of ['She stole a sock', 'Written in the lift'])
+    await expect(cards(joon).filter({ hasText: words })).toBeVisible();
+
+  // By pasting this time, and then Mina hands over and leaves.
+  await tap(mina, 'Invite someone');
+  await tap(mina, 'Share the link');
+  await tap(joon, 'Settings');
+  await tap(joon, 'Household');
+  await tap(joon, 'Join a household');
+  await field(joon, 'Invitation link').fill(
+    await mina.evaluate(() => navigator.clipboard.readText()),
+  );
+  await tap(joon, 'Continue');
+  await tap(joon, 'Join');
+  await tap(mina, 'Close');
+  await tap(mina, 'Options for Joon');
+  await tap(mina, 'Make keeper');
+  await tap(mina, 'Make keeper');
+  await tap(mina, 'Leave');
+  await tap(mina, 'Leave');
+  await expect(text(mina, 'Joon’s household')).toBeHidden();
+});
+
+test('care is logged with one tap and corrected, pounds read back, and a reminder is due on Home until done', async ({
+  openDevice,
+  server,
+}) => {
+  const page = await openDevice();
+  await page.clock.setFixedTime('2026-05-06T10:00+09:00');
+  await signUp(page, server);
+  for (const name of ['Choco', 'Bori']) await addDog(page, name, { visibility: 'Friends' });
+  await tap(page, 'Pee: not yet today');
+  await tap(page, 'Undo');
+  await expect(button(page, 'Pee: not yet today')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'All dogs' }).click();
+  await tap(page, 'Meal: not yet today');
+  await expect(text(page, /^Meal logged for (Choco, Bori|Bori, Choco)/)).toBeVisible();
+  await tap(page, 'Settings');
+  await choose(page, 'Pounds');
+  await tap(page, 'Back');
+
+  await tap(page, 'Today’s care, weight and reminders');
+  await open(page, /^Meal 10:00/);
+  await page.getByLabel('Time', { exact: true }).fill('07:30');
+  await tap(page, 'Save');
+  for (const [weight, date] of [
+    ['23,7', '2026-01-10'],
+    ['24.9 lbs', '2026-03-02'],
+    ['24.35', '2026-05-06'],
+  ]) {
+    await tap(page, 'Add a weight');
+    await field(page, 'Weight in lb').fill(weight);
+    await page.getByLabel('Date', { exact: true }).fill(date);
+    await tap(page, 'Save');
+  }
+  await expect(
+    page.getByRole('img', { name: 'Weight over time, between 23.7 lb and 24.9 lb' }),
+  ).toBeVisible();
+  await expect(text(page, '24.35 lb')).toBeVisible();
+  await tap(page, 'Add a reminder');
+  await field(page, 'What for').fill('Heartworm tablet');
+  await choose(page, 'Months');
+  await review(page, 'reminder');
+  await tap(page, 'Save');
+  await expect(text(page, 'Due: Today')).toBeVisible();
+  await review(page, 'care');
+  await tap(page, 'Back');
+  await expect(button(page, /^Meal: once today, at 7:30/)).toBeVisible();
+  await review(page, 'home-today');
+  await tap(page, 'Done');
+  await expect(text(page, /Next: Saturday, June 6/)).toBeVisible();
+});
