@@ -46,7 +46,7 @@ const HERMES_LACKS = {
 };
 
 export default defineConfig(
-  { ignores: ['dist', 'data', 'test-results', '**/.expo', 'apps/mobile/{ios,android}'] },
+  { ignores: ['dist', 'data', '.cache', 'test-results', '**/.expo', 'apps/mobile/{ios,android}'] },
   js.configs.recommended,
   ts.configs.recommended,
   {

@@ -3,7 +3,7 @@ import { findBrowser } from './scripts/browser.mjs';
 
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: process.env.FIELD_DATA ? '*.field.ts' : '*.spec.ts',
+  testMatch: process.env.FIELD_DATA ? '*.field.ts' : process.env.TOUR ? '*.tour.ts' : '*.spec.ts',
   fullyParallel: true,
   workers: 2,
   timeout: 180_000,

@@ -15,6 +15,14 @@ export default defineConfig({
         },
       },
       { test: { ...limits, name: 'server', include: ['test/**/*.test.ts'] } },
+      {
+        test: {
+          testTimeout: 900_000,
+          hookTimeout: 120_000,
+          name: 'long',
+          include: ['test/**/*.long.ts'],
+        },
+      },
     ],
   },
 });

@@ -1,7 +1,4 @@
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
-import { readZip } from '@doglife/journal/archive/zip';
-import { asFile } from '../test/support/journals';
+import { unzip } from '../test/formats/samples';
 import { picture } from '../test/support/pictures';
 import { recordRequests } from './support/requests';
 import {
@@ -142,11 +139,7 @@ test("acceptance 12: a deleted account's posts are gone for others, and its expo
   await tap(tablet, 'Export my journal');
   const zipPath = await (await download).path();
   await review(tablet, 'backup');
-  const zip = await readZip(asFile(readFileSync(zipPath)));
-  for (const name of zip.names) {
-    mkdirSync(dirname(info.outputPath(name)), { recursive: true });
-    writeFileSync(info.outputPath(name), await zip.read(name));
-  }
+  await unzip(zipPath, info.outputPath());
   const reader = await (await tablet.context().browser().newContext({ offline: true })).newPage();
   await reader.goto(`file://${info.outputPath('index.html')}`);
   await expect(reader.locator('article p')).toHaveText([

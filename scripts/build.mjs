@@ -33,7 +33,7 @@ async function ifStale(name, inputs, build) {
   }
   const [stamp, digest] = [join(DIST, `.${name}.hash`), hash.digest('hex')];
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return;
-  console.log(`Building the ${name}.`);
+  console.error(`Building the ${name}.`);
   mkdirSync(DIST, { recursive: true });
   rmSync(stamp, { force: true });
   await build();
@@ -52,7 +52,7 @@ async function buildServer() {
     external: ['better-sqlite3', 'sharp', 'expo-server-sdk', 'pg-native'],
     // The CommonJS packages in the bundle call `require`.
     banner: {
-      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+      js: "#!/usr/bin/env node\nimport { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
     },
   });
 }
@@ -72,7 +72,7 @@ async function buildApp() {
     maximumFileSizeToCacheInBytes: 20_000_000,
     swDest: join(WEB, 'sw.js'),
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/api\//, /^\/healthz/],
+    navigateFallbackDenylist: [/^\/api\//, /^\/(health|ready)z/],
     inlineWorkboxRuntime: true,
     clientsClaim: true,
     sourcemap: false,
@@ -85,6 +85,10 @@ async function buildApp() {
 /** Installs what is missing, and builds what is stale. */
 export async function build({ app = true } = {}) {
   installPackages();
+  await buildStale({ app });
+}
+
+export async function buildStale({ app }) {
   await ifStale('server', [...SHARED_INPUTS, 'apps/server/src'], buildServer);
   if (app)
     await ifStale('app', [...SHARED_INPUTS, 'packages/journal/src', ...APP_INPUTS], buildApp);

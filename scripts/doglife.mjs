@@ -3,8 +3,7 @@ import { resolve } from 'node:path';
 import { build } from './build.mjs';
 
 await build({ app: process.argv[2] === 'serve' });
-// npm runs scripts in the package's folder, so a file's path is from where it was typed.
-if (process.argv[2] === 'places' && process.argv[4]) {
-  process.argv[4] = resolve(process.env.INIT_CWD ?? '.', process.argv[4]);
-}
+// npm runs scripts in the package's folder, where the data stays. Other paths are from where they were typed.
+process.env.DOGLIFE_DATA_DIR = resolve(process.env.DOGLIFE_DATA_DIR || 'data');
+if (process.argv[2] !== 'serve') process.chdir(process.env.INIT_CWD ?? '.');
 await import('../dist/doglife.js');

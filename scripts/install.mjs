@@ -18,5 +18,7 @@ export function installPackages() {
     !path || wanted.optional || installed?.[path]?.version === wanted.version;
   if (installed && Object.entries(packagesIn('package-lock.json')).every(isCurrent)) return;
   console.log('Installing packages. The first time, this takes a few minutes.');
-  run('npm', [installed ? 'install' : 'ci', '--include=dev', '--no-audit']);
+  run('npm', [installed ? 'install' : 'ci', '--include=dev', '--no-audit'], {
+    env: { DOGLIFE_BUILDS_LATER: '1' },
+  });
 }

@@ -21,7 +21,7 @@ async function onPhone(flags) {
 
 const SUITES = {
   async all() {
-    npx(['vitest', 'run']);
+    npx(['vitest', 'run', '--project', 'packages', '--project', 'server']);
     await onPhone([]);
     await inBrowser([]);
   },
@@ -37,6 +37,17 @@ const SUITES = {
     }),
   simulation: () =>
     npx(['vitest', 'run', '--reporter=dot', 'test/sync/simulation'], { SEEDS: words[0] ?? '2000' }),
+  async faults() {
+    await build({ app: false });
+    npx(['vitest', 'run', '--project', 'long', 'faults', ...words]);
+  },
+  package: () => npx(['vitest', 'run', '--project', 'long', 'package', ...words]),
+  screenshots: () =>
+    inBrowser([], {
+      DEMO_PHOTOS: words[0] && resolve(process.env.INIT_CWD ?? '.', words[0]),
+      SCREENSHOTS: resolve(ROOT, 'screenshots'),
+      TOUR: '1',
+    }),
   async field() {
     if (!words[0])
       throw new Error('Name the folder of public test data: npm run test:field -- FOLDER');

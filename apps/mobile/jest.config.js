@@ -9,7 +9,11 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/support/stand-ins.tsx'],
   testTimeout: 300_000,
   maxWorkers: 2,
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // Exported for `import` only, which Jest does not resolve.
+    '^@zip.js/.*$': '<rootDir>/../../node_modules/$0',
+  },
   transform: { '\\.mjs$': babel },
   // These ship only as ES modules.
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

@@ -21,6 +21,7 @@ export async function photoFile(name, options) {
 export async function enterCode(page, server, email) {
   await field(page, 'E-mail').fill(email);
   await tap(page, 'Send code');
+  await field(page, 'Code').waitFor();
   await field(page, 'Code').fill(await server.nextCodeFor(email));
   await tap(page, 'Sign in');
 }

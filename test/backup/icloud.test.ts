@@ -17,7 +17,8 @@ import { trimWalk } from '@doglife/journal/walks/walks';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { must } from '../../packages/journal/test/support/device';
 import { cloudOn } from '../support/cloud';
-import { filesIn, scratchFolder } from '../support/folders';
+import { filesIn } from '../support/files-in';
+import { scratchFolder } from '../support/folders';
 import {
   joinHousehold,
   newDog,

@@ -14,7 +14,8 @@ import { backUp } from '../../apps/server/src/backup/back-up';
 import { restore } from '../../apps/server/src/backup/restore';
 import { must } from '../../packages/journal/test/support/device';
 import { members, moderator } from '../support/community';
-import { filesIn, scratchFolder } from '../support/folders';
+import { filesIn } from '../support/files-in';
+import { scratchFolder } from '../support/folders';
 import {
   joinHousehold,
   newDog,

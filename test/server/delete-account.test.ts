@@ -16,7 +16,7 @@ import { syncNow } from '@doglife/journal/sync/sync-now';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { must } from '../../packages/journal/test/support/device';
 import { member } from '../support/community';
-import { filesIn } from '../support/folders';
+import { filesIn } from '../support/files-in';
 import {
   exportOf,
   joinHousehold,

@@ -6,7 +6,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { readConfig } from '../../apps/server/src/config';
 import { freePort } from '../../scripts/free-port.mjs';
 import { must } from '../../packages/journal/test/support/device';
-import { filesIn } from '../support/folders';
+import { filesIn } from '../support/files-in';
 import { preparedPhoto } from '../support/pictures';
 import { ownerWithDog, syncAs } from '../support/requests';
 import { startServer } from '../support/server';

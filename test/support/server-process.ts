@@ -7,8 +7,8 @@ import { createInterface } from 'node:readline';
 import { startPushService } from './push-service';
 
 /** The built server as its own process, on a free loopback port, with its terminal read. */
-export async function startServerProcess(root = '.') {
-  const dataDir = mkdtempSync(join(tmpdir(), 'doglife-'));
+export async function startServerProcess(root = '.', settings = {}) {
+  const dataDir = settings.DOGLIFE_DATA_DIR ?? mkdtempSync(join(tmpdir(), 'doglife-'));
   const pushService = await startPushService();
   const env = {
     EXPO_BASE_URL: pushService.url,
@@ -16,6 +16,7 @@ export async function startServerProcess(root = '.') {
     PORT: '0',
     DOGLIFE_DATA_DIR: dataDir,
     DOGLIFE_TILE_URL: 'off',
+    ...settings,
   };
   const child = spawn(process.execPath, [join(root, 'dist/doglife.js'), 'serve'], {
     env,
@@ -25,7 +26,10 @@ export async function startServerProcess(root = '.') {
   const ended = new AbortController();
   child.on('exit', () => ended.abort());
   const [printed, unread] = [[], []];
-  terminal.on('line', (line) => [printed, unread].forEach((lines) => lines.push(line)));
+  terminal.on('line', (line) => {
+    printed.push(line);
+    if (!line.startsWith('{')) unread.push(line);
+  });
 
   /** The rest of the next line that starts this way. */
   async function nextLine(start) {
@@ -47,11 +51,12 @@ export async function startServerProcess(root = '.') {
         encoding: 'utf8',
       }),
     nextCodeFor: (email) => nextLine(`Sign-in code for ${email}: `),
-    async close() {
+
+    pid: child.pid,
+    async close(signal = 'SIGTERM') {
       pushService.close();
-      child.kill();
-      await once(child, 'exit');
-      rmSync(dataDir, { recursive: true });
+      if (child.kill(signal)) await once(child, 'exit');
+      if (!settings.DOGLIFE_DATA_DIR) rmSync(dataDir, { recursive: true });
     },
   };
 }

@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { requestCode, verifyCode } from '@doglife/domain/api/auth';
-import { callServer, createApi } from '@doglife/journal/api/client';
+import { signInAt } from './sign-in';
 import pg from 'pg';
 import { backUp } from '../../apps/server/src/backup/back-up';
 import { restore } from '../../apps/server/src/backup/restore';
@@ -66,15 +65,7 @@ export async function startServer(settings = {}) {
     codeFor,
     dump,
 
-    async signIn(email = `${randomUUID()}@example.com`) {
-      must(await callServer(remote, requestCode, { email }));
-      const { account, ...given } = must(
-        await callServer(remote, verifyCode, { email, code: codeFor(email) }),
-      );
-      let tokens = given;
-      const store = { read: async () => tokens, write: async (next) => void (tokens = next) };
-      return { account, store, api: createApi(remote, account.id, store) };
-    },
+    signIn: (email = `${randomUUID()}@example.com`) => signInAt(remote, email, codeFor),
 
     /** The function that it returns puts the backup back. */
     async backUp() {

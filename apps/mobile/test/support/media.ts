@@ -18,15 +18,13 @@ async function pick({ exif: wantsExif } = {}) {
     phone.picked = [];
     throw new Error('Cannot load representation of type public.jpeg');
   }
-  const assets = phone.picked
-    .splice(0)
-    .map(({ name, bytes, exif }) => ({
-      exif: wantsExif ? exif : undefined,
-      uri: cached(bytes),
-      fileName: name,
-      width: 0,
-      height: 0,
-    }));
+  const assets = phone.picked.splice(0).map(({ name, bytes, exif }) => ({
+    exif: wantsExif ? exif : undefined,
+    uri: cached(bytes),
+    fileName: name,
+    width: 0,
+    height: 0,
+  }));
   return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
 }
 

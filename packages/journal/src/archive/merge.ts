@@ -11,7 +11,7 @@ import { type Portable, takeIn } from '../records/take-in';
 import { LIST } from '../store/database';
 import { readShared } from '../sync/replay';
 import { syncNow } from '../sync/sync-now';
-import { StoredTrack, storeTrack, unpackTrack } from '../walks/tracks';
+import { StoredTrack, storeTrack, unpackTrack, type WalkTrack } from '../walks/tracks';
 import { readOuting } from '../walks/walks';
 import { adopt } from './adopt';
 import {
@@ -202,6 +202,7 @@ async function bringPhotos(
 
 async function bringTracks(run: Run, part: Part, own: (id: string) => string) {
   const { journal } = run;
+  const tracks = new Map<string, WalkTrack>();
   for (const [oldId, hash] of Object.entries(part.tracks)) {
     const outingId = own(oldId);
     const [walk] = (await readOuting(journal, outingId)).walks;
@@ -218,7 +219,11 @@ async function bringTracks(run: Run, part: Part, own: (id: string) => string) {
     const kept = wasTrimmed
       ? trimTrack(track, { startedAt: walk.at, endedAt: walk.endedAt })
       : track;
-    await journal.write((tx) => storeTrack(tx, outingId, { ...kept, photoTimes }));
-    run.progress.routes++;
+    tracks.set(outingId, { ...kept, photoTimes });
   }
+  if (tracks.size === 0) return;
+  await journal.write(async (tx) => {
+    for (const [outingId, track] of tracks) await storeTrack(tx, outingId, track);
+  });
+  run.progress.routes += tracks.size;
 }

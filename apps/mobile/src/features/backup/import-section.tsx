@@ -10,7 +10,6 @@ import { pickDocument } from '@/platform/documents';
 import { eraseHere } from '@/session/erase';
 import { useJournal } from '@/session/journal-provider';
 import { openAccount } from '@/session/open-account';
-import { useSession } from '@/session/session';
 import { useAction } from '@/session/use-action';
 import { useLongAction } from '@/session/use-long-action';
 import { Button } from '@/ui/button';
@@ -19,12 +18,7 @@ import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { MergeStatus } from './merge-status';
-
-/** A journal on this device of an earlier account with this address, which the server no longer knows. */
-export const useFormerAccount = (): Account | undefined =>
-  useSession(({ account, known }) =>
-    known.findLast(({ id, email }) => email === account?.email && id !== account.id),
-  );
+import { useFormerAccount } from './use-former-account';
 
 export function ImportSection() {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Banner } from '@/ui/notice';
-import { useFormerAccount } from './import-section';
+import { useFormerAccount } from './use-former-account';
 
 /** iCloud lists files late after an install, so it is asked this often, at doubling waits. */
 const LOOKS = 8;

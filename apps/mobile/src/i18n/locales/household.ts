@@ -21,7 +21,7 @@ export const en = {
   invitedBy: '{{name}} invites you',
   already: 'You are in this household',
   joinMessage:
-    'You share these dogs’ journal. Your own dogs and private entries are not shown to anyone.',
+    'You share these dogs’ journal. Your own dogs and private entries are not shared with the household.',
   join: 'Join',
   leave: 'Leave',
   leaveTitle: 'Leave this household?',
@@ -68,7 +68,8 @@ export const ko: typeof en = {
   linkHint: '링크를 붙여 넣거나 휴대폰 카메라로 코드를 찍어 주세요.',
   invitedBy: '{{name}}님이 초대했어요',
   already: '이미 함께하는 가족이에요',
-  joinMessage: '이 강아지들의 기록을 함께 써요. 내 강아지와 비공개 기록은 보이지 않아요.',
+  joinMessage:
+    '이 강아지들의 기록을 함께 써요. 내 강아지와 비공개 기록은 이 가족과 공유되지 않아요.',
   join: '참여하기',
   leave: '나가기',
   leaveTitle: '이 가족에서 나갈까요?',
