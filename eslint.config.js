@@ -45,6 +45,14 @@ const HERMES_LACKS = {
   ],
 };
 
+const LOOSE_TEXT = [
+  "JSXExpressionContainer > Literal[raw=/^'/]",
+  'JSXText[value=/^[^\\n]+$|\\S/]',
+].map((text) => ({
+  selector: `:matches(JSXFragment, JSXElement:not([openingElement.name.name=/Text$/])) > ${text}`,
+  message: 'A phone shows text, even a space, only inside a Text.',
+}));
+
 export default defineConfig(
   { ignores: ['dist', 'data', '.cache', 'test-results', '**/.expo', 'apps/mobile/{ios,android}'] },
   js.configs.recommended,
@@ -67,7 +75,7 @@ export default defineConfig(
   { files: ['apps/mobile/src/**'], extends: [hooks.configs.flat.recommended] },
   // Metro's and Jest's files are CommonJS, and the phone tests load the app afresh for each launch.
   {
-    files: ['apps/mobile/**/*.js', 'apps/mobile/test/**'],
+    files: ['bench/parse/*.cjs', 'apps/mobile/**/*.js', 'apps/mobile/test/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
@@ -76,6 +84,7 @@ export default defineConfig(
     rules: {
       'no-restricted-globals': ['error', ...HERMES_LACKS.globals],
       'no-restricted-properties': ['error', ...HERMES_LACKS.properties],
+      'no-restricted-syntax': ['error', ...LOOSE_TEXT],
     },
   },
   banImports(['packages/domain/src/**'], inward('@doglife/*', '**/apps/**'), PORTABLE),

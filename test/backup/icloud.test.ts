@@ -3,7 +3,8 @@ import { readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { removeMember } from '@doglife/domain/api/households';
 import { backUp, deleteBackup } from '@doglife/journal/backup/back-up';
-import { findBackups, restoreBackup } from '@doglife/journal/backup/restore';
+import { findBackups } from '@doglife/journal/backup/other-installs';
+import { restoreBackup } from '@doglife/journal/backup/restore';
 import { readBackupStatus, setBackupOn } from '@doglife/journal/backup/state';
 import { listDogs } from '@doglife/journal/dogs/dogs';
 import { deleteEntry, editEntry } from '@doglife/journal/entries/entries';
@@ -18,7 +19,6 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { must } from '../../packages/journal/test/support/device';
 import { cloudOn } from '../support/cloud';
 import { filesIn } from '../support/files-in';
-import { scratchFolder } from '../support/folders';
 import {
   joinHousehold,
   newDog,
@@ -31,24 +31,12 @@ import {
   textsOf,
 } from '../support/journals';
 import { startServer } from '../support/server';
+import { ownerOn, PRIVATE, restore, save } from './owner';
 
 let server;
 beforeAll(async () => void (server = await startServer()));
 afterAll(() => server.close());
 
-const PRIVATE = { visibility: 'private' };
-
-async function owner() {
-  const folder = scratchFolder();
-  const first = await phoneOf(server);
-  const dogId = await newDog(first);
-  await syncInOrder(first);
-  const install = async (settings) =>
-    Object.assign(await phoneOf(server, first.email), { cloud: cloudOn(folder, settings) });
-  return { folder, dogId, install, phone: Object.assign(first, { cloud: cloudOn(folder) }) };
-}
-const save = async (phone) => expect(await backUp(phone, phone.cloud)).toBe('done');
-const restore = (phone, options) => restoreBackup(phone, phone.cloud, options);
 const newest = (phone, folder, part) =>
   join(
     folder,
@@ -56,7 +44,7 @@ const newest = (phone, folder, part) =>
   );
 
 test('1,200 private photos come back with matching hashes after two interruptions', async () => {
-  const { phone, dogId, install } = await owner();
+  const { phone, dogId, install } = await ownerOn(server);
   for (let n = 0; n < 120; n++) {
     const photos = [];
     for (let k = 0; k < 10; k++) {
@@ -105,7 +93,7 @@ test('1,200 private photos come back with matching hashes after two interruption
 });
 
 test('a backup writes only what is new, keeps three generations, and holds no token or shared photo', async () => {
-  const { phone, dogId, folder } = await owner();
+  const { phone, dogId, folder } = await ownerOn(server);
   await newEntry(phone, dogId, 'Old', {
     ...PRIVATE,
     date: '2020-01-01',
@@ -138,7 +126,7 @@ test('a backup writes only what is new, keeps three generations, and holds no to
 });
 
 test('a fresh install with backup on harms no earlier backup, and finds it once it is listed', async () => {
-  const { phone, dogId, install, folder } = await owner();
+  const { phone, dogId, install, folder } = await ownerOn(server);
   await newEntry(phone, dogId, 'Secret', PRIVATE);
   await save(phone);
   const before = filesIn(folder).map((name) => [name, readFileSync(name)]);
@@ -159,7 +147,7 @@ test('a fresh install with backup on harms no earlier backup, and finds it once 
 test.each(['/snapshots/', '/parts/2026-05'])(
   'a truncated file in %s falls back a generation, and says so',
   async (part) => {
-    const { phone, dogId, install, folder } = await owner();
+    const { phone, dogId, install, folder } = await ownerOn(server);
     for (const text of ['First', 'Second'])
       await newEntry(phone, dogId, text, PRIVATE).then(() => save(phone));
     const path = newest(phone, folder, part);
@@ -175,7 +163,7 @@ test.each(['/snapshots/', '/parts/2026-05'])(
 );
 
 test("a snapshot from a newer version is refused, and another account's is ignored", async () => {
-  const { phone, dogId, install, folder } = await owner();
+  const { phone, dogId, install, folder } = await ownerOn(server);
   await newEntry(phone, dogId, 'Secret', PRIVATE);
   await save(phone);
   expect((await restoreBackup(await phoneOf(server), cloudOn(folder))).problem.code).toBe(
@@ -186,7 +174,7 @@ test("a snapshot from a newer version is refused, and another account's is ignor
 });
 
 test("two phones' private entries both come back, and nothing deleted, trimmed or replaced does", async () => {
-  const { phone, dogId, install } = await owner();
+  const { phone, dogId, install } = await ownerOn(server);
   const ids = {};
   for (const text of ['Of the phone', 'Deleted'])
     ids[text] = await newEntry(phone, dogId, text, PRIVATE);
@@ -220,7 +208,7 @@ test("two phones' private entries both come back, and nothing deleted, trimmed o
 });
 
 test('what a lost phone never sent reaches the server through its backup', async () => {
-  const { phone, dogId, install } = await owner();
+  const { phone, dogId, install } = await ownerOn(server);
   const [early, late] = [await newPhoto(phone), await newPhoto(phone)];
   const id = await newEntry(phone, dogId, 'Text sent', { photos: [early] });
   must(await syncNow(phone, 'records'));
@@ -236,7 +224,7 @@ test('what a lost phone never sent reaches the server through its backup', async
 });
 
 test('a private entry about a dog of a household that was left since comes back under a copy', async () => {
-  const { phone, install } = await owner();
+  const { phone, install } = await ownerOn(server);
   const keeper = await phoneOf(server);
   const dogId = await newDog(keeper, 'Choco');
   await joinHousehold(keeper, phone);
@@ -263,7 +251,7 @@ test('a private entry about a dog of a household that was left since comes back 
 });
 
 test('offline, full, off and deleted are each told from backed up, and each recovers', async () => {
-  const { phone, dogId, folder, install } = await owner();
+  const { phone, dogId, folder, install } = await ownerOn(server);
   const photo = await newPhoto(phone);
   const after = async (settings) => {
     await backUp(phone, Object.assign(phone.cloud, settings));

@@ -129,9 +129,10 @@ test('one process on SQLite loses nothing through kills', async () => {
 
 test('codes, limits, sign-outs and live updates hold across processes, and a backup moves between setups', async () => {
   const { smtp, settings } = await startShared();
+  const data = scratchFolder();
   const single = await startCluster(
     1,
-    { DOGLIFE_DATA_DIR: scratchFolder(), DOGLIFE_SECRET: settings.DOGLIFE_SECRET },
+    { DOGLIFE_DATA_DIR: data, DOGLIFE_SECRET: settings.DOGLIFE_SECRET },
     smtp,
   );
   const [phone, gone] = [await phoneOf(single), await phoneOf(single)];
@@ -143,9 +144,9 @@ test('codes, limits, sign-outs and live updates hold across processes, and a bac
 
   const cluster = await startCluster(3, settings, smtp);
   const { remote, processes } = cluster;
-  expect(processes[0].doglife('restore', first)).toContain(
-    'verified 2 accounts, 2 records and 1 photos',
-  );
+  expect(
+    processes[0].doglife('restore', first, '--privacy-log', join(data, 'privacy-log')),
+  ).toContain('verified 2 accounts, 2 records and 1 photos');
   const moved = await phoneOf(cluster, phone.email);
   await syncInOrder(moved);
   must(await moved.api.downloadPhoto(photo.id, 'full'));
@@ -188,7 +189,7 @@ test('codes, limits, sign-outs and live updates hold across processes, and a bac
   await syncInOrder(moved, fresh);
   expect(await textsOf(fresh)).toEqual(['After the backup', 'On one machine', 'On several']);
 
-  single.processes[0].doglife('restore', second, '--replace');
+  single.processes[0].doglife('restore', second, '--replace', '--no-privacy-log');
   const back = await phoneOf(single, phone.email);
   await syncInOrder(back);
   expect(await textsOf(back)).toEqual(['On one machine', 'On several']);

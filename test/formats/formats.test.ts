@@ -62,7 +62,7 @@ describe.each(readdirSync(SAMPLES))('what %s stored', (name) => {
 
   test("the server's backup and the iCloud backup restore", async () => {
     const { folder, server } = await open();
-    must(await restore(server.services, join(folder, 'server-backup')));
+    must(await restore(server.services, join(folder, 'server-backup'), { privacyLog: false }));
     const phone = await phoneOf(server, EMAIL);
     must(await restoreBackup(phone, cloudOn(join(folder, 'icloud'))));
     await expectWhole(phone);

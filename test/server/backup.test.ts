@@ -3,10 +3,10 @@ import { join } from 'node:path';
 import { deleteAccount } from '@doglife/domain/api/account';
 import { signOut } from '@doglife/domain/api/auth';
 import { deleteContribution, listPosts } from '@doglife/domain/api/community';
-import { blockOwner, listBlocks } from '@doglife/domain/api/friends';
-import { removeMember } from '@doglife/domain/api/households';
+import { blockOwner, listBlocks, unblockOwner } from '@doglife/domain/api/friends';
+import { acceptInvitation, createInvitation, removeMember } from '@doglife/domain/api/households';
 import { decideCase, reportContent } from '@doglife/domain/api/moderation';
-import { reportPresence } from '@doglife/domain/api/neighbours';
+import { getDogCard, listDogEntries, reportPresence } from '@doglife/domain/api/neighbours';
 import { sync } from '@doglife/domain/api/sync';
 import { listHouseholds } from '@doglife/journal/account';
 import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
@@ -26,6 +26,9 @@ import {
   textsOf,
 } from '../support/journals';
 import { startServer } from '../support/server';
+import { setSuspended } from '../../apps/server/src/accounts/standing';
+import { change, syncAs } from '../support/requests';
+import { act, befriend, setVisibility, withPhoto } from '../support/social';
 
 let server;
 beforeEach(async () => void (server = await startServer()));
@@ -49,12 +52,87 @@ test('after a restore the phones bring back what the backup lacked', async () =>
   await syncInOrder(phone);
 
   expect((await restore(server.services, folder)).problem).toContain('--replace');
+  rmSync(join(server.dataDir, 'photos'), { recursive: true });
   must(await putBack(folder));
   expect(filesIn(join(server.dataDir, 'photos'))).toHaveLength(3);
   const fresh = await phoneOf(server, phone.email);
   await syncInOrder(phone, fresh);
   expect(await textsOf(fresh)).toEqual(['After', 'Before']);
   for (const { id } of photos) must(await fresh.api.downloadPhoto(id, 'full'));
+});
+
+test('a photo newer than the backup waits for its record, unseen, and goes if none comes', async () => {
+  const [phone, [silent]] = [await phoneOf(server), await members(server, 1)];
+  const [dogId, photo, tablet] = [
+    await newDog(phone),
+    await newPhoto(phone),
+    await phoneOf(server, phone.email),
+  ];
+  const folder = await backedUp();
+  await newEntry(phone, dogId, 'After', { photos: [photo] });
+  await withPhoto(silent, (photo) => silent.entry({ photos: [photo] }));
+  await syncInOrder(phone, tablet);
+
+  must(await putBack(folder));
+  expect((await tablet.api.downloadPhoto(photo.id, 'full')).ok).toBe(false);
+  await syncInOrder(tablet);
+  server.clock.aheadMs = 181 * 86_400_000;
+  await server.chores.run();
+  must(await tablet.api.downloadPhoto(photo.id, 'full'));
+  expect(filesIn(join(server.dataDir, 'photos'))).toHaveLength(3);
+});
+
+test('a restore shows nothing again that was closed since, even if its phone never returns', async () => {
+  const [owner, friend, shy] = await members(server, 3);
+  const [deleted, narrowed, open] = ['Deleted', 'Narrowed', 'Open'].map((text) =>
+    owner.entry({ text, visibility: 'public' }),
+  );
+  await syncAs(owner, [deleted, narrowed, open]);
+  await befriend(owner, friend);
+  const folder = await backedUp();
+  await syncAs(owner, [change(deleted, { op: 'delete' })]);
+  await setVisibility(owner, narrowed, 'friends', 'public');
+  await setVisibility(shy, shy.dog, 'private', 'public');
+  must(await act(owner, 'remove', friend));
+
+  must(await putBack(folder));
+  expect((await friend.ask(listDogEntries, { id: owner.dog.recordId })).entries).toMatchObject([
+    { text: 'Open' },
+  ]);
+  expect((await friend.api.call(getDogCard, { id: shy.dog.recordId })).ok).toBe(false);
+});
+
+test('a restore leaves a lifted block or suspension lifted, and a used invitation used', async () => {
+  const [keeper, guest, other] = await members(server, 3);
+  const invitation = await keeper.ask(createInvitation, { id: keeper.account.householdId });
+  const folder = await backedUp();
+  await guest.ask(acceptInvitation, invitation);
+  await keeper.ask(blockOwner, { dogId: other.dog.recordId });
+  await keeper.ask(unblockOwner, (await keeper.ask(listBlocks)).blocks[0]);
+  for (const isSuspended of [true, false])
+    await setSuspended(server.services, guest.account.id, isSuspended);
+
+  must(await putBack(folder));
+  expect((await keeper.ask(listBlocks)).blocks).toEqual([]);
+  expect((await other.api.call(acceptInvitation, invitation)).problem.code).toBe('no-invitation');
+  expect((await server.signIn(guest.account.email)).account.id).toBe(guest.account.id);
+});
+
+test("on a new machine, a restore asks for the old one's privacy log", async () => {
+  const [gone] = await members(server, 1);
+  const folder = await backedUp();
+  await gone.ask(deleteAccount, { successors: {} });
+  const next = await startServer();
+  onTestFinished(next.close);
+  for (const privacyLog of [undefined, scratchFolder()])
+    expect((await restore(next.services, folder, { privacyLog })).problem).toContain(
+      '--privacy-log',
+    );
+  const lines = must(
+    await restore(next.services, folder, { privacyLog: join(server.dataDir, 'privacy-log') }),
+  );
+  expect(lines.at(-1)).toContain('another secret');
+  expect((await next.dump()).users).toEqual([]);
 });
 
 test("a restore undoes nobody's deletion, removal, block, hide, opt-out or sign-out", async () => {
@@ -87,7 +165,7 @@ test("a restore undoes nobody's deletion, removal, block, hide, opt-out or sign-
   must(
     await keeper.api.call(removeMember, { id: keeper.account.householdId, userId: partner.userId }),
   );
-  expect(must(await putBack(folder))[1]).toContain('Replayed 7 ');
+  expect(must(await putBack(folder))[1]).toContain('Replayed 8 ');
 
   expect(JSON.stringify(await server.dump())).not.toContain(gone.account.id);
   expect((await gone.api.call(listPosts, {})).problem.code).toBe('account-deleted');
@@ -127,7 +205,7 @@ test('a damaged or unfinished backup is named, and changes nothing', async () =>
       filesIn(folder).find((path) => path.endsWith(name)),
       damage === rmSync ? {} : 'x',
     );
-    expect((await restore(empty.services, folder)).problem).toContain(name);
+    expect((await restore(empty.services, folder, { privacyLog: false })).problem).toContain(name);
     expect(await empty.dump()).toEqual(before);
   }
 });

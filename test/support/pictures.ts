@@ -28,3 +28,11 @@ export async function preparedPhoto() {
   const bytes = await picture({ width: 8, height: 6 }).jpeg().toBuffer();
   return { width: 8, height: 6, files: { small: bytes, medium: bytes, full: bytes } };
 }
+
+/** With the grain that makes a real photo slow to code and large to store. */
+export const noisyPhoto = (width, height) =>
+  sharp({
+    create: { width, height, channels: 3, noise: { type: 'gaussian', mean: 128, sigma: 12 } },
+  })
+    .jpeg({ quality: 85 })
+    .toBuffer();

@@ -7,7 +7,7 @@ import { createInterface } from 'node:readline';
 import { startPushService } from './push-service';
 
 /** The built server as its own process, on a free loopback port, with its terminal read. */
-export async function startServerProcess(root = '.', settings = {}) {
+export async function startServerProcess(root = '.', settings = {}, log = 'keep-log') {
   const dataDir = settings.DOGLIFE_DATA_DIR ?? mkdtempSync(join(tmpdir(), 'doglife-'));
   const pushService = await startPushService();
   const env = {
@@ -40,11 +40,16 @@ export async function startServerProcess(root = '.', settings = {}) {
     }
   }
 
+  const url = await nextLine('Dog Life is running at ');
+  if (log === 'discard-log') {
+    terminal.close();
+    child.stdout.resume();
+  }
   return {
     pushService,
     printed,
     dataDir,
-    url: await nextLine('Dog Life is running at '),
+    url,
     doglife: (...words) =>
       execFileSync(process.execPath, [join(root, 'dist/doglife.js'), ...words], {
         env,

@@ -15,24 +15,25 @@ import { startPushService } from './push-service';
 export const pushService = await startPushService();
 process.env.EXPO_BASE_URL = pushService.url;
 
-const POSTGRES_URL = process.env.DOGLIFE_TEST_DATABASE_URL;
-
-async function onPostgres(statement) {
-  const client = new pg.Client(POSTGRES_URL);
+async function onPostgres(url, statement) {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
 /** The real server on a free loopback port, with a database of its own and a clock to move. */
-export async function startServer(settings = {}) {
+export async function startServer(
+  settings = {},
+  postgresUrl = process.env.DOGLIFE_TEST_DATABASE_URL,
+) {
   const dataDir = mkdtempSync(join(tmpdir(), 'doglife-'));
   const database = `test_${randomUUID().replaceAll('-', '')}`;
-  if (POSTGRES_URL) await onPostgres(`CREATE DATABASE ${database}`);
+  if (postgresUrl) await onPostgres(postgresUrl, `CREATE DATABASE ${database}`);
   const config = readConfig({
     PORT: '0',
     DOGLIFE_TILE_URL: 'off',
     DOGLIFE_DATA_DIR: dataDir,
-    DATABASE_URL: POSTGRES_URL && new URL(database, POSTGRES_URL).href,
+    DATABASE_URL: postgresUrl && new URL(database, postgresUrl).href,
     ...settings,
   });
   const clock = { aheadMs: 0 };
@@ -76,7 +77,7 @@ export async function startServer(settings = {}) {
 
     async close() {
       await running.close();
-      if (POSTGRES_URL) await onPostgres(`DROP DATABASE ${database} WITH (FORCE)`);
+      if (postgresUrl) await onPostgres(postgresUrl, `DROP DATABASE ${database} WITH (FORCE)`);
       rmSync(dataDir, { recursive: true });
     },
   };

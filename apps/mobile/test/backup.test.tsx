@@ -57,7 +57,7 @@ test('acceptance 11: after a reinstall, Restore brings back dogs, a private entr
   for (const [settings, words] of [
     [{ isOn: true, isOnline: false }, /files are waiting to upload/],
     [{ isOnline: true, freeBytes: 0 }, /iCloud or this phone is full/],
-    [{ freeBytes: Infinity }, /^Backed up: Today/],
+    [{ freeBytes: Infinity }, /^Backed up: Today, [^.]+\.$/],
   ]) {
     Object.assign(phone.cloud, settings);
     await app.tap('Back up now');

@@ -20,6 +20,9 @@ test('a reminder is planned as notifications, follows Done and its switch, and p
     );
   await planned(new Date(2031, 0, 31, 9), new Date(2031, 1, 28, 9));
   expect(phone.notificationAccess.granted).toBe(true);
+  expect(
+    await phone.run.notificationHandler.handleNotification({ request: { content: { data: {} } } }),
+  ).toMatchObject({ shouldShowBanner: true });
   await app.tap('Done');
   await planned(new Date(2031, 1, 28, 9), new Date(2031, 2, 31, 9));
   await app.tap('Back');
@@ -46,7 +49,8 @@ test('a reminder is planned as notifications, follows Done and its switch, and p
   await app.tap('Choose photos');
   for (const words of ['December 31, 2019', 'When were these taken?', /^1 photo was here already/])
     await app.see(words);
-  expect(readdirSync(join(phone.folder, 'cache')), "the picker's originals are gone").toEqual([]);
+  // The picker's originals are gone.
+  expect(readdirSync(join(phone.folder, 'cache'))).toEqual([]);
   await app.tap('Leave out 1');
   await app.seeNo('December 31, 2019');
 });

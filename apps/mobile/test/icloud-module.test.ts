@@ -24,6 +24,9 @@ test('the generated iOS project has the entitlements, hides the container, and l
     expect(read('DogLife/DogLife.entitlements')).toContain(
       `${key}</key><array><string>${value}</string>`,
     );
+  expect(read('DogLife/DogLife.entitlements')).toContain(
+    'container-environment</key><string>Production',
+  );
   expect(read('DogLife/Info.plist')).not.toContain('NSUbiquitousContainers');
   expect(read('Podfile')).toContain('use_expo_modules!');
   const { modules } = JSON.parse(

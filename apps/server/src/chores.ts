@@ -8,6 +8,7 @@ import { flushDecisions } from './backup/privacy-log';
 import { eraseOldInvitations } from './households/invitations';
 import { eraseOldLimits } from './http/rate-limit';
 import { sweepPhotoFiles } from './photos/files';
+import { releaseHeldPhotos } from './backup/held-photos';
 
 const SWEEP_MS = 600_000;
 const AFTER_FAILURE_MS = 60_000;
@@ -20,6 +21,7 @@ const SWEEPS = [
   eraseOldInvitations,
   flushDecisions,
   finishErasures,
+  releaseHeldPhotos,
   sweepPhotoFiles,
 ];
 

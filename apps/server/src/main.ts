@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { fail, ok, type Result } from '@doglife/domain/result';
 import { program } from 'commander';
@@ -5,9 +7,9 @@ import { setSuspended } from './accounts/standing';
 import { type Config, readConfig } from './config';
 import { importPlaces } from './places/import';
 import { serve } from './serve';
-import { closeServices, openServices, type Services } from './services';
+import { closeServices, openServices, type Services, SQLITE_FILE } from './services';
 import { backUp } from './backup/back-up';
-import { restore } from './backup/restore';
+import { restore, type RestoreOptions } from './backup/restore';
 
 const surroundings = { now: Date.now, print: console.log };
 
@@ -73,14 +75,31 @@ program
 program
   .command('backup <folder>')
   .description('copy the database and the photos into a new folder, also while serving')
-  .action((folder: string) => onData((services) => backUp(services, folder)));
+  .action((folder: string) => {
+    const { DATABASE_URL, DOGLIFE_DATA_DIR } = settings();
+    const file = resolve(DOGLIFE_DATA_DIR, SQLITE_FILE);
+    // Opening it would make an empty one, and the backup of that would look like a success.
+    if (!DATABASE_URL && !existsSync(file))
+      program.error(
+        `DOGLIFE_DATA_DIR: There is no ${file}. Use the settings that the server runs with.`,
+      );
+    return onData((services) => backUp(services, folder));
+  });
 program
   .command('restore <folder>')
   .description(
     'verify a backup and put it into the database and photo store that the settings name',
   )
   .option('--replace', 'replace the accounts that are there; stop the server first')
-  .action((folder: string, options: { replace?: boolean }) =>
+  .option(
+    '--privacy-log <folder>',
+    "on a new machine: a copy of the old server's privacy-log folder",
+  )
+  .option(
+    '--no-privacy-log',
+    'do without it; what was deleted or blocked since the backup comes back',
+  )
+  .action((folder: string, options: RestoreOptions) =>
     onData((services) => restore(services, folder, options)),
   );
 

@@ -14,6 +14,8 @@ import { createMailer, type Mailer } from './mail/mailer';
 import { addStarterPlaces } from './places/load';
 import { openWakeups, type Wakeups } from './wakeups';
 
+export const SQLITE_FILE = 'doglife.sqlite';
+
 export interface Services {
   config: Config;
   db: Db;
@@ -68,7 +70,7 @@ export async function openServices(
   const db = DATABASE_URL
     ? openPostgres(DATABASE_URL, ({ name }) => log.warn({ name }, 'database connection lost'))
     : await opening('DOGLIFE_DATA_DIR', 'Its doglife.sqlite must be ours, and writable.', () =>
-        openSqlite(join(folder, 'doglife.sqlite')),
+        openSqlite(join(folder, SQLITE_FILE)),
       );
   await migrate(db);
   await addStarterPlaces(db, now());

@@ -10,6 +10,8 @@ export const storedAccount = storedValue<Account>('account');
 export const storedHouseholds = storedValue<Household[]>('households');
 export const unsentNickname = storedValue<string>('unsent-nickname');
 
+/** The server has said so. This device may hold the only copy, and uploads it nowhere. */
+export const storedAccountDeleted = storedValue<true>('account-deleted');
 export const unsentLeave = storedValue<true>('unsent-leave');
 
 export async function readAccount(db: Reader): Promise<Account> {
@@ -41,4 +43,13 @@ export async function setNickname(
     tx.changed(storedAccount.topic, 'outbox');
   });
   return ok(parsed.output);
+}
+
+/** Those that a new dog can go to, the one with the most members first. */
+export async function listKeptHouseholds(db: Reader): Promise<Household[]> {
+  const { id, householdId } = await readAccount(db);
+  const rank = (each: Household) => each.members.length * 2 + +(each.id === householdId);
+  return (await listHouseholds(db))
+    .filter(({ keeperId }) => keeperId === id)
+    .sort((a, b) => rank(b) - rank(a));
 }

@@ -1,3 +1,4 @@
+import { storedAccountDeleted } from './account';
 import type { Reader } from './store/database';
 
 /** What the server does not have, and erasing this device would take. */
@@ -5,7 +6,14 @@ export async function countOnlyHere(db: Reader) {
   const counts = await db.get<Record<'privateEntries' | 'routes' | 'unsent', number>>(
     `SELECT (SELECT count(*) FROM private_records WHERE fields NOT NULL) AS privateEntries,
        (SELECT count(*) FROM tracks) AS routes,
-       (SELECT count(DISTINCT record_id) FROM outbox) + (SELECT count(*) FROM uploads) + (SELECT count(*) FROM drafts) AS unsent`,
+       (SELECT count(DISTINCT record_id) FROM outbox) + (SELECT count(*) FROM uploads) + (SELECT count(*) FROM drafts)
+         + (SELECT count(*) FROM staged_photos) AS unsent`,
   );
-  return counts ?? { privateEntries: 0, routes: 0, unsent: 0 };
+  return {
+    privateEntries: 0,
+    routes: 0,
+    unsent: 0,
+    ...counts,
+    isEverything: !!(await storedAccountDeleted.read(db)),
+  };
 }

@@ -4,8 +4,21 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+const OUTGOING = 'export';
+/** Where the picker puts its copies. */
+const INCOMING = 'DocumentPicker';
+
+/** A folder of the cache, with nothing left in it. */
+function emptied(name: string): Directory {
+  const folder = new Directory(Paths.cache, name);
+  if (folder.exists) folder.delete();
+  folder.create();
+  return folder;
+}
+
 /** Any file may be chosen: phones know no type for GPX, and would grey it out. */
 export async function pickDocument(): Promise<(LargeFile & { text(): Promise<string> }) | null> {
+  emptied(INCOMING);
   const [asset] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
   if (!asset) return null;
   const file = new File(asset.uri);
@@ -21,30 +34,26 @@ export async function pickDocument(): Promise<(LargeFile & { text(): Promise<str
 }
 
 /** A file that is written a piece at a time and then shared. It replaces the last of its kind. */
-export async function createLargeDocument(name: string, mimeType: string) {
-  await eraseLargeDocuments();
-  const folder = new Directory(Paths.cache, 'export');
-  folder.create();
-  const file = new File(folder, name);
+export function createLargeDocument(name: string, mimeType: string) {
+  const file = new File(emptied(OUTGOING), name);
   file.create();
   const handle = file.open(FileMode.WriteOnly);
-  return {
+  return Promise.resolve({
     append: (bytes: Uint8Array) => Promise.resolve(handle.writeBytes(bytes)),
     close: () => Promise.resolve(handle.close()),
     share: () => shareAsync(file.uri, { mimeType }),
     discard: () => Promise.resolve(file.delete()),
-  };
+  });
 }
 
-/** An export holds the whole journal, so erasing the journal takes it too. */
-export function eraseLargeDocuments(): Promise<void> {
-  const folder = new Directory(Paths.cache, 'export');
-  return Promise.resolve(folder.exists ? folder.delete() : undefined);
+/** An export holds the whole journal, and a route leads to the door, so an erasure takes them too. */
+export function eraseDocuments(): Promise<void> {
+  return Promise.resolve([OUTGOING, INCOMING].forEach(emptied));
 }
 
 /** Opens the share sheet, from which the file can be saved or sent. */
 export async function shareDocument(name: string, mimeType: string, text: string): Promise<void> {
-  const file = new File(Paths.cache, name);
+  const file = new File(emptied(OUTGOING), name);
   file.write(text);
   await shareAsync(file.uri, { mimeType });
 }

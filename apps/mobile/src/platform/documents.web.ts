@@ -28,11 +28,11 @@ export const createLargeDocument: typeof Phone.createLargeDocument = async (name
     append: (bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>),
     close: () => stream.close(),
     share: async () => download(name, new Blob([await file.getFile()], { type })),
-    discard: eraseLargeDocuments,
+    discard: eraseDocuments,
   };
 };
 
-export const eraseLargeDocuments: typeof Phone.eraseLargeDocuments = async () => {
+export const eraseDocuments: typeof Phone.eraseDocuments = async () => {
   await (await navigator.storage.getDirectory()).removeEntry('export').catch(() => undefined);
 };
 

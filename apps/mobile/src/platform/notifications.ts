@@ -3,6 +3,19 @@ import * as Notifications from 'expo-notifications';
 
 export const hasNotifications = true as boolean;
 
+// With no handler, nothing is shown while the app is in front.
+Notifications.setNotificationHandler({
+  handleNotification: ({ request }) => {
+    const isShown = !request.content.data?.onlyInBackground;
+    return Promise.resolve({
+      shouldShowBanner: isShown,
+      shouldShowList: isShown,
+      shouldPlaySound: isShown,
+      shouldSetBadge: false,
+    });
+  },
+});
+
 /** Android shows its permission dialog only once a channel exists. */
 const ensureChannel = () =>
   Notifications.setNotificationChannelAsync('default', {
@@ -24,7 +37,10 @@ export async function allowQuietNotifications(): Promise<void> {
 
 /** Shows only while the app is in the background. */
 export async function notifyNow(content: { title: string; body: string }): Promise<void> {
-  await Notifications.scheduleNotificationAsync({ content, trigger: null });
+  await Notifications.scheduleNotificationAsync({
+    content: { ...content, data: { onlyInBackground: true } },
+    trigger: null,
+  });
 }
 
 /** Null without permission, or in a build with no Expo project. With `ask`, it asks in full. */

@@ -10,7 +10,7 @@ import { openPhotoFolder, type PhotoFolder } from '@/platform/files';
 import { server } from '@/platform/server';
 import { tokenStore } from '@/platform/tokens';
 import { useSession } from './session';
-import { eraseLargeDocuments } from '@/platform/documents';
+import { eraseDocuments } from '@/platform/documents';
 import { shrink } from '@/platform/photos';
 import { sha256 as hashBytes } from '@/platform/sha256';
 import { eraseSqlite } from '@/platform/sqlite';
@@ -41,7 +41,7 @@ export async function eraseAccountHere(account: Account): Promise<void> {
   const { journal, photos } = await openAccount(account);
   await journal.close();
   await photos.erase();
-  await eraseLargeDocuments();
+  await eraseDocuments();
   opened.delete(account.id);
   await eraseSqlite(storageName(account.id));
 }

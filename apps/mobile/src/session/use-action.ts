@@ -1,6 +1,7 @@
 import type { Result } from '@doglife/domain/result';
 import { useRef, useState } from 'react';
 import { type ShownProblem, useProblemText } from '@/i18n/problems';
+import { isOutOfSpace } from '@doglife/journal/store/out-of-space';
 
 /** Runs one action at a time, and keeps the reason for its failure in the user's words. */
 export function useAction() {
@@ -18,7 +19,7 @@ export function useAction() {
     setBusy(true);
     setProblem(null);
     const result = await action().catch((error: unknown) => {
-      const isFull = /full|quota|no space/i.test(String(error));
+      const isFull = isOutOfSpace(error);
       if (!isFull) console.error(error);
       return { ok: false, problem: { code: isFull ? 'disk-full' : 'unexpected' } } as const;
     });

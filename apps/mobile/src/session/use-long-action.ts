@@ -1,11 +1,12 @@
 import type { Result } from '@doglife/domain/result';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useId, useRef, useState } from 'react';
 import type { ShownProblem } from '@/i18n/problems';
 import { useAction } from './use-action';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 /** An action that reports its progress. It stops when asked to, or when its screen is left. */
 export function useLongAction<Progress>() {
-  const action = useAction();
+  const [action, tag] = [useAction(), useId()];
   const [progress, setProgress] = useState<Progress | null>(null);
   const [result, setResult] = useState<Progress | null>(null);
   const controller = useRef<AbortController>(null);
@@ -26,7 +27,11 @@ export function useLongAction<Progress>() {
           const { signal } = (controller.current = new AbortController());
           setProgress(null);
           setResult(null);
-          return work({ signal, onProgress: setProgress });
+          // A phone that locks itself suspends the app. A browser may refuse, which does no harm.
+          const awake = activateKeepAwakeAsync(tag).catch(() => undefined);
+          return work({ signal, onProgress: setProgress }).finally(
+            () => void awake.then(() => deactivateKeepAwake(tag)).catch(() => undefined),
+          );
         },
         (value) => setResult(value ?? null),
       );

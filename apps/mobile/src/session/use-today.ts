@@ -7,7 +7,7 @@ export function useToday(): string {
   const [date, setDate] = useState(today);
   useEffect(() => {
     const update = () => setDate(today());
-    const timer = setTimeout(update, new Date().setHours(24, 0, 1) - Date.now());
+    const timer = setTimeout(update, new Date(Date.now()).setHours(24, 0, 1) - Date.now());
     const appState = AppState.addEventListener('change', update);
     return () => {
       clearTimeout(timer);

@@ -39,6 +39,7 @@ export const notifications = {
   PermissionStatus,
   AndroidImportance: { DEFAULT: 5 },
   IosAuthorizationStatus: { AUTHORIZED: 2, PROVISIONAL: 3 },
+  setNotificationHandler: (handler) => void (phone.run.notificationHandler = handler),
   setNotificationChannelAsync: async () => null,
   getPermissionsAsync: async () => phone.notificationAccess,
   /** A provisional permission does not report "granted". */

@@ -1,4 +1,4 @@
-import { logDecision } from '../backup/privacy-log';
+import { deciding } from '../backup/privacy-log';
 import { eraseContributions } from '../community/remove';
 import { inParts } from '../db/db';
 import { forgetDeletedRows } from '../db/dialect';
@@ -38,7 +38,8 @@ export async function closeAccount(
 /** The first transaction ends the account. Every later step is safe to repeat. */
 export async function eraseAccount(services: Services, userId: string): Promise<void> {
   const { db, wakeups, now } = services;
-  const signIns = await db.transaction().execute(async (tx) => {
+  const signIns = await deciding(services, async (tx, decide) => {
+    decide({ type: 'account-deleted', userId });
     await tx
       .deleteFrom('sign_in_codes')
       .where('email', 'in', tx.selectFrom('users').select('email').where('id', '=', userId))
@@ -116,7 +117,6 @@ export async function eraseAccount(services: Services, userId: string): Promise<
       .execute();
     await tx.deleteFrom('users').where('id', '=', userId).execute();
   });
-  await logDecision(services, { type: 'account-deleted', userId });
   await db.deleteFrom('erasures').where('user_id', '=', userId).execute();
   await sweepPhotoFiles(services);
   await forgetDeletedRows(db);

@@ -5,7 +5,7 @@ import { accountOf } from '../accounts/accounts';
 import type { Db } from '../db/db';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
-import { logDecision } from '../backup/privacy-log';
+import { deciding } from '../backup/privacy-log';
 import { prepared } from '../db/prepared';
 
 export interface Viewer extends Account {
@@ -80,13 +80,15 @@ export async function endSignIn(services: Services, tokens: Partial<Tokens>): Pr
 }
 
 export async function dropSignIn(services: Services, signInId: string): Promise<void> {
-  const dropped = await services.db
-    .deleteFrom('sign_ins')
-    .where('id', '=', signInId)
-    .returning('id')
-    .executeTakeFirst();
+  await deciding(services, async (tx, decide) => {
+    const dropped = await tx
+      .deleteFrom('sign_ins')
+      .where('id', '=', signInId)
+      .returning('id')
+      .executeTakeFirst();
+    if (dropped) decide({ type: 'signed-out', signInId });
+  });
   services.wakeups.emit(signInId);
-  if (dropped) await logDecision(services, { type: 'signed-out', signInId });
 }
 
 const userOfSignIn = prepared((db, { signInId }: { signInId: string }) =>

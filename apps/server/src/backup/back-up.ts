@@ -19,30 +19,34 @@ import {
   sha256Of,
   tablePath,
 } from './format';
-import { PRIVACY_LOG } from './privacy-log';
+import { deciding, PRIVACY_LOG } from './privacy-log';
 
-/** Where someone was, and what lasts an hour, is not worth keeping for as long as a backup is. */
+/** Where someone was is not to be kept for as long as a backup is, and a used code must stay used. */
 const LEFT_OUT: (keyof Tables)[] = [
   'presence',
   'searched_cells',
   'sign_in_codes',
+  'invitations',
   'rate_limits',
   'push_queue',
 ];
 
 /** Copies the database as of one moment, and then its photos. The server may be serving meanwhile. */
 export async function backUp(
-  { db, files, now }: Services,
+  services: Services,
   folder: string,
 ): Promise<Result<string[], string>> {
   if (existsSync(folder) && readdirSync(folder).length > 0)
     return fail(`${folder} is not empty. Name a new folder for each backup.`);
   mkdirSync(folder, { recursive: true, mode: 0o700 });
+  const { db, files, signer, now } = services;
   const target = folderStore(folder);
+  await deciding(services, (_, decide) => decide({ type: 'backed-up' }));
   const manifest: Manifest = {
     format: 'doglife-server-backup',
     version: BACKUP_VERSION,
     createdAt: new Date(now()).toISOString(),
+    secretCheck: signer.sign(MANIFEST),
     tables: {},
     decisions: await files.list(PRIVACY_LOG),
   };

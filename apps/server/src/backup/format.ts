@@ -14,6 +14,8 @@ export const Manifest = v.object({
   format: v.literal('doglife-server-backup'),
   version: v.number(),
   createdAt: v.string(),
+  /** A signature, which tells whether a server has the secret that the sign-ins were made with. */
+  secretCheck: v.string(),
   tables: v.record(
     v.pipe(v.string(), v.regex(/^\w+$/)),
     v.object({ rows: v.number(), sha256: v.string() }),

@@ -4,13 +4,16 @@ import { dropSignIn } from '../auth/sign-ins';
 import { removeContribution } from '../community/remove';
 import type { Db } from '../db/db';
 import type { FileStore } from '../files/store';
-import { blockUser } from '../friends/block';
+import { blockUser, unblock } from '../friends/block';
 import { homesOfMembers } from '../households/households';
 import { addMember, endMembership, handOver, householdOf } from '../households/membership';
 import { hideAgain } from '../moderation/cases';
 import { leaveNeighbourhood } from '../neighbours/presence';
 import type { Services } from '../services';
 import { type Decision, PRIVACY_LOG } from './privacy-log';
+import { dropSides, readSide } from '../friends/sides';
+import { commitTo } from '../sync/commit';
+import { narrowedTo } from '../sync/narrowing';
 
 /** Queues the logged decisions that a backup does not hold, in the transaction that restores it. */
 export async function noteUndoneDecisions(
@@ -38,7 +41,8 @@ export async function replayDecisions(services: Services): Promise<number> {
     await decideAgain({ ...services, isReplaying: true }, JSON.parse(decision) as Decision);
     await db.deleteFrom('undone_decisions').where('name', '=', name).execute();
   }
-  return undone.length;
+  return undone.filter(({ decision }) => (JSON.parse(decision) as Decision).type !== 'backed-up')
+    .length;
 }
 
 async function decideAgain(services: Services, decision: Decision): Promise<unknown> {
@@ -51,7 +55,8 @@ async function decideAgain(services: Services, decision: Decision): Promise<unkn
     case 'account-deleted':
       return eraseAccount(services, decision.userId);
     case 'suspended':
-      return setSuspended(services, decision.userId, true);
+    case 'unsuspended':
+      return setSuspended(services, decision.userId, decision.type === 'suspended');
     case 'left-neighbourhood':
       return leaveNeighbourhood(services, decision.userId);
     case 'signed-out':
@@ -64,6 +69,22 @@ async function decideAgain(services: Services, decision: Decision): Promise<unkn
           named: 'owner',
         })
       );
+    case 'unblocked':
+      return unblock(services, decision.userId, 'blocked_id', decision.blockedId);
+    case 'unfriended': {
+      const { dogId, otherDogId } = decision;
+      const sides = [await readSide(db, dogId, otherDogId), await readSide(db, otherDogId, dogId)];
+      const householdIds = sides.flatMap((side) => side?.household_id ?? []);
+      return commitTo(services, '', householdIds, (commit) => dropSides(commit, sides));
+    }
+    case 'narrowed':
+      return commitTo(services, '', [decision.householdId], async (commit) => {
+        await commit.load(Object.keys(decision.visibilities));
+        for (const [id, visibility] of Object.entries(decision.visibilities)) {
+          const row = commit.get(id);
+          if (row?.householdId === decision.householdId) commit.put(narrowedTo(row, visibility));
+        }
+      });
     case 'hidden':
       return hideAgain(services, decision.target);
     case 'contribution-deleted':

@@ -18,50 +18,76 @@ import {
   sha256Of,
   tablePath,
 } from './format';
-import { flushDecisions } from './privacy-log';
+import { flushDecisions, PRIVACY_LOG } from './privacy-log';
 import { noteUndoneDecisions, replayDecisions } from './replay';
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { holdPhotos } from './held-photos';
+
+const NO_LOG = `The privacy log of the server that made this backup is not here, and without it an account deleted since would come back.
+Pass --privacy-log with a copy of that server's ${PRIVACY_LOG} folder. If it is lost, or the server has not run since, pass --no-privacy-log.`;
+const OTHER_SECRET =
+  'This server has another secret, so everyone must sign in again. To avoid that, set DOGLIFE_SECRET to the old one.';
+
+export interface RestoreOptions {
+  replace?: boolean;
+  /** A copy of the old server's log, or false to do without. */
+  privacyLog?: string | false;
+}
 
 /** Checks every hash first, then replaces the database in one transaction. */
 export async function restore(
   services: Services,
   folder: string,
-  { replace = false } = {},
+  { replace, privacyLog }: RestoreOptions = {},
 ): Promise<Result<string[], string>> {
-  const { db, files, now } = services;
+  const { db, files, signer } = services;
   const manifest = await readManifest(folder);
   if (!manifest.ok) return manifest;
   if (!replace && (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()))
     return fail(
       'This server has accounts. Stop it, and pass --replace to put the backup in their place.',
     );
+  if (privacyLog) await copyLog(files, privacyLog);
+  const logged = new Set(await files.list(PRIVACY_LOG));
+  if (privacyLog !== false && !manifest.value.decisions.slice(-1).every((name) => logged.has(name)))
+    return fail(NO_LOG);
   const photoNames = await copyPhotos(services, folder);
   if (!photoNames.ok) return photoNames;
 
   await flushDecisions(services);
   await db.transaction().execute(async (tx) => {
-    const keys = await tx
-      .selectFrom('photos')
-      .select('storage_key')
-      .union(tx.selectFrom('discarded_photos').select('storage_key'))
-      .execute();
+    const photos = await tx.selectFrom('photos').selectAll().execute();
+    const discarded = await tx.selectFrom('discarded_photos').select('storage_key').execute();
     for (const table of [...TABLE_NAMES].reverse()) await tx.deleteFrom(table).execute();
     for (const table of TABLE_NAMES) {
       const expected = manifest.value.tables[table]?.rows;
       if (expected) await insertRows(tx, folder, table, expected, photoNames.value);
     }
-    const unused = keys.flatMap(({ storage_key: key }) =>
-      key && !photoNames.value.has(photoFileName(key, 'full')) ? key : [],
+    const isLacking = ({ storage_key: key }: { storage_key: string | null }) =>
+      !!key && !photoNames.value.has(photoFileName(key, 'full'));
+    await holdPhotos(tx, services, photos.filter(isLacking));
+    await discardPhotoFiles(
+      tx,
+      discarded.filter(isLacking).map((row) => row.storage_key),
+      services.now(),
     );
-    await discardPhotoFiles(tx, unused, now());
     await noteUndoneDecisions(tx, files, manifest.value.decisions);
   });
   const replayed = await replayDecisions(services);
   await sweepPhotoFiles(services);
-  const { tables, createdAt } = manifest.value;
+  const { tables, createdAt, secretCheck } = manifest.value;
   return ok([
     `Restored and verified ${tables.users?.rows} accounts, ${tables.records?.rows} records and ${photoNames.value.size / PhotoSize.options.length} photos of ${createdAt}.`,
     `Replayed ${replayed} later decisions from the privacy log.`,
+    ...(signer.matches(MANIFEST, secretCheck) ? [] : [OTHER_SECRET]),
   ]);
+}
+
+async function copyLog(files: Services['files'], folder: string) {
+  for (const name of await readdir(folder))
+    if (/^\d+-[\w-]+\.json$/.test(name))
+      await files.put(`${PRIVACY_LOG}/${name}`, await readFile(join(folder, name)));
 }
 
 async function readManifest(folder: string): Promise<Result<Manifest, string>> {

@@ -1,6 +1,6 @@
 import type { Fields } from '@doglife/domain/records/kinds';
 import { FORMER_MEMBER } from '@doglife/domain/records/rescue';
-import { logDecision } from '../backup/privacy-log';
+import { deciding } from '../backup/privacy-log';
 import type { Db } from '../db/db';
 import { notFound, type Refusal } from '../http/refusal';
 import { sweepPhotoFiles } from '../photos/files';
@@ -51,11 +51,11 @@ export async function removeContribution(
     .where('id', '=', id)
     .executeTakeFirst();
   if (row?.author_id !== userId || row.kind === 'place') return notFound();
-  const hasUnusedFiles = await db.transaction().execute(async (tx) => {
+  const hasUnusedFiles = await deciding(services, async (tx, decide) => {
     await wipe(tx, row);
+    decide({ type: 'contribution-deleted', userId, id });
     return releasePhotos(tx, id, now());
   });
-  await logDecision(services, { type: 'contribution-deleted', userId, id });
   if (hasUnusedFiles) await sweepPhotoFiles(services);
   return null;
 }

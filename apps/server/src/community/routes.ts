@@ -20,14 +20,25 @@ import { findByTitle } from './titles';
 import { lockRow, saveContribution } from './write';
 import { changeLike } from './likes';
 import { removeContribution } from './remove';
+import { cardOf, readDog } from '../neighbours/dogs';
+import { reachOf, sightOf } from '../neighbours/sight';
+import type { Services } from '../services';
 
 const EXCERPT = /^.{0,200}/su;
 
-const postOf = (row: Seen, viewer: Viewer): Post => ({
-  ...shownAs<PostFields>(row, viewer),
-  likeCount: row.like_count,
-  commentCount: row.child_count,
-});
+function postOf(row: Seen, viewer: Viewer): Post {
+  const { dogId: _, ...post } = shownAs<StoredPost>(row, viewer);
+  return { ...post, likeCount: row.like_count, commentCount: row.child_count };
+}
+
+type StoredPost = PostFields & { dogId: string | null };
+
+async function dogOf({ db, now }: Services, row: Seen, viewer: Viewer) {
+  const { dogId } = JSON.parse(row.fields) as StoredPost;
+  const dog = dogId && (await readDog(db, dogId));
+  if (!dog || dog.keeperId !== row.author_id) return null;
+  return reachOf(await sightOf(db, viewer.id), dog) ? cardOf(dog, now()) : null;
+}
 
 export const communityRoutes = [
   route(acceptRules, async ({ viewer, services: { db } }) => {
@@ -48,7 +59,8 @@ export const communityRoutes = [
       : readPage(seen.where('c.kind', '=', 'post'), 'desc', after, listed);
   }),
 
-  route(getPost, async ({ input: { id }, viewer, services: { db } }) => {
+  route(getPost, async ({ input: { id }, viewer, services }) => {
+    const { db } = services;
     const row = await readSeen(db, viewer, id, 'post');
     const like = await db
       .selectFrom('likes')
@@ -56,7 +68,9 @@ export const communityRoutes = [
       .where('post_id', '=', id)
       .where('user_id', '=', viewer.id)
       .executeTakeFirst();
-    return row ? { ...postOf(row, viewer), isLiked: !!like } : notFound();
+    return row
+      ? { ...postOf(row, viewer), isLiked: !!like, dog: await dogOf(services, row, viewer) }
+      : notFound();
   }),
 
   route(savePost, ({ input: { id, ...fields }, viewer, services }) =>

@@ -14,7 +14,7 @@ import { COMMUNITY_TABLES } from '../community/tables';
 import { MODERATION_TABLES } from '../moderation/tables';
 
 /** Runs statements in SQL that both databases read alike, all or none. */
-const migration = (...statements: string[]): Migration => ({
+const migration = (statements: string[]): Migration => ({
   async up(db) {
     const run = async (tx: typeof db) => {
       for (const statement of statements) await sql.raw(statement).execute(tx);
@@ -38,17 +38,20 @@ const FIRST = [
   ...BACKUP_TABLES,
 ];
 
-const MIGRATIONS = { '001-first': migration(...FIRST) };
+const MIGRATIONS = { '001-first': FIRST };
 
 /** Each comes after the tables that it refers to. */
-export const TABLE_NAMES = FIRST.flatMap(
-  (statement) => /^CREATE TABLE (\w+)/.exec(statement)?.[1] ?? [],
-) as (keyof Tables)[];
+export const TABLE_NAMES = Object.values(MIGRATIONS)
+  .flat()
+  .flatMap((statement) => /^CREATE TABLE (\w+)/.exec(statement)?.[1] ?? []) as (keyof Tables)[];
 
 export async function migrate(db: Db): Promise<void> {
+  const migrations = Object.entries(MIGRATIONS).map(
+    ([name, statements]) => [name, migration(statements)] as const,
+  );
   const migrator = new Migrator({
     db,
-    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+    provider: { getMigrations: () => Promise.resolve(Object.fromEntries(migrations)) },
   });
   const { error } = await migrator.migrateToLatest();
   if (error)

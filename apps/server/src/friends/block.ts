@@ -5,7 +5,7 @@ import type { Services } from '../services';
 import { commitTo } from '../sync/commit';
 import { dropSides } from './sides';
 import type { FriendTables } from './tables';
-import { logDecision } from '../backup/privacy-log';
+import { deciding } from '../backup/privacy-log';
 
 /** Blocks an owner, listed by the name that the viewer knew, and ends every friendship and request between the two owners' dogs. */
 export async function blockUser(
@@ -38,8 +38,27 @@ export async function blockUser(
         .selectAll()
         .where('household_id', 'in', ids)
         .where('other_household_id', 'in', ids)
+        // Or blocking and unblocking would lift a decline.
+        .where('state', '!=', 'declined')
         .execute(),
     );
+    commit.decide({ type: 'blocked', userId: viewer.id, blockedId: userId });
   });
-  await logDecision(services, { type: 'blocked', userId: viewer.id, blockedId: userId });
+}
+
+export function unblock(
+  services: Services,
+  userId: string,
+  by: 'id' | 'blocked_id',
+  id: string,
+): Promise<void> {
+  return deciding(services, async (tx, decide) => {
+    const lifted = await tx
+      .deleteFrom('blocks')
+      .where(by, '=', id)
+      .where('blocker_id', '=', userId)
+      .returning('blocked_id')
+      .executeTakeFirst();
+    if (lifted) decide({ type: 'unblocked', userId, blockedId: lifted.blocked_id });
+  });
 }

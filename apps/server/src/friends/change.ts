@@ -66,10 +66,8 @@ async function befriend(
   const { tx } = commit;
   if (other.keeperId === dog.keeperId)
     return new Refusal(409, 'own-dog', 'Dogs of one owner are family already.');
-  if (
-    !maySeeCard(await sightOf(tx, dog.keeperId), other, isHelloFor(services, other.id, input.hello))
-  )
-    return notFound();
+  const hasHello = isHelloFor(services, other.id, input.hello);
+  if (!maySeeCard(await sightOf(tx, dog.keeperId), other, hasHello)) return notFound();
   if (dog.visibility === 'private' || dog.isHidden)
     return new Refusal(409, 'private-dog', 'A private dog cannot make friends.');
 
@@ -79,7 +77,7 @@ async function befriend(
   ];
   if (mine?.state === 'accepted') return null;
   const isAsked = theirs?.state === 'sent';
-  if (input.action === 'accept' && !isAsked) return notFound();
+  if (!isAsked && (input.action === 'accept' || other.diedOn)) return notFound();
   if (!isAsked && theirs?.state === 'received') return null;
   const own = await tx
     .selectFrom('friendships')
@@ -95,7 +93,7 @@ async function befriend(
     );
   }
 
-  await setSide(commit, dog, other, isAsked ? 'accepted' : 'sent', when);
+  await setSide(commit, dog, other, isAsked ? 'accepted' : 'sent', when, hasHello);
   // After a decline the request looks sent, as the first one still does, but is not delivered.
   if (theirs?.state === 'declined' && when.at - theirs.changed_at < DECLINE_DAYS * 86_400_000)
     return null;
@@ -114,9 +112,13 @@ async function end(commit: Commit, { dog, other, when }: Pair, { action }: Input
     await readSide(commit.tx, dog.id, other.id),
     await readSide(commit.tx, other.id, dog.id),
   ];
-  if (action === 'remove' && mine?.state === 'accepted') await dropSides(commit, [mine, theirs]);
-  if (action === 'cancel' && mine?.state === 'sent')
+  if (
+    (action === 'remove' && mine?.state === 'accepted') ||
+    (action === 'cancel' && mine?.state === 'sent')
+  ) {
     await dropSides(commit, theirs?.state === 'declined' ? [mine] : [mine, theirs]);
+    commit.decide({ type: 'unfriended', dogId: dog.id, otherDogId: other.id });
+  }
   if (action === 'decline' && mine?.state === 'received') {
     await dropSides(commit, [mine]);
     await setSide(commit, dog, other, 'declined', when);

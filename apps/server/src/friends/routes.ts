@@ -13,7 +13,7 @@ import { route } from '../http/route';
 import { cardOf, readDog, readDogs } from '../neighbours/dogs';
 import { listSharedEntries } from '../neighbours/entries';
 import { maySeeCard, sightOf } from '../neighbours/sight';
-import { blockUser } from './block';
+import { blockUser, unblock } from './block';
 import { applyFriendAction } from './change';
 import { helloFor, isHelloFor } from './hello';
 
@@ -66,12 +66,8 @@ export const friendRoutes = [
       .execute(),
   })),
 
-  route(unblockOwner, async ({ input, viewer, services: { db } }) => {
-    await db
-      .deleteFrom('blocks')
-      .where('id', '=', input.id)
-      .where('blocker_id', '=', viewer.id)
-      .execute();
+  route(unblockOwner, async ({ input, viewer, services }) => {
+    await unblock(services, viewer.id, 'id', input.id);
     return {};
   }),
 ];

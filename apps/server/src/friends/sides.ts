@@ -4,6 +4,7 @@ import type { Db } from '../db/db';
 import type { StoredDog } from '../neighbours/dogs';
 import type { Commit } from '../sync/commit';
 import type { SideRow } from './tables';
+import { sightOf } from '../neighbours/sight';
 
 export function readSide(db: Db, dogId: string, otherDogId: string): Promise<SideRow | undefined> {
   return db
@@ -21,6 +22,30 @@ export async function sidesOfDogs(db: Db, dogIds: string[]): Promise<SideRow[]> 
     .selectFrom('friendships')
     .selectAll()
     .where((eb) => eb.or([eb('dog_id', 'in', dogIds), eb('other_dog_id', 'in', dogIds)]))
+    .execute();
+}
+
+/** Both sides of a household's pairs with those whose keeper has a block with this user. */
+export async function sidesAcrossBlocks(
+  db: Db,
+  householdId: string,
+  userId: string,
+): Promise<SideRow[]> {
+  const { blockedIds } = await sightOf(db, userId);
+  if (blockedIds.size === 0) return [];
+  const theirs = db
+    .selectFrom('households')
+    .select('id')
+    .where('keeper_id', 'in', [...blockedIds]);
+  return db
+    .selectFrom('friendships')
+    .selectAll()
+    .where((eb) =>
+      eb.or([
+        eb('household_id', '=', householdId).and('other_household_id', 'in', theirs),
+        eb('other_household_id', '=', householdId).and('household_id', 'in', theirs),
+      ]),
+    )
     .execute();
 }
 
@@ -43,6 +68,7 @@ export async function setSide(
   other: StoredDog,
   state: SideRow['state'],
   when: { date: string; at: number },
+  hasHello = false,
 ): Promise<void> {
   const before = await readSide(commit.tx, dog.id, other.id);
   const side: SideRow = {
@@ -54,6 +80,7 @@ export async function setSide(
     // Deletion is final for an id, so a side that was declined needs a new one.
     record_id: before && before.state !== 'declined' ? before.record_id : randomUUID(),
     changed_at: when.at,
+    has_hello: hasHello ? 1 : (before?.has_hello ?? 0),
   };
   await commit.tx
     .insertInto('friendships')

@@ -8,6 +8,8 @@ export interface SideRow {
   state: 'sent' | 'received' | 'accepted' | 'declined';
   record_id: string;
   changed_at: number;
+  /** Whether the request answered a hello of the other dog. */
+  has_hello: number;
 }
 
 export interface FriendTables {
@@ -25,7 +27,7 @@ export const FRIEND_TABLES = [
   `CREATE TABLE friendships (
     dog_id text NOT NULL, other_dog_id text NOT NULL, household_id text NOT NULL,
     other_household_id text NOT NULL, state text NOT NULL, record_id text NOT NULL,
-    changed_at bigint NOT NULL, PRIMARY KEY (dog_id, other_dog_id)
+    changed_at bigint NOT NULL, has_hello integer NOT NULL, PRIMARY KEY (dog_id, other_dog_id)
   )`,
   'CREATE INDEX friendships_by_household ON friendships (household_id)',
   'CREATE INDEX friendships_by_other_dog ON friendships (other_dog_id)',

@@ -57,7 +57,7 @@ export async function join(
   const first = await readInvitation(services.db, services, userId, code);
   if (first instanceof Refusal) return first;
   const membership = { householdId: first.householdId, userId };
-  const refusal = await commitTo(services, userId, [first.householdId], async ({ tx }) => {
+  const refusal = await commitTo(services, userId, [first.householdId], async ({ tx, decide }) => {
     // Read again under the lock, so that two people cannot both use it.
     const invitation = await readInvitation(tx, services, userId, code);
     if (invitation instanceof Refusal) return invitation;
@@ -74,9 +74,10 @@ export async function join(
       .where('hash', '=', hashOf(services, code))
       .execute();
     await addMember(tx, membership);
+    decide({ type: 'joined', ...membership });
     return null;
   });
-  if (!refusal) await announceMembership(services, { type: 'joined', ...membership });
+  if (!refusal) announceMembership(services, membership);
   return refusal;
 }
 

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { photosOf } from '@doglife/domain/records/kinds';
 import { followsWriter, FORMER_MEMBER } from '@doglife/domain/records/rescue';
-import { logDecision } from '../backup/privacy-log';
+
 import type { Db } from '../db/db';
 import type { Services } from '../services';
 import { type Commit, commitTo } from '../sync/commit';
 import { createHousehold, homesOfMembers, householdsOf } from './households';
 import { rescueRecords } from './rescue';
+import { dropSides, sidesAcrossBlocks } from '../friends/sides';
 
 export interface Membership {
   householdId: string;
@@ -17,14 +18,12 @@ export interface Membership {
 export const householdOf = async (db: Db, { householdId, userId }: Membership) =>
   (await householdsOf(db, userId)).find(({ id }) => id === householdId);
 
-/** Tells the members' open apps, and the log that outlives a restore. */
-export async function announceMembership(
-  services: Services,
-  decision: Membership &
-    ({ type: 'joined' | 'removed' } | { type: 'handed-over'; newHomeId: string }),
-): Promise<void> {
-  for (const topic of [decision.householdId, decision.userId]) services.wakeups.emit(topic);
-  await logDecision(services, decision);
+/** Tells the members' open apps. */
+export function announceMembership(
+  { wakeups }: Services,
+  { householdId, userId }: Membership,
+): void {
+  for (const topic of [householdId, userId]) wakeups.emit(topic);
 }
 
 export async function addMember(tx: Db, { householdId, userId }: Membership): Promise<void> {
@@ -72,13 +71,15 @@ export async function endMembership(
     );
     await rescueRecords(commit, home, [...leaving]);
     for (const row of rows) {
-      if (records === 'erase')
+      // A tick holds no words, and without it a dose that was given would be due again.
+      if (records === 'erase' && !(row.kind === 'done' && row.fields))
         commit.put({ ...row, authorId: FORMER_MEMBER, trail: '', fields: null });
       else if (row.fields && !leaving.has(row)) commit.put({ ...row, authorId: FORMER_MEMBER });
     }
+    commit.decide({ type: 'removed', ...membership });
     return true;
   });
-  if (hasEnded) await announceMembership(services, { type: 'removed', ...membership });
+  if (hasEnded) announceMembership(services, membership);
 }
 
 /** The dogs' profiles and their photos pass to the new keeper. The old one gets a new home. */
@@ -89,7 +90,9 @@ export async function handOver(
   newHomeId: string = randomUUID(),
 ): Promise<boolean> {
   const { householdId, userId } = membership;
-  const isDone = await commitTo(services, keeperId, [householdId], async (commit) => {
+  const blocked = await sidesAcrossBlocks(services.db, householdId, userId);
+  const locked = [householdId, ...blocked.map((side) => side.household_id)];
+  const isDone = await commitTo(services, keeperId, locked, async (commit) => {
     const { tx } = commit;
     if (userId === keeperId || (await householdOf(tx, membership))?.keeperId !== keeperId)
       return false;
@@ -118,10 +121,12 @@ export async function handOver(
       for (const { id } of photosOf(dog.fields))
         await tx.updateTable('photos').set({ owner_id: userId }).where('id', '=', id).execute();
     }
+    await dropSides(commit, blocked);
+    commit.decide({ type: 'handed-over', ...membership, newHomeId });
     return true;
   });
   if (!isDone) return false;
   services.wakeups.emit(keeperId);
-  await announceMembership(services, { type: 'handed-over', ...membership, newHomeId });
+  announceMembership(services, membership);
   return true;
 }

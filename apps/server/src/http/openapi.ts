@@ -32,8 +32,13 @@ function describe(endpoint: Endpoint) {
     summary: endpoint.summary,
     security: endpoint.access === 'anyone' ? [] : [{ bearer: [] }, { cookie: [] }],
     parameters: fields
-      .filter(([name]) => inPath(name))
-      .map(([name, schema]) => ({ name, in: 'path', required: true, schema })),
+      .filter(([name]) => inPath(name) || endpoint.method === 'GET')
+      .map(([name, schema]) => ({
+        name,
+        in: inPath(name) ? 'path' : 'query',
+        required: required.includes(name),
+        schema,
+      })),
     requestBody: endpoint.method === 'GET' ? undefined : { content: body },
     responses: {
       200: {

@@ -62,7 +62,8 @@ async function authenticate(c: Context, services: Services): Promise<Viewer | Re
 
 async function readInput(c: Context, endpoint: Endpoint, maxSize: number): Promise<unknown> {
   let given: unknown;
-  if (endpoint.method !== 'GET' && !endpoint.filePart) {
+  if (endpoint.method === 'GET') given = c.req.query();
+  else if (!endpoint.filePart) {
     const body = await readBody(c, maxSize);
     if (body instanceof Refusal) return body;
     try {

@@ -11,7 +11,7 @@ import type { Db } from '../db/db';
 import type { Services } from '../services';
 import { type Content, readContent } from './content';
 import type { CaseRow } from './tables';
-import { logDecision } from '../backup/privacy-log';
+import { deciding } from '../backup/privacy-log';
 
 const MAX_CASES = 100;
 
@@ -58,8 +58,8 @@ export async function fileReport(
   reporterId: string,
   reason: Reason,
 ): Promise<void> {
-  const { db, now } = services;
-  const isHidden = await db.transaction().execute(async (tx) => {
+  const { now } = services;
+  await deciding(services, async (tx, log) => {
     const { cleared, is_open: wasOpen } = await lockCase(tx, target, content, now());
     const isCleared = cleared === content.hash;
     const filed = await tx
@@ -78,14 +78,13 @@ export async function fileReport(
       )
       .returning('reason')
       .executeTakeFirst();
-    if (!filed) return false;
+    if (!filed) return;
     if (!wasOpen) await updateCase(tx, target).set({ is_open: 1, changed_at: now() }).execute();
     const reporters = (await openReports(tx, target)).filter((report) => report.reporter_id);
-    if (reporters.length < REPORTS_TO_HIDE || isCleared) return false;
+    if (reporters.length < REPORTS_TO_HIDE || isCleared) return;
     await setHidden(tx, target, content, true);
-    return true;
+    log({ type: 'hidden', target });
   });
-  if (isHidden) await logDecision(services, { type: 'hidden', target });
 }
 
 /** After a restore. The case is opened, so that a moderator sees why. */
@@ -118,7 +117,7 @@ export async function decide(
     if (content.authorId) await setSuspended(services, content.authorId, decision === 'suspend');
     return true;
   }
-  await db.transaction().execute(async (tx) => {
+  await deciding(services, async (tx, log) => {
     await updateCase(tx, target)
       .set({ is_open: 0, cleared: decision === 'restore' ? content.hash : '', changed_at: now() })
       .execute();
@@ -129,8 +128,8 @@ export async function decide(
       .where('type', '=', target.type)
       .execute();
     await setHidden(tx, target, content, decision === 'hide');
+    if (decision === 'hide') log({ type: 'hidden', target });
   });
-  if (decision === 'hide') await logDecision(services, { type: 'hidden', target });
   return true;
 }
 

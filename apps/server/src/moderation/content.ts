@@ -49,9 +49,11 @@ export async function readContent(db: Db, { type, id }: Target): Promise<Content
   const fields = JSON.parse(row?.fields ?? 'null') as Fields | null;
   if (!row || !fields || fields.visibility === 'household' || fields.visibility === 'private')
     return null;
+  const dogs = [...(await readDogs(db, fields.dogIds ?? [])).values()];
+  if (type === 'entry' && dogs.every(({ visibility }) => visibility === 'private')) return null;
   const [text, photos] = [wordsOf(fields), photosOf(fields)];
   const hash = createHash('sha256')
-    .update(JSON.stringify([text, photos, fields.lat, fields.lng, fields.rating]))
+    .update(contribution?.fields ?? JSON.stringify([text, photos]))
     .digest('hex');
   return { authorId: row.author_id, text, photos, hash, contribution, fields };
 }
@@ -61,6 +63,7 @@ export async function mayReport(
   viewer: Viewer,
   { type, id }: Target,
   { authorId, contribution, fields }: Content,
+  hasHello: boolean,
 ): Promise<boolean> {
   if (authorId === viewer.id) return false;
   if (contribution) return !!(await readSeen(db, viewer, id));
@@ -68,7 +71,7 @@ export async function mayReport(
     await sightOf(db, viewer.id),
     [...(await readDogs(db, fields.dogIds ?? [id])).values()],
   ];
-  if (type === 'dog') return dogs.some((dog) => maySeeCard(sight, dog));
+  if (type === 'dog') return dogs.some((dog) => maySeeCard(sight, dog, hasHello));
   return maySeeEntry(
     sight,
     { authorId: authorId ?? '', visibility: fields.visibility, isHidden: false },

@@ -9,11 +9,14 @@ import { notFound } from '../http/refusal';
 import { route } from '../http/route';
 import { decide, fileReport, readCases } from './cases';
 import { mayReport, readContent } from './content';
+import { isHelloFor } from '../friends/hello';
 
 export const moderationRoutes = [
-  route(reportContent, async ({ input: { reason, ...target }, viewer, services }) => {
+  route(reportContent, async ({ input: { reason, hello, ...target }, viewer, services }) => {
     const content = await readContent(services.db, target);
-    if (!content || !(await mayReport(services.db, viewer, target, content))) return notFound();
+    const hasHello = isHelloFor(services, target.id, hello);
+    if (!content || !(await mayReport(services.db, viewer, target, content, hasHello)))
+      return notFound();
     const limited = await overLimit(services, 'reports', viewer.id);
     if (!limited) await fileReport(services, target, content, viewer.id, reason);
     return limited ?? {};

@@ -62,12 +62,13 @@ export const readDog = async (db: Db, id: string): Promise<StoredDog | undefined
 
 /** Built field by field, so that a new field of a dog is never shown by accident. */
 export function cardOf(
-  { id, name, breed, breedName, photo, birthDate }: StoredDog,
+  { id, name, breed, breedName, photo, birthDate, diedOn }: StoredDog,
   now: number,
 ): DogCard {
-  const [born, today] = [birthDate && dateParts(birthDate), new Date(now)];
+  const born = birthDate && dateParts(birthDate);
+  const last = dateParts(diedOn ?? new Date(now).toISOString().slice(0, 10));
   const ageMonths = born
-    ? Math.max(0, (today.getUTCFullYear() - born.year) * 12 + today.getUTCMonth() + 1 - born.month)
+    ? Math.max(0, (last.year - born.year) * 12 + last.month - born.month)
     : null;
   return { id, name, breed, breedName, photo, ageMonths };
 }

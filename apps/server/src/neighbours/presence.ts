@@ -1,6 +1,6 @@
 import { PRESENCE_DAYS } from '@doglife/domain/api/neighbours';
 import type { Services } from '../services';
-import { logDecision } from '../backup/privacy-log';
+import { deciding } from '../backup/privacy-log';
 
 export const dayOf = (instant: number): number => Math.floor(instant / 86_400_000);
 
@@ -30,15 +30,15 @@ export function notePresence(
 }
 
 export async function leaveNeighbourhood(services: Services, userId: string): Promise<void> {
-  await services.db.transaction().execute(async (tx) => {
+  await deciding(services, async (tx, decide) => {
     await tx
       .updateTable('users')
       .set({ show_in_neighbourhood: 0 })
       .where('id', '=', userId)
       .execute();
     await tx.deleteFrom('presence').where('user_id', '=', userId).execute();
+    decide({ type: 'left-neighbourhood', userId });
   });
-  await logDecision(services, { type: 'left-neighbourhood', userId });
 }
 
 export async function eraseOldPresence({ db, now }: Services): Promise<void> {

@@ -1,12 +1,11 @@
 import type { Db } from '../db/db';
-import type { SideRow } from '../friends/tables';
 import type { StoredDog } from './dogs';
 
 /** A viewer's ties to other owners and dogs, read afresh for each request. */
 export interface Sight {
   householdIds: Set<string>;
   friendDogIds: Set<string>;
-  /** Friends, and dogs with an open request either way. */
+  /** Friends, dogs that have asked, and dogs that were asked after their own hello. */
   knownDogIds: Set<string>;
   /** Blocked by the viewer, or blocking them. */
   blockedIds: Set<string>;
@@ -23,7 +22,7 @@ export async function sightOf(db: Db, userId: string): Promise<Sight> {
   const sides = await db
     .selectFrom('members')
     .leftJoin('friendships', 'friendships.household_id', 'members.household_id')
-    .select(['members.household_id', 'other_dog_id', 'state'])
+    .select(['members.household_id', 'other_dog_id', 'state', 'has_hello'])
     .where('members.user_id', '=', userId)
     .execute();
   const blocks = await db
@@ -32,14 +31,14 @@ export async function sightOf(db: Db, userId: string): Promise<Sight> {
     .where('blocker_id', '=', userId)
     .unionAll(db.selectFrom('blocks').select('blocker_id as id').where('blocked_id', '=', userId))
     .execute();
-  const dogsThatAre = (...states: (SideRow['state'] | null)[]) =>
-    new Set(
-      sides.flatMap((side) => (states.includes(side.state) ? (side.other_dog_id ?? []) : [])),
-    );
+  const dogsWhere = (holds: (side: (typeof sides)[number]) => boolean) =>
+    new Set(sides.filter(holds).flatMap((side) => side.other_dog_id ?? []));
   return {
     householdIds: new Set(sides.map((side) => side.household_id)),
-    friendDogIds: dogsThatAre('accepted'),
-    knownDogIds: dogsThatAre('accepted', 'sent', 'received'),
+    friendDogIds: dogsWhere(({ state }) => state === 'accepted'),
+    knownDogIds: dogsWhere(({ state, has_hello }) =>
+      state === 'sent' ? !!has_hello : state !== 'declined',
+    ),
     blockedIds: new Set(blocks.map(({ id }) => id)),
   };
 }

@@ -2,17 +2,20 @@ import type { Fields } from '@doglife/domain/records/kinds';
 import type { Viewer } from '../auth/sign-ins';
 import { readSeen } from '../community/read';
 import { HOLDER_PREFIX } from '../community/write';
-import type { Db } from '../db/db';
+import { isHelloFor } from '../friends/hello';
+import type { Services } from '../services';
 import { isUnderReview } from '../moderation/cases';
 import { readDogs } from '../neighbours/dogs';
 import { maySeeCard, maySeeEntry, sightOf } from '../neighbours/sight';
 
 /** Where a photo's files are, if something that names it is something this viewer may see right now. */
 export async function visiblePhotoKey(
-  db: Db,
+  services: Services,
   viewer: Viewer,
   photoId: string,
+  hello?: string,
 ): Promise<string | null> {
+  const { db } = services;
   const holders = await db
     .selectFrom('photos')
     .innerJoin('record_photos', 'record_photos.photo_id', 'photos.id')
@@ -61,7 +64,7 @@ export async function visiblePhotoKey(
       const entry = { authorId: authorId ?? '', visibility, isHidden: is_hidden === 1 };
       if (
         kind === 'dog'
-          ? dogs.some((dog) => maySeeCard(sight, dog))
+          ? dogs.some((dog) => maySeeCard(sight, dog, isHelloFor(services, dog.id, hello)))
           : maySeeEntry(sight, entry, dogs)
       )
         return key;

@@ -65,8 +65,16 @@ export async function relinkPhotos(
     for (const link of part) released.delete(link.photo_id);
   }
 
+  return dropUnnamedPhotos(tx, released, now);
+}
+
+export async function dropUnnamedPhotos(
+  tx: Db,
+  ids: Iterable<string>,
+  now: number,
+): Promise<boolean> {
   const keys: string[] = [];
-  for (const part of inParts(released)) {
+  for (const part of inParts(ids)) {
     const dropped = await tx
       .deleteFrom('photos')
       .where('id', 'in', part)

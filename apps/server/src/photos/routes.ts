@@ -46,7 +46,7 @@ export const photoRoutes = [
   }),
 
   route(getPhoto, async ({ input, viewer, services, c }) => {
-    const key = await visiblePhotoKey(services.db, viewer, input.id);
+    const key = await visiblePhotoKey(services, viewer, input.id, input.hello);
     if (!key) return notFound();
     const bytes = await services.files.get(photoFileName(key, input.size));
     return bytes ? c.body(bytes, 200, { 'Content-Type': getPhoto.produces }) : notFound();

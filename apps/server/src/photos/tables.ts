@@ -1,5 +1,5 @@
 export interface PhotoTables {
-  /** A row exists while a record names the photo. */
+  /** A row exists while a record names the photo, or a restore holds it. */
   photos: {
     id: string;
     owner_id: string;

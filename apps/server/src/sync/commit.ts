@@ -7,11 +7,13 @@ import { relinkPhotos } from '../photos/links';
 import type { Services } from '../services';
 import { pullOrderOf } from './pull-order';
 import { sweepPhotoFiles } from '../photos/files';
+import { type Decide, deciding } from '../backup/privacy-log';
+import { narrowingsOf } from './narrowing';
 
 /** Records being changed in locked households. They are written together when the work ends. */
 export interface Commit {
   tx: Db;
-
+  decide: Decide;
   /** Reads records, so that `get` has them. */
   load(ids: Iterable<string>): Promise<void>;
   get(id: string): Row | undefined;
@@ -30,10 +32,12 @@ export async function commitTo<Value>(
   work: (commit: Commit) => Promise<Value>,
 ): Promise<Value> {
   const changed = new Map<string, Row>();
-  const { value, hasUnusedFiles } = await services.db.transaction().execute(async (tx) => {
+  const { value, hasUnusedFiles } = await deciding(services, async (tx, decide) => {
     const households = await lockHouseholds(tx, householdIds);
-    const value = await work(openCommit(tx, changed));
+    const stored = new Map<string, Row>();
+    const value = await work({ ...openRecords(tx, stored, changed), tx, decide });
     const rows = [...changed.values()];
+    narrowingsOf(stored, rows).forEach(decide);
     await writeRows(tx, households, rows);
     return { value, hasUnusedFiles: await relinkPhotos(tx, rows, writerId, services.now()) };
   });
@@ -59,7 +63,11 @@ async function lockHouseholds(tx: Db, ids: string[]) {
   return locked;
 }
 
-function openCommit(tx: Db, changed: Map<string, Row>): Commit {
+function openRecords(
+  tx: Db,
+  stored: Map<string, Row>,
+  changed: Map<string, Row>,
+): Omit<Commit, 'tx' | 'decide'> {
   const loaded = new Map<string, Row>();
   async function load(ids: Iterable<string>) {
     for (const part of inParts([...new Set(ids)].filter((id) => !loaded.has(id)))) {
@@ -75,12 +83,14 @@ function openCommit(tx: Db, changed: Map<string, Row>): Commit {
         ])
         .where('id', 'in', part)
         .execute();
-      for (const row of rows)
-        loaded.set(row.id, { ...row, fields: JSON.parse(row.fields ?? 'null') as Fields | null });
+      for (const { fields, ...envelope } of rows) {
+        const row = { ...envelope, fields: JSON.parse(fields ?? 'null') as Fields | null };
+        stored.set(row.id, row);
+        loaded.set(row.id, row);
+      }
     }
   }
   return {
-    tx,
     load,
     get: (id) => loaded.get(id),
     put(row) {

@@ -4,6 +4,7 @@ import { photoList } from '../photo';
 import { limitedText, requiredLine, requiredText } from '../text';
 import { Id } from '../values';
 import { endpoint, Nothing } from './endpoint';
+import { DogCard } from './neighbours';
 
 export const TITLE_MAX = 80;
 export const BODY_MAX = 5000;
@@ -74,10 +75,11 @@ export const listPosts = endpoint({
 export const getPost = endpoint({
   method: 'GET',
   path: '/api/posts/:id',
-  summary: 'One post',
+  summary:
+    'One post, with the dog that it is about if its author keeps her and the caller may see her',
   access: 'signed-in',
   input: v.object({ id: Id }),
-  output: v.object({ ...Post.entries, isLiked: v.boolean() }),
+  output: v.object({ ...Post.entries, isLiked: v.boolean(), dog: v.nullable(DogCard) }),
 });
 
 export const savePost = endpoint({
@@ -86,7 +88,7 @@ export const savePost = endpoint({
   summary:
     'Write a post, or edit your own. The id is made by the caller, so a retry never doubles it',
   access: 'signed-in',
-  input: v.object({ id: Id, ...PostFields.entries }),
+  input: v.object({ id: Id, ...PostFields.entries, dogId: v.nullish(Id, null) }),
   maxBodyBytes: 500_000,
   output: Stored,
 });

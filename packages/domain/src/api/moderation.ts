@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { PhotoRef } from '../photo';
 import { Id } from '../values';
 import { endpoint, Nothing } from './endpoint';
+import { HelloCode } from './neighbours';
 
 export const REPORTS_TO_HIDE = 3;
 
@@ -34,7 +35,7 @@ export const reportContent = endpoint({
   path: '/api/reports',
   summary: "Report something of someone else's that you can see. It counts once",
   access: 'signed-in',
-  input: v.object({ ...Target.entries, reason: Reason }),
+  input: v.object({ ...Target.entries, reason: Reason, hello: HelloCode }),
   output: Nothing,
 });
 

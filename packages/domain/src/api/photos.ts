@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { MAX_UPLOAD_BYTES, PhotoSize } from '../photo';
 import { Id } from '../values';
 import { endpoint, Nothing } from './endpoint';
+import { HelloCode } from './neighbours';
 
 export const uploadPhoto = endpoint({
   method: 'PUT',
@@ -19,7 +20,7 @@ export const getPhoto = endpoint({
   path: '/api/photos/:id/:size',
   summary: 'A photo that the caller may see at this moment; otherwise 404',
   access: 'signed-in',
-  input: v.object({ id: Id, size: PhotoSize }),
+  input: v.object({ id: Id, size: PhotoSize, hello: HelloCode }),
   produces: 'image/jpeg',
   output: v.unknown(),
 });

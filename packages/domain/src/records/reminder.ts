@@ -16,7 +16,13 @@ export const ReminderFields = v.object({
 export type ReminderFields = v.InferOutput<typeof ReminderFields>;
 
 /** A record of its own, so that any member can tick off another's reminder. */
-export const DoneFields = v.object({ ...momentFields, reminderId: Id, dueOn: LocalDate });
+export const DoneFields = v.object({
+  ...momentFields,
+  reminderId: Id,
+  /** The reminder's first day at the time. Giving it another starts it afresh. */
+  since: LocalDate,
+  dueOn: LocalDate,
+});
 
 type Schedule = Pick<ReminderFields, 'date' | 'every'>;
 

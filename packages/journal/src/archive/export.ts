@@ -56,7 +56,7 @@ export async function exportJournal(
 
   async function fetchPhoto(id: string) {
     const here = await journal.files.read(photoFileName(id, 'full'));
-    const download = here || !isSignedIn ? null : await journal.api.downloadPhoto(id, 'full');
+    const download = here || !isSignedIn ? null : await downloadPatiently(journal, id);
     if (download?.ok) return download.value;
     if (download?.problem.kind === 'unreachable') throw new Stopped('export-offline');
     if (download?.problem.kind === 'signed-out') isSignedIn = false;
@@ -125,4 +125,13 @@ export async function exportJournal(
   await zip.add(MANIFEST_NAME, writeManifest(journal.userId, journal.now(), parts));
   await zip.close();
   return ok({ ...progress, done: 1 });
+}
+
+/** One of thousands of downloads will fail, and would take the whole export with it. */
+async function downloadPatiently(journal: Journal, id: string) {
+  for (let waitMs = 500; ; waitMs *= 2) {
+    const download = await journal.api.downloadPhoto(id, 'full');
+    if (download.ok || download.problem.kind !== 'unreachable' || waitMs > 2000) return download;
+    await new Promise((resolve) => setTimeout(resolve, waitMs));
+  }
 }

@@ -10,7 +10,7 @@ import type { Portable } from '../records/take-in';
 export const ARCHIVE_VERSION = 1;
 
 const Hash = v.pipe(v.string(), v.regex(/^[0-9a-f]{32}$/));
-/** The dogs, the tombstones of private entries, or a month's moments or care. */
+/** The dogs, the deletions that the server does not know of, or a month's moments or care. */
 const PartKey = v.pipe(v.string(), v.regex(/^(dogs|deleted|\d{4}-\d\d(-care)?)$/));
 
 const Header = v.looseObject({ format: v.literal('doglife-journal'), version: v.number() });

@@ -25,6 +25,7 @@ import {
   trackName,
 } from './format';
 import { Stopped, unlessStopped } from './stopped';
+import { listDogs } from '../dogs/dogs';
 
 export interface MergeProgress {
   /** From 0 to 1. */
@@ -70,11 +71,14 @@ export async function mergeArchives(
     )
     .sort((a, b) => (a.rank < b.rank ? 1 : a.rank > b.rank ? -1 : 0));
   const progress: MergeProgress = { done: 0, records: 0, photos: 0, routes: 0, missing: 0 };
+  const withoutDogs = new Set<Source>();
   const stopped = await unlessStopped(async () => {
     for (const [index, { source, key }] of steps.entries()) {
-      await mergePart({ journal, source, options, progress }, key, (share) => {
+      const run = { journal, source, options, progress, lacksDogs: withoutDogs.has(source) };
+      const isWhole = await mergePart(run, key, (share) => {
         options.onProgress?.({ ...progress, done: (index + share) / steps.length });
       });
+      if (key === 'dogs' && !isWhole) withoutDogs.add(source);
     }
   });
   if (stopped) return stopped;
@@ -87,6 +91,8 @@ interface Run {
   source: Source;
   options: MergeOptions;
   progress: MergeProgress;
+  /** The newest list of dogs was not read, so some records cannot be placed yet. */
+  lacksDogs: boolean;
 }
 
 async function readChecked(
@@ -104,7 +110,7 @@ async function readChecked(
 }
 
 async function mergePart(run: Run, key: string, report: (share: number) => void) {
-  const { journal, source, options, progress } = run;
+  const { journal, source, options, progress, lacksDogs } = run;
   const missingBefore = progress.missing;
   const isForeign = source.manifests[0]?.accountId !== journal.userId;
   const own = (id: string) => (isForeign ? derivedId(journal.userId, id) : id);
@@ -118,9 +124,10 @@ async function mergePart(run: Run, key: string, report: (share: number) => void)
     if (await journal.get('SELECT 1 FROM merged_parts WHERE hash = ?', [hash])) break;
     const part = readPart(await readChecked(run, partName(key, hash), hash));
     if (!part) continue;
-    const records = isForeign
-      ? part.records.map((record) => adopt(record, adoption))
-      : part.records;
+    const dogIds = lacksDogs ? (await listDogs(journal)).map(({ id }) => id) : null;
+    const records = part.records
+      .map((record) => (isForeign ? adopt(record, adoption) : record))
+      .filter(({ fields }) => !dogIds || !fields?.dogIds?.some((id) => !dogIds.includes(id)));
     const broughtIds = await bringPhotos(
       run,
       part,
@@ -129,7 +136,12 @@ async function mergePart(run: Run, key: string, report: (share: number) => void)
       report,
     );
     progress.records += await journal.write(async (tx) => {
-      const count = await takeIn(tx, records);
+      // While a file is missing, the shared entry may be the only holder of a photo.
+      const isWhole = progress.missing === missingBefore;
+      const count = await takeIn(
+        tx,
+        records.filter(({ fields, isPrivate }) => isWhole || fields || isPrivate),
+      );
       // As if sent: the next sync then says which of them the server lacks.
       await tx.run(
         `INSERT OR IGNORE INTO uploads (photo_id, sent) SELECT photo_id, 1 FROM photo_holders h JOIN records r ON r.id = h.holder_id
@@ -141,11 +153,12 @@ async function mergePart(run: Run, key: string, report: (share: number) => void)
     });
     await bringTracks(run, part, own);
     // The dogs are read each time: their records cannot be placed without them.
-    if (progress.missing === missingBefore && key !== 'dogs')
+    if (progress.missing === missingBefore && key !== 'dogs' && !lacksDogs)
       await journal.write((tx) => tx.run('INSERT OR IGNORE INTO merged_parts VALUES (?)', [hash]));
     break;
   }
   report(1);
+  return progress.missing === missingBefore;
 }
 
 /** The photos of those records that were not deleted. */

@@ -30,6 +30,13 @@ export function recordsOfPart(key: string, userId: string): [where: string, valu
 const asJson = (isPrivate: string) =>
   `'{"id":"' || id || '","householdId":"' || household_id || '","kind":"' || kind || '","isPrivate":' || ${isPrivate} || ',"trail":"' || trail || '","fields":' || coalesce(fields, 'null') || '}'`;
 
+/** Tombstones for the deletions that the server has yet to hear of, with the version that each is of. */
+const unsentDeletions = (where: string) =>
+  `SELECT ${asJson("'false'")} AS json FROM (
+     SELECT s.id, s.household_id, s.kind, coalesce(o.mutation ->> 'seen', s.trail) AS trail, NULL AS fields
+     FROM outbox o CROSS JOIN server_rows s ON s.id = o.record_id
+     WHERE o.op = 'delete' AND o.kind IN ('entry', 'walk') AND s.fields NOT NULL AND ${where} ORDER BY 1)`;
+
 /** A part's bytes, after its files have gone to the target. Null if it has no records. */
 export async function packPart(journal: Journal, key: string, target: Target) {
   const [where, values] = recordsOfPart(key, journal.userId);
@@ -42,15 +49,18 @@ export async function packPart(journal: Journal, key: string, target: Target) {
     if (key === 'deleted')
       return {
         ...(await joined(
-          `SELECT ${asJson("'true'")} AS json FROM private_records WHERE fields IS NULL ORDER BY id`,
+          `SELECT * FROM (SELECT ${asJson("'true'")} AS json FROM private_records WHERE fields IS NULL ORDER BY id)
+           UNION ALL ${unsentDeletions('o.record_id NOT IN (SELECT record_id FROM withdrawals w JOIN records r ON r.id = w.private_id)')}`,
         )),
         photos: [],
         outings: [],
       };
     return {
+      // An entry that was made private is deleted only together with the arrival of its private copy.
       ...(await joined(
-        `SELECT ${asJson("iif(is_private, 'true', 'false')")} AS json FROM records r WHERE ${where} ORDER BY kind, date, at, id`,
-        values,
+        `SELECT * FROM (SELECT ${asJson("iif(is_private, 'true', 'false')")} AS json FROM records r WHERE ${where} ORDER BY kind, date, at, id)
+         UNION ALL ${unsentDeletions(`o.record_id IN (SELECT record_id FROM withdrawals w CROSS JOIN records r ON r.id = w.private_id WHERE ${where})`)}`,
+        [...values, ...values],
       )),
       photos: await tx.all<{ id: string; isOnServer: number }>(
         `SELECT h.photo_id AS id, max(NOT r.is_private AND NOT EXISTS (SELECT 1 FROM outbox WHERE record_id = r.id)

@@ -12,10 +12,12 @@ import {
   installFolder,
   manifestName,
   setBackupOn,
-  storedBackupOff,
+  isBackupOn,
   storedInstall,
   storedOutcome,
 } from './state';
+import { syncNow } from '../sync/sync-now';
+import { isOutOfSpace } from '../store/out-of-space';
 
 const inTurn = createQueue();
 
@@ -25,9 +27,9 @@ export function backUp(
   cloud: Cloud,
 ): Promise<'done' | 'waiting' | BackupProblem> {
   return inTurn(async () => {
-    if (await storedBackupOff.read(journal)) return 'done';
+    if (!(await isBackupOn(journal))) return 'done';
     const state = await attempt(journal, cloud).catch((error: unknown) =>
-      /space|quota/i.test(String(error)) ? ('icloud-full' as const) : ('icloud-failed' as const),
+      isOutOfSpace(error) ? ('icloud-full' as const) : ('icloud-failed' as const),
     );
     await journal.write(async (tx) => {
       const at =
@@ -62,6 +64,9 @@ async function attempt(journal: Journal, cloud: Cloud) {
     !!install?.generation &&
     (await cloud.stateOf(manifestName(journal.userId, install.id, install.generation))) ===
       'missing';
+  // They may have gone with the account, which only the server can tell.
+  if (isGone) await syncNow(journal, 'records');
+  if (isGone && !(await isBackupOn(journal))) return 'done';
   if (!install || install.deviceId !== deviceId || isGone) {
     await forgetBackup(journal);
     const fresh = (install = {

@@ -3,46 +3,9 @@ import { readManifest, type Source } from '../archive/format';
 import { mergeArchives, type Merged, type MergeOptions } from '../archive/merge';
 import type { Journal } from '../journal';
 import type { Cloud } from '../ports';
-import { storedValue } from '../store/state';
+import { listSnapshots, settleBackups } from './other-installs';
 import { KEPT_GENERATIONS } from './check-uploads';
-import { installFolder, manifestName, snapshotsFolder, storedInstall } from './state';
-
-/** The installs whose backup the owner has restored or declined. */
-const storedSettledIds = storedValue<string[]>('settled-backups');
-export const RESTORE_OFFER_TOPICS = [storedSettledIds.topic];
-
-/** Each install's generations, newest first, as far as iCloud lists them yet. */
-async function listSnapshots(journal: Journal, cloud: Cloud): Promise<Map<string, number[]>> {
-  const installs = new Map<string, number[]>();
-  for (const name of await cloud.list(snapshotsFolder(journal.userId))) {
-    const [, id, generation] = /^([0-9a-f-]{36})\.(\d+)\.json$/.exec(name) ?? [];
-    if (id)
-      installs.set(
-        id,
-        [...(installs.get(id) ?? []), Number(generation)].sort((a, b) => b - a),
-      );
-  }
-  return installs;
-}
-
-/** Other installs' backups that have not been dealt with here. None may mean none yet. */
-export async function findBackups(journal: Journal, cloud: Cloud): Promise<string[]> {
-  if (!(await cloud.deviceId())) return [];
-  const ids = [...(await listSnapshots(journal, cloud)).keys()];
-  const known = [
-    (await storedInstall.read(journal))?.id,
-    ...((await storedSettledIds.read(journal)) ?? []),
-  ];
-  return ids.filter((id) => !known.includes(id));
-}
-
-export function settleBackups(journal: Journal, ids: string[]): Promise<void> {
-  return journal.write(async (tx) =>
-    storedSettledIds.write(tx, [
-      ...new Set([...((await storedSettledIds.read(tx)) ?? []), ...ids]),
-    ]),
-  );
-}
+import { installFolder, manifestName, storedInstall } from './state';
 
 /** Merges every other install's newest valid snapshot. It works with the backup switch off. */
 export async function restoreBackup(
@@ -51,6 +14,7 @@ export async function restoreBackup(
   options: MergeOptions = {},
 ): Promise<Merged> {
   const sources = new Map<string, Source>();
+  const newest: Record<string, number> = {};
   let unread = 0;
   try {
     if (!(await cloud.deviceId())) return fail({ code: 'icloud-off' });
@@ -74,6 +38,7 @@ export async function restoreBackup(
         if (manifest.ok && manifest.value.accountId === journal.userId)
           source.manifests.push(manifest.value);
       }
+      newest[id] = generations[0] ?? 0;
       if (source.manifests.length > 0) sources.set(id, source);
     }
   } catch {
@@ -83,6 +48,6 @@ export async function restoreBackup(
   const merged = await mergeArchives(journal, [...sources.values()], options);
   if (!merged.ok) return merged;
   merged.value.missing += unread;
-  if (merged.value.missing === 0) await settleBackups(journal, [...sources.keys()]);
+  if (merged.value.missing === 0) await settleBackups(journal, [...sources.keys()], newest);
   return merged;
 }

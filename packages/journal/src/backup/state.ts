@@ -1,6 +1,7 @@
 import type { Journal } from '../journal';
 import type { Reader } from '../store/database';
 import { storedValue } from '../store/state';
+import { storedAccountDeleted } from '../account';
 
 /** This install's own run of snapshots. */
 export interface Install {
@@ -31,6 +32,7 @@ export const BACKUP_STATUS_TOPICS = [
   'backup',
   storedOutcome.topic,
   storedBackupOff.topic,
+  storedAccountDeleted.topic,
   'entry',
   'walk',
   'dog',
@@ -43,12 +45,15 @@ export async function readBackupStatus(db: Reader) {
   );
   const { backedUpAt = null, problem = null } = (await storedOutcome.read(db)) ?? {};
   return {
-    isOn: !(await storedBackupOff.read(db)),
+    isOn: await isBackupOn(db),
     backedUpAt,
     problem,
     waitingFiles: (waiting?.files ?? 0) + (waiting?.parts ?? 0),
   };
 }
+
+export const isBackupOn = async (db: Reader): Promise<boolean> =>
+  !(await storedBackupOff.read(db)) && !(await storedAccountDeleted.read(db));
 
 export const setBackupOn = (journal: Journal, isOn: boolean): Promise<void> =>
   journal.write((tx) => storedBackupOff.write(tx, !isOn));

@@ -35,6 +35,9 @@ END;
 CREATE TRIGGER archive_deleted_elsewhere AFTER INSERT ON private_records WHEN new.fields IS NULL BEGIN
   ${touch("VALUES ('deleted')")}
 END;
+CREATE TRIGGER archive_deleting AFTER INSERT ON outbox WHEN new.op = 'delete' BEGIN
+  ${touch("VALUES ('deleted')")}
+END;
 CREATE TRIGGER archive_track AFTER INSERT ON tracks BEGIN
   UPDATE backup_files SET source_id = NULL WHERE source_id = new.outing_id;
   UPDATE archive_parts SET changes = changes + 1 WHERE key IN (

@@ -24,14 +24,12 @@ export async function listReminders(db: Reader): Promise<Reminder[]> {
     if (dogIds.length === 0) continue;
     const [lastDone = null] = await selectRecords<'done'>(
       db,
-      `records r INDEXED BY done_by_reminder WHERE kind = 'done' AND fields ->> 'reminderId' = ? ORDER BY fields ->> 'dueOn' DESC LIMIT 1`,
-      [reminder.id],
+      `records r INDEXED BY done_by_reminder WHERE kind = 'done' AND fields ->> 'reminderId' = ? AND fields ->> 'since' = ?
+       ORDER BY fields ->> 'dueOn' DESC LIMIT 1`,
+      [reminder.id, reminder.date],
     );
     const settledUpTo =
-      lastDone &&
-      (lastDone.date > lastDone.dueOn && lastDone.dueOn >= reminder.date
-        ? lastDone.date
-        : lastDone.dueOn);
+      lastDone && (lastDone.date > lastDone.dueOn ? lastDone.date : lastDone.dueOn);
     reminders.push({ ...reminder, dogIds, lastDone, dueOn: dueAfter(reminder, settledUpTo) });
   }
   return reminders.sort((a, b) => ((a.dueOn ?? 'z') < (b.dueOn ?? 'z') ? -1 : 1));
@@ -58,6 +56,7 @@ export function markDone(journal: Journal, { id, dogIds, dueOn, date }: Reminder
     createRecord(tx, 'done', {
       dogIds,
       reminderId: id,
+      since: date,
       dueOn: dueOn ?? date,
       date: localDateAt(tx.now()),
       at: tx.now(),

@@ -3,6 +3,8 @@ import type { Journal, Writer } from '../journal';
 import { getRecord, type JournalRecord, selectRecords } from '../records/read';
 import { createRecord, deleteRecord, editRecord, type Saved } from '../records/write';
 import type { Reader } from '../store/database';
+import type { Row } from '@doglife/domain/sync/wire';
+import { listDogs } from '../dogs/dogs';
 
 export type Weight = JournalRecord<'weight'>;
 
@@ -15,10 +17,22 @@ export function listWeights(db: Reader, dogId: string): Promise<Weight[]> {
   );
 }
 
-/** The profile shows the newest weight. A member's edit of it is refused, which leaves it as it is. */
+/** The profile shows the newest weight. Only the keeper's devices can change it. */
 async function updateProfile(tx: Writer, dogId: string) {
   const [dog, [newest]] = [await getRecord(tx, 'dog', dogId), await listWeights(tx, dogId)];
   if (dog) await editRecord<'dog'>(tx, dog, { weightKg: newest?.weightKg ?? null });
+}
+
+/** Carries the weights that other members logged or deleted into the profiles. */
+export async function followWeights(tx: Writer, rows: Row[]): Promise<void> {
+  const theirs = rows.filter(({ kind, authorId }) => kind === 'weight' && authorId !== tx.userId);
+  if (theirs.length === 0) return;
+  for (const { id, householdId } of await listDogs(tx)) {
+    const isNamed = theirs.some(
+      (row) => row.fields?.dogIds?.includes(id) ?? row.householdId === householdId,
+    );
+    if (isNamed && (await listWeights(tx, id)).length > 0) await updateProfile(tx, id);
+  }
 }
 
 export function logWeight(

@@ -1,5 +1,5 @@
 import type { DogFields } from '@doglife/domain/records/dog';
-import { readAccount } from '../account';
+import { listKeptHouseholds } from '../account';
 import type { Journal } from '../journal';
 import { type JournalRecord, selectRecords } from '../records/read';
 import { createRecord, editRecord, type Saved } from '../records/write';
@@ -7,7 +7,8 @@ import type { Reader } from '../store/database';
 import { dropDraft } from '../store/drafts';
 
 export type Dog = JournalRecord<'dog'>;
-export type NewDog = Pick<DogFields, 'name' | 'breed' | 'sex'> & Partial<DogFields>;
+export type NewDog = Pick<DogFields, 'name' | 'breed' | 'sex'> &
+  Partial<DogFields & { householdId: string }>;
 
 /** Every household's dogs, in the order in which they were added. */
 export function listDogs(db: Reader): Promise<Dog[]> {
@@ -17,7 +18,11 @@ export function listDogs(db: Reader): Promise<Dog[]> {
   );
 }
 
-export function addDog(journal: Journal, dog: NewDog, draftKey?: string): Promise<Saved> {
+export function addDog(
+  journal: Journal,
+  { householdId, ...dog }: NewDog,
+  draftKey?: string,
+): Promise<Saved> {
   return journal.write(async (tx) => {
     const fields: DogFields = {
       breedName: '',
@@ -32,8 +37,9 @@ export function addDog(journal: Journal, dog: NewDog, draftKey?: string): Promis
       createdAt: tx.now(),
       ...dog,
     };
-    const { householdId } = await readAccount(tx);
-    const saved = await createRecord(tx, 'dog', fields, { householdId });
+    const kept = await listKeptHouseholds(tx);
+    const home = kept.find(({ id }) => id === householdId) ?? kept[0];
+    const saved = await createRecord(tx, 'dog', fields, { householdId: home?.id });
     if (saved.ok) await dropDraft(tx, draftKey);
     return saved;
   });

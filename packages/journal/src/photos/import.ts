@@ -67,6 +67,8 @@ export async function stagePhotos(
     onProgress?.({ ...staging });
     if (!staged.ok && staged.problem.code === 'disk-full') break;
   }
+  for (const file of files.slice(staging.added + staging.duplicates + staging.failed.length))
+    file.release?.();
   journal.announce(IMPORT_TOPIC);
   return staging;
 }

@@ -68,9 +68,13 @@ async function mergePrivate(
       if (!ours || descendsFrom(trail, ours.trail)) merged.push(record);
       continue;
     }
-    const next = ours?.fields
-      ? reconcile({ ...ours, fields: ours.fields }, { fields, trail }, tx.newId())
-      : { fields, trail };
+    // With no remembered version in common, the copy with the shorter trail is only very old.
+    const lead = ours && !shareAncestor(ours.trail, trail) ? trail.length - ours.trail.length : 0;
+    if (lead < 0) continue;
+    const next =
+      ours?.fields && lead === 0
+        ? reconcile({ ...ours, fields: ours.fields }, { fields, trail }, tx.newId())
+        : { fields, trail };
     const { householdId = record.householdId, dogIds = [] } = (await place(next.fields)) ?? {};
     merged.push({ ...record, householdId, trail: next.trail, fields: { ...next.fields, dogIds } });
   }
@@ -87,7 +91,23 @@ async function mergeShared(tx: Writer, records: Portable[], place: Place): Promi
   );
   const offers: Mutation[] = [];
   for (const { id, kind, trail, fields, householdId } of records) {
-    if (!fields) continue;
+    if (!fields) {
+      const row = known.get(id);
+      if (
+        row?.fields &&
+        row.authorId === tx.userId &&
+        kind !== 'dog' &&
+        descendsFrom(trail, row.trail)
+      )
+        offers.push({
+          id: tx.newId(),
+          op: 'delete',
+          householdId: row.householdId,
+          kind,
+          recordId: id,
+        });
+      continue;
+    }
     const offer = (recordId: string, to: string, dogIds?: string[]) =>
       offers.push({
         id: tx.newId(),

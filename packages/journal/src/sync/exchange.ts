@@ -20,6 +20,7 @@ import { pullProgress, storedCursors } from './progress';
 import { requeue } from './requeue';
 import { storeServerRows } from './server-rows';
 import { keepLostDogs, rehome, storeHouseholds } from '../households/rehome';
+import { followWeights } from '../care/weights';
 
 /** In UTF-16 units. At three bytes each, a request stays well under the server's limit. */
 const MAX_BATCH_LENGTH = 500_000;
@@ -79,6 +80,7 @@ async function storeResponse(tx: Writer, request: SyncRequest, response: SyncRes
     ...response.rows.map(({ id }) => id),
     ...request.mutations.map(({ recordId }) => recordId),
   ]);
+  await followWeights(tx, response.rows);
   await storedCursors.write(tx, response.cursors);
   await pullProgress.write(tx, response.more ? 'partial' : 'complete');
 

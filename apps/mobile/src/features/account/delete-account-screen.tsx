@@ -15,6 +15,7 @@ import { Screen } from '@/ui/screen';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 import { eraseAndSignOut } from './erase-button';
+import { storedInstall } from '@doglife/journal/backup/state';
 
 const DELETE = 'delete';
 
@@ -32,13 +33,15 @@ export function DeleteAccountScreen() {
     const successors = Object.fromEntries(
       Object.entries(choices).map(([id, choice]) => [id, choice === DELETE ? null : choice]),
     );
+    const reachable = takesBackup && (await cloud?.deviceId()) ? cloud : null;
+    // Afterwards no screen could reach that account's folder.
+    if (takesBackup && !reachable && (await storedInstall.read(journal)))
+      return fail({ code: 'icloud-needed' });
     const deleted = await journal.api.call(deleteAccount, { successors });
     // After a lost answer, the repeat finds it done.
     if (!deleted.ok && deleted.problem.code !== 'account-deleted') return deleted;
-    if (cloud && takesBackup && (await cloud.deviceId())) {
-      if (await deleteBackup(journal, cloud).catch(() => 'failed'))
-        return fail({ code: 'icloud-kept' });
-    }
+    if (reachable && (await deleteBackup(journal, reachable).catch(() => 'failed')))
+      return fail({ code: 'icloud-kept' });
     return eraseAndSignOut(journal);
   }
   return (

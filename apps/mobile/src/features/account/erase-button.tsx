@@ -26,7 +26,10 @@ export function EraseButton() {
   );
   if (!counts) return null;
   const message = Object.values(counts).some(Boolean)
-    ? [t('backup.onlyHere', counts), cloud && backup.summary]
+    ? [
+        t(counts.isEverything ? 'backup.onlyCopy' : 'backup.onlyHere', counts),
+        cloud && backup.summary,
+      ]
     : [t('backup.allOnServer')];
   return (
     <DeleteButton

@@ -19,6 +19,11 @@ import { Banner, ErrorBanner } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { SwitchRow } from '@/ui/switch-row';
 import { MergeStatus } from './merge-status';
+import {
+  dropRestoredBackups,
+  hasRestoredBackups,
+  RESTORE_OFFER_TOPICS,
+} from '@doglife/journal/backup/other-installs';
 
 /** When the backup last succeeded, what is waiting and what failed. */
 export function useBackupStatus() {
@@ -52,6 +57,11 @@ export function ICloudSection({ cloud }: { cloud: Cloud }) {
     useLongAction<MergeProgress>(),
     useBackupStatus(),
   ];
+  const { data: hasRestored } = useJournalQuery(
+    ['restored'],
+    RESTORE_OFFER_TOPICS,
+    hasRestoredBackups,
+  );
   const isAsked = !!useLocalSearchParams<{ restore?: string }>().restore;
   const restore = () => restoring.start((options) => restoreBackup(journal, cloud, options));
   const backUpNow = () => action.run(async () => void (await backUp(journal, cloud)));
@@ -72,6 +82,14 @@ export function ICloudSection({ cloud }: { cloud: Cloud }) {
       <MergeStatus action={restoring} />
       {!restoring.isBusy && (
         <Button look="secondary" icon="download" label={t('backup.restore')} onPress={restore} />
+      )}
+      {hasRestored && (
+        <DeleteButton
+          label={t('backup.dropOld')}
+          title={t('backup.dropOld')}
+          message={t('backup.dropOldMessage')}
+          remove={() => dropRestoredBackups(journal, cloud)}
+        />
       )}
       <DeleteButton
         label={t('backup.delete')}

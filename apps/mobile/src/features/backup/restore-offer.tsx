@@ -1,4 +1,8 @@
-import { findBackups, RESTORE_OFFER_TOPICS, settleBackups } from '@doglife/journal/backup/restore';
+import {
+  findBackups,
+  RESTORE_OFFER_TOPICS,
+  settleBackups,
+} from '@doglife/journal/backup/other-installs';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';

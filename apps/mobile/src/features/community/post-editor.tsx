@@ -20,17 +20,26 @@ import { TextField } from '@/ui/text-field';
 import { BoardField } from './board-field';
 import { usePost } from './post-screen';
 import { useContribution } from './use-contribution';
+import { useKeptDogs } from '@/features/dogs/use-dogs';
+import { Choice } from '@/ui/chip';
 
-type Values = PostFields & { id: string };
+type Values = PostFields & { id: string; dogId: string | null };
 
 export function NewPostScreen() {
   const { board = '' } = useLocalSearchParams<{ board?: string }>();
   const [id] = useState(useJournal().newId);
-  return <PostEditor isNew initial={{ id, boardId: board, title: '', body: '', photos: [] }} />;
+  return (
+    <PostEditor
+      isNew
+      initial={{ id, boardId: board, title: '', body: '', photos: [], dogId: null }}
+    />
+  );
 }
 
 export const EditPostScreen = () => (
-  <WithRemote remote={usePost()}>{(post) => <PostEditor initial={post} />}</WithRemote>
+  <WithRemote remote={usePost()}>
+    {(post) => <PostEditor initial={{ ...post, dogId: post.dog?.id ?? null }} />}
+  </WithRemote>
 );
 
 function PostEditor({ initial, isNew }: { initial: Values; isNew?: boolean }) {
@@ -42,6 +51,7 @@ function PostForm({ draft, isNew }: { draft: Draft<Values>; isNew?: boolean }) {
   const { t } = useTranslation();
   const journal = useJournal();
   const { values, change } = draft;
+  const dogs = useKeptDogs()?.filter(({ visibility }) => visibility !== 'private') ?? [];
   const picker = usePhotoPicker({
     max: POST_PHOTOS_MAX,
     taken: values.photos.length,
@@ -88,6 +98,16 @@ function PostForm({ draft, isNew }: { draft: Draft<Values>; isNew?: boolean }) {
         picker={picker}
         onChange={(photos) => change({ photos })}
       />
+      {dogs.length > 0 && (
+        <Choice
+          label={t('community.aboutDog')}
+          hint={t('community.aboutDogHint')}
+          options={['', ...dogs.map(({ id }) => id)]}
+          labelOf={(option) => dogs.find(({ id }) => id === option)?.name ?? t('community.noDog')}
+          value={values.dogId ?? ''}
+          onChange={(option) => change({ dogId: option || null })}
+        />
+      )}
     </EditorScreen>
   );
 }

@@ -1,10 +1,4 @@
-import {
-  type Comment,
-  getPost,
-  listComments,
-  type Post,
-  setLike,
-} from '@doglife/domain/api/community';
+import { type Comment, getPost, listComments, setLike } from '@doglife/domain/api/community';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +20,9 @@ import { useBoardName } from './board-field';
 import { Byline } from './byline';
 import { CommentBox } from './comment-box';
 import { SHARED_TOPICS } from './use-contribution';
+import type { OutputOf } from '@doglife/domain/api/endpoint';
+import { CardAvatar, openDog } from '@/features/neighbours/dog-card';
+import { Touchable } from '@/ui/touchable';
 
 const topics = [...SHARED_TOPICS, 'event:alerts'];
 
@@ -93,7 +90,7 @@ export function PostScreen() {
   );
 }
 
-function PostBody({ post }: { post: Post & { isLiked: boolean } }) {
+function PostBody({ post: { dog, ...post } }: { post: OutputOf<typeof getPost> }) {
   const { t } = useTranslation();
   const journal = useJournal();
   const action = useAction();
@@ -113,6 +110,16 @@ function PostBody({ post }: { post: Post & { isLiked: boolean } }) {
         <Card>
           <PhotoCollage photos={post.photos} Picture={RemotePhoto} />
         </Card>
+      )}
+      {dog && (
+        <Touchable label={dog.name} onPress={() => openDog(dog.id)}>
+          <Row>
+            <CardAvatar dog={dog} size={44} />
+            <Text variant="label" colour="accent">
+              {dog.name}
+            </Text>
+          </Row>
+        </Touchable>
       )}
       <ErrorBanner text={action.error} />
       <Row>

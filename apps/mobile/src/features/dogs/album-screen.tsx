@@ -68,7 +68,6 @@ function Album({ dog }: { dog: Dog }) {
         />
       }
     >
-      {' '}
       {moments?.length === 0 ? (
         <EmptyState
           drawing="photos"

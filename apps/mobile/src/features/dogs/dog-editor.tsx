@@ -26,6 +26,7 @@ import { DeleteDog } from './delete-dog';
 import { DogAvatar } from './dog-avatar';
 import { selectDog } from './use-dogs';
 import { MemorialField } from './memorial-field';
+import { HouseholdField } from '@/features/household/household-field';
 
 interface Values extends Pick<
   DogFields,
@@ -41,6 +42,7 @@ interface Values extends Pick<
 > {
   sex: DogFields['sex'] | null;
   weight: string;
+  householdId?: string;
   /** The dog as the form first showed it, so that only what was changed here is written. */
   seen: Dog | null;
 }
@@ -197,6 +199,12 @@ function DogForm({ draft }: { draft: Draft<Values> }) {
         value={weight}
         onChangeText={(weight) => change({ weight })}
       />
+      {!seen && (
+        <HouseholdField
+          value={values.householdId}
+          onChange={(householdId) => change({ householdId })}
+        />
+      )}
       <Choice
         label={t('dogs.visibility')}
         options={['public', 'friends', 'private'] as const}

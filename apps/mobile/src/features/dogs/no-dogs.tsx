@@ -9,9 +9,19 @@ export const addDog = () => router.push('/dogs/new');
 export function NoDogs() {
   const { t } = useTranslation();
   const status = useSyncStatus();
-  // Until the first pull, or its failure, an empty journal may only mean a new phone.
+  // Until the first pull, an empty journal may only mean a new phone.
   if (!status || (status.pulled === 'nothing' && !status.problem))
     return <Loading message={t('dogs.fetching')} />;
+  if (status.pulled === 'nothing')
+    return (
+      <EmptyState
+        drawing="trail"
+        title={t('dogs.unfetchedTitle')}
+        message={t('dogs.unfetchedMessage')}
+      >
+        <Button look="plain" label={t('dogs.add')} onPress={addDog} />
+      </EmptyState>
+    );
   return (
     <EmptyState drawing="dog" title={t('dogs.noneTitle')} message={t('dogs.noneMessage')}>
       <Button large icon="add" label={t('dogs.add')} onPress={addDog} />

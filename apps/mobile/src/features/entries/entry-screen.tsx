@@ -11,6 +11,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { Story } from './story';
 import { useAuthorOf, useIsMine } from '@/features/household/use-households';
+import { RecordHiddenBadge } from '@/features/moderation/hidden-badge';
 
 export function EntryScreen() {
   const { t } = useTranslation();
@@ -43,6 +44,7 @@ export function EntryScreen() {
             <Row wrap>
               <Badge icon={entry.visibility} text={t(`entries.visibility-${entry.visibility}`)} />
               <SyncBadge record={entry} always />
+              <RecordHiddenBadge id={entry.id} />
             </Row>
           </Column>
           <Story moment={entry} />

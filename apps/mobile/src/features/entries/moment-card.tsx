@@ -59,7 +59,7 @@ export function MomentCard({
         {!!moment.text && <Text numberOfLines={5}>{moment.text}</Text>}
         {!!details && (
           <Text variant="caption" colour="inkSoft">
-            {details}{' '}
+            {details}
           </Text>
         )}
       </Touchable>

@@ -9,6 +9,7 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/layout';
 import { Banner, ErrorBanner } from '@/ui/notice';
 import { Text } from '@/ui/text';
+import { editWalk } from '@doglife/journal/walks/walks';
 
 /** A moment's photos and its whole text, or the versions of it to choose from. */
 export function Story({ moment }: { moment: Moment }) {
@@ -35,7 +36,9 @@ function Versions({ moment }: { moment: Moment }) {
   const versions = textsBeside('', [moment.text, ...moment.otherTexts]);
   const keep = (text: string) =>
     action.run(() =>
-      journal.write((tx) => editRecord<Moment['kind']>(tx, moment, { text, otherTexts: [] })),
+      moment.kind === 'walk'
+        ? editWalk(journal, moment, { text, otherTexts: [] })
+        : journal.write((tx) => editRecord<'entry'>(tx, moment, { text, otherTexts: [] })),
     );
   return (
     <>

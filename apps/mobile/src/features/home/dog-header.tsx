@@ -46,7 +46,7 @@ export function DogHeader({ dog }: { dog: Dog }) {
             {facts.filter(Boolean).join('\n')}
           </Text>
           <SyncBadge record={dog} />
-          <RecordHiddenBadge id={dog.id} />{' '}
+          <RecordHiddenBadge id={dog.id} />
         </Column>
         {isMine(dog) && (
           <IconButton

@@ -12,7 +12,7 @@ import { Screen } from '@/ui/screen';
 import { SPACE } from '@/ui/tokens';
 import { Timeline } from './timeline';
 import { AlertsButton } from '@/features/alerts/alerts-button';
-import { HiddenRecords } from '@/features/moderation/hidden-badge';
+
 import { RestoreOffer } from '@/features/backup/restore-offer';
 import { isInvited } from '@/features/shell/use-kept-link';
 
@@ -61,9 +61,7 @@ export function HomeScreen() {
         </>
       }
     >
-      <HiddenRecords>
-        {dog ? <Timeline key={dog.id} dog={dog} /> : dogs && <NoDogs />}
-      </HiddenRecords>
+      {dog ? <Timeline key={dog.id} dog={dog} /> : dogs && <NoDogs />}
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ export function HiddenBadge() {
 
 const HiddenIds = createContext<string[] | undefined>(undefined);
 
-/** Fetches which of the owner's dogs and entries are hidden, once for a whole list. */
+/** Fetches which of the owner's dogs and entries are hidden, once for all screens. */
 export function HiddenRecords({ children }: { children: ReactNode }) {
   const { data } = useRemote(['hidden'], ({ api }) => api.call(listHiddenRecords, {}), {
     topics: [],

@@ -14,13 +14,14 @@ import { Text } from '@/ui/text';
 interface Props {
   type: Target['type'];
   item: Pick<Byline, 'id'> & Partial<Byline>;
+  hello?: string;
   onEdit?: () => void;
   /** After it is deleted, or its author blocked. */
   onGone?: () => void;
 }
 
 /** Edit and delete for one's own; report and block for anyone else's. One sheet holds every step. */
-export function ItemMenu({ type, item: { id, isMine, nickname }, onEdit, onGone }: Props) {
+export function ItemMenu({ type, item: { id, isMine, nickname }, hello, onEdit, onGone }: Props) {
   const { t } = useTranslation();
   const journal = useJournal();
   const action = useAction();
@@ -105,7 +106,7 @@ export function ItemMenu({ type, item: { id, isMine, nickname }, onEdit, onGone 
                 label={t(`community.reason-${reason}`)}
                 onPress={() =>
                   action.run(
-                    () => journal.api.call(reportContent, { type, id, reason }),
+                    () => journal.api.call(reportContent, { type, id, reason, hello }),
                     () => setStep('reported'),
                   )
                 }

@@ -8,10 +8,18 @@ import { useFormat } from '@/i18n/format';
 
 export const openDog = (id: string) => router.push(`/neighbours/${id}`);
 
-export function CardAvatar({ dog, size }: { dog: DogCard | undefined; size: number }) {
+export function CardAvatar({
+  dog,
+  size,
+  hello,
+}: {
+  dog: DogCard | undefined;
+  size: number;
+  hello?: string;
+}) {
   return (
     <AvatarFrame size={size}>
-      {dog?.photo && <RemotePhoto photo={dog.photo} size="small" />}
+      {dog?.photo && <RemotePhoto photo={dog.photo} size="small" hello={hello} />}
     </AvatarFrame>
   );
 }

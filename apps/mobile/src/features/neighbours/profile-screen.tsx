@@ -71,7 +71,7 @@ function Profile({ id, hello, isOwn }: { id: string; hello?: string; isOwn: bool
               label={t('neighbours.block')}
               onPress={() => setAsking(true)}
             />
-            <ItemMenu type="dog" item={{ id }} />
+            <ItemMenu type="dog" item={{ id }} hello={hello} />
           </>
         )
       }
@@ -97,7 +97,7 @@ function Profile({ id, hello, isOwn }: { id: string; hello?: string; isOwn: bool
           isOwn={isOwn}
           header={
             <Column gap="l" style={{ paddingBottom: SPACE.xl }}>
-              <Portrait dog={dog} />
+              <Portrait dog={dog} hello={hello} />
               {!isOwn && <FriendButton otherDogId={id} hello={hello} />}
             </Column>
           }
@@ -122,10 +122,10 @@ function Profile({ id, hello, isOwn }: { id: string; hello?: string; isOwn: bool
   );
 }
 
-function Portrait({ dog }: { dog: DogCard }) {
+function Portrait({ dog, hello }: { dog: DogCard; hello?: string }) {
   return (
     <Column gap="xs" style={{ alignItems: 'center' }}>
-      <CardAvatar dog={dog} size={132} />
+      <CardAvatar dog={dog} size={132} hello={hello} />
       <Text variant="display" role="heading" centred>
         {dog.name}
       </Text>

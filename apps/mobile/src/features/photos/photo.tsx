@@ -64,8 +64,8 @@ export function PhotoFrame({
           testID={`photo-${size}`}
           recyclingKey={photo.id}
           contentFit={whole ? 'contain' : 'cover'}
-          // The journal's own files need no second copy on disk.
-          cachePolicy={source.headers ? 'memory-disk' : 'memory'}
+          // A disk cache would be shared by all accounts, and outlive an erasure.
+          cachePolicy="memory"
           style={{ flex: 1 }}
         />
       )}

@@ -44,7 +44,9 @@ export function PlacesTab() {
   );
   const position = usePosition();
   const [mapCentre, setMapCentre] = useState<Position>(DEFAULT_CENTRE);
-  const [radiusKm, setRadiusKm] = useState<RadiusKm>(3);
+  // A new radius draws the map afresh, around where it has been moved to.
+  const [{ radiusKm, anchor }, setFrame] = useState({ radiusKm: 3 as RadiusKm, anchor: mapCentre });
+  const setRadiusKm = (radiusKm: RadiusKm) => setFrame({ radiusKm, anchor: mapCentre });
   const [category, setCategory] = useState<Category | 'all'>('all');
   const [onlyFitting, setOnlyFitting] = useState(false);
   const [query, setQuery] = useState('');
@@ -81,7 +83,7 @@ export function PlacesTab() {
           <RouteMap
             label={t('places.map')}
             lines={[]}
-            around={{ at: position ?? DEFAULT_CENTRE, spanM }}
+            around={{ at: position ?? anchor, spanM }}
             pins={items?.slice(0, PINNED).map((place, index) => ({
               at: { lat: place.lat, lng: place.lng },
               text: String(index + 1),

@@ -31,12 +31,12 @@ const STARTERS: Place[] = STARTER_PLACES.map(({ id, fields }) => ({
 
 export const isStarter = (id: string): boolean => STARTERS.some((place) => place.id === id);
 
-/** The bundled places, less those that the server last said were hidden. */
-function useStarters(): Place[] {
+/** Leaves out the bundled places that the server last said were hidden. */
+function useUnhidden(places: Place[] | undefined): Place[] | undefined {
   const { data: hiddenIds } = useJournalQuery(['hidden-starters'], [hiddenStarters.topic], (db) =>
     hiddenStarters.read(db),
   );
-  return hiddenIds === undefined ? [] : STARTERS.filter(({ id }) => !hiddenIds?.includes(id));
+  return hiddenIds === undefined ? undefined : places?.filter(({ id }) => !hiddenIds?.includes(id));
 }
 
 /** Undefined while it is sought, and null with location off. It stays on the phone. */
@@ -45,7 +45,7 @@ export const usePosition = () => useJournalQuery(['position'], ['position'], cur
 /** Only the centre's cell is sent. With no server and nothing kept, the bundled places stand in. */
 export function usePlacesAround(centre: Position | undefined, radiusKm: RadiusKm) {
   const cell = centre ? cellOf(centre) : '';
-  const starters = useStarters();
+
   const remote = useRemote(
     ['places', cell, radiusKm],
     async (journal) => {
@@ -56,13 +56,16 @@ export function usePlacesAround(centre: Position | undefined, radiusKm: RadiusKm
     },
     { topics: SHARED_TOPICS, enabled: !!centre },
   );
-  return { remote, places: remote.data?.places ?? (remote.problem ? starters : undefined) };
+  return {
+    remote,
+    places: useUnhidden(remote.data?.places ?? (remote.problem ? STARTERS : undefined)),
+  };
 }
 
 /** The place that the route's `id` names. */
 export function usePlace() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const starter = useStarters().find((place) => place.id === id);
+  const starter = useUnhidden(STARTERS)?.find((place) => place.id === id);
   const remote = useRemote(['place', id], ({ api }) => api.call(getPlace, { id }), {
     topics: SHARED_TOPICS,
   });

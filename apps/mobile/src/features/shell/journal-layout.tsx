@@ -5,6 +5,7 @@ import { JournalProvider } from '@/session/journal-provider';
 import { type OpenAccount, openAccount } from '@/session/open-account';
 import { useSession } from '@/session/session';
 import { useStackOptions } from './themed';
+import { HiddenRecords } from '@/features/moderation/hidden-badge';
 
 const EDITORS = [
   'dogs/new',
@@ -39,16 +40,18 @@ export function JournalLayout() {
       {account.nickname === null ? (
         <NicknameScreen />
       ) : (
-        <Stack screenOptions={options}>
-          <Stack.Screen name="(tabs)" />
-          {EDITORS.map((name) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
-            />
-          ))}
-        </Stack>
+        <HiddenRecords>
+          <Stack screenOptions={options}>
+            <Stack.Screen name="(tabs)" />
+            {EDITORS.map((name) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+              />
+            ))}
+          </Stack>
+        </HiddenRecords>
       )}
     </JournalProvider>
   );

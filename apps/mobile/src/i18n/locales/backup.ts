@@ -76,6 +76,11 @@ export const en = {
   deleteForGood: 'Delete my account',
   deleteAccountTitle: 'Delete your account?',
   deleteAccountFinal: 'This cannot be undone.',
+  onlyCopy:
+    'This account was deleted, so this may be the only copy of the journal. Unless it is exported, it is lost for good.',
+  dropOld: 'Remove the earlier phone’s backup',
+  dropOldMessage:
+    'Everything in it is on this phone and in this phone’s backup. Removing it frees its space in iCloud.',
 };
 
 export const ko: typeof en = {
@@ -152,4 +157,9 @@ export const ko: typeof en = {
   deleteForGood: '내 계정 삭제',
   deleteAccountTitle: '계정을 삭제할까요?',
   deleteAccountFinal: '되돌릴 수 없어요.',
+  onlyCopy:
+    '삭제된 계정이라 이 기기의 일기가 마지막 사본일 수 있어요. 내보내지 않았다면 영영 사라져요.',
+  dropOld: '이전 기기의 백업 지우기',
+  dropOldMessage:
+    '그 내용은 모두 이 기기와 이 기기의 백업에 있어요. 지우면 iCloud 공간이 늘어나요.',
 };

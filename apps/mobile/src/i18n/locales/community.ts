@@ -62,9 +62,12 @@ export const en = {
   about: 'Privacy, rules and contact',
   privacyTitle: 'Privacy',
   privacy:
-    'The server keeps your e-mail address and nickname, your dogs, the entries and photos that are not private, your walks’ totals, your friendships, and what you post, like or report.\nPrivate entries and walk routes never leave your device. Photos lose their location tags first.\nYour position is never sent, only an area of about 1 km. If you agree to be shown to neighbours, that area is kept for 7 days. The pin of a place that you add is public.\nA map’s provider (Apple, Google, or in a browser OpenStreetMap or the operator’s choice) sees which area you look at. Push notifications go through Expo and Apple or Google.\nThere is no advertising and no tracking.',
+    'The server keeps your e-mail address and nickname, your dogs, the entries and photos that are not private, your walks’ totals, care, weights and reminders, your households and friendships, and what you post, like or report.\nPrivate entries and walk routes never reach the server: they are on your device, and in your own iCloud if backup is on. Photos lose their location tags first.\nYour position is never sent, only an area of about 1 km. If you agree to be shown to neighbours, that area is kept for 7 days. The pin of a place that you add is public.\nA map’s provider (Apple, Google, or in a browser OpenStreetMap or the operator’s choice) sees which area you look at. Push notifications go through Expo and Apple or Google.\nThere is no advertising and no tracking.',
   contactTitle: 'Contact',
   noContact: 'This server’s operator has given no contact.',
+  aboutDog: 'Link a dog',
+  aboutDogHint: 'Readers who may see this dog can open the profile from your post.',
+  noDog: 'None',
 };
 
 export const ko: typeof en = {
@@ -131,7 +134,10 @@ export const ko: typeof en = {
   about: '개인정보, 규칙, 문의',
   privacyTitle: '개인정보',
   privacy:
-    '서버에는 이메일 주소와 닉네임, 강아지 정보, 나만 보기가 아닌 기록과 사진, 산책의 거리와 시간, 친구 관계, 그리고 작성한 글과 좋아요, 신고가 저장돼요.\n나만 보기 기록과 산책 경로는 기기 밖으로 나가지 않아요. 사진의 위치 정보는 먼저 지워요.\n정확한 위치는 보내지 않고 약 1km 구역만 보내요. 이웃에게 보이기로 하면 그 구역을 7일 동안 보관해요. 직접 추가한 장소의 핀은 공개돼요.\n지도 제공자(Apple, Google, 브라우저에서는 OpenStreetMap 또는 운영자가 정한 곳)는 어느 지역을 보는지 알 수 있어요. 푸시 알림은 Expo와 Apple 또는 Google을 거쳐요.\n광고와 추적은 없어요.',
+    '서버에는 이메일 주소와 닉네임, 강아지 정보, 나만 보기가 아닌 기록과 사진, 산책의 거리와 시간, 돌봄·체중·알림 기록, 가족과 친구 관계, 그리고 작성한 글과 좋아요, 신고가 저장돼요.\n나만 보기 기록과 산책 경로는 서버로 가지 않아요. 기기에 있고, 백업을 켜 두면 내 iCloud에도 있어요. 사진의 위치 정보는 먼저 지워요.\n정확한 위치는 보내지 않고 약 1km 구역만 보내요. 이웃에게 보이기로 하면 그 구역을 7일 동안 보관해요. 직접 추가한 장소의 핀은 공개돼요.\n지도 제공자(Apple, Google, 브라우저에서는 OpenStreetMap 또는 운영자가 정한 곳)는 어느 지역을 보는지 알 수 있어요. 푸시 알림은 Expo와 Apple 또는 Google을 거쳐요.\n광고와 추적은 없어요.',
   contactTitle: '문의',
   noContact: '운영자가 연락처를 등록하지 않았어요.',
+  aboutDog: '강아지 연결',
+  aboutDogHint: '이 강아지를 볼 수 있는 사람은 글에서 프로필을 열 수 있어요.',
+  noDog: '없음',
 };

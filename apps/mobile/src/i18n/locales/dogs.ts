@@ -46,6 +46,8 @@ export const en = {
   albumOf: '{{name}}’s album',
   albumEmptyTitle: 'No photos yet',
   albumEmptyMessage: 'Photos from entries and walks gather here.',
+  unfetchedTitle: 'Your journal has not arrived yet',
+  unfetchedMessage: 'Any dogs that you have will appear as soon as the server can be reached.',
 };
 
 export const ko: typeof en = {
@@ -95,4 +97,6 @@ export const ko: typeof en = {
   albumOf: '{{name}}의 앨범',
   albumEmptyTitle: '아직 사진이 없어요',
   albumEmptyMessage: '기록과 산책에 넣은 사진이 여기에 모여요.',
+  unfetchedTitle: '아직 일기를 가져오지 못했어요',
+  unfetchedMessage: '서버에 연결되면 등록한 강아지가 나타나요.',
 };

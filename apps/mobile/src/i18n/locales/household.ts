@@ -44,6 +44,7 @@ export const en = {
   countOnce: 'Count it once',
   countBoth: 'Count both',
   countedOnce: 'Another member’s recording of this walk counts in its place.',
+  livesWith: 'Lives with',
 };
 
 export const ko: typeof en = {
@@ -91,4 +92,5 @@ export const ko: typeof en = {
   countOnce: '한 번만 세기',
   countBoth: '둘 다 세기',
   countedOnce: '다른 구성원이 기록한 같은 산책이 대신 집계돼요.',
+  livesWith: '함께 사는 가족',
 };

@@ -95,6 +95,9 @@ export const en = {
   'every.count/not-a-number': 'Enter a whole number from 1 to 365.',
   'every.count/too-small': 'Enter a whole number from 1 to 365.',
   'every.count/too-large': 'Enter a whole number from 1 to 365.',
+  'not-backed-up': 'This phone’s own backup is not in iCloud yet. Try again once it is.',
+  'icloud-needed':
+    'iCloud is off, so its copy cannot be deleted. Turn iCloud on, or choose to keep the copy.',
 };
 
 export const ko: typeof en = {
@@ -191,4 +194,7 @@ export const ko: typeof en = {
   'every.count/not-a-number': '1부터 365까지의 정수를 적어 주세요.',
   'every.count/too-small': '1부터 365까지의 정수를 적어 주세요.',
   'every.count/too-large': '1부터 365까지의 정수를 적어 주세요.',
+  'not-backed-up': '이 기기의 백업이 아직 iCloud에 없어요. 백업이 끝난 뒤 다시 시도해 주세요.',
+  'icloud-needed':
+    'iCloud가 꺼져 있어 사본을 지울 수 없어요. iCloud를 켜거나 사본을 남기도록 선택해 주세요.',
 };

@@ -1,0 +1,71 @@
+import { deleteAccount } from '@doglife/domain/api/account';
+import { handOverHousehold } from '@doglife/domain/api/households';
+import { listReminders, markDone, saveReminder } from '@doglife/journal/care/reminders';
+import { logWeight } from '@doglife/journal/care/weights';
+import { listDogs } from '@doglife/journal/dogs/dogs';
+import { callAndSync } from '@doglife/journal/sync/call-and-sync';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { must } from '../../packages/journal/test/support/device';
+import { joinHousehold, newDog, phoneOf, syncInOrder } from '../support/journals';
+import { startServer } from '../support/server';
+
+let server;
+beforeAll(async () => void (server = await startServer()));
+afterAll(() => server.close());
+
+async function household() {
+  const [keeper, partner] = [await phoneOf(server), await phoneOf(server)];
+  const dogId = await newDog(keeper, 'Bori', { weightKg: 4 });
+  await joinHousehold(keeper, partner);
+  return { keeper, partner, dogId };
+}
+const reminderOf = async (phone) => (await listReminders(phone))[0];
+
+test("after a hand-over, the new keeper's puppy joins the shared household", async () => {
+  const { keeper, partner } = await household();
+  must(
+    await callAndSync(keeper, handOverHousehold, {
+      id: keeper.account.householdId,
+      userId: partner.userId,
+    }),
+  );
+  await syncInOrder(partner);
+  await newDog(partner, 'Puppy');
+  await newDog(partner, 'Elsewhere', { householdId: partner.account.householdId });
+  await syncInOrder(partner, keeper);
+  expect((await listDogs(keeper)).map(({ name }) => name)).toEqual(['Bori', 'Puppy']);
+});
+
+test('a dose that a member gave stays given when they delete their account', async () => {
+  const { keeper, partner, dogId } = await household();
+  must(
+    await saveReminder(keeper, null, {
+      dogIds: [dogId],
+      date: '2090-01-06',
+      title: 'Heartworm',
+      every: { count: 1, unit: 'months' },
+    }),
+  );
+  await syncInOrder(keeper, partner);
+  must(await markDone(partner, await reminderOf(partner)));
+  await syncInOrder(partner);
+  must(await partner.api.call(deleteAccount, { successors: {} }));
+  await syncInOrder(keeper);
+  expect((await reminderOf(keeper)).dueOn).toBe('2090-02-06');
+});
+
+test('a reminder that is done and then moved to an earlier day comes due on it', async () => {
+  const { keeper, dogId } = await household();
+  const fields = { dogIds: [dogId], date: '2090-01-30', title: 'Groomer', every: null };
+  must(await saveReminder(keeper, null, fields));
+  must(await markDone(keeper, await reminderOf(keeper)));
+  must(await saveReminder(keeper, await reminderOf(keeper), { ...fields, date: '2090-01-20' }));
+  expect((await reminderOf(keeper)).dueOn).toBe('2090-01-20');
+});
+
+test("a member's weighing reaches the profile", async () => {
+  const { keeper, partner, dogId } = await household();
+  must(await logWeight(partner, dogId, '2026-05-01', 12));
+  await syncInOrder(partner, keeper, partner);
+  expect(await listDogs(partner)).toMatchObject([{ weightKg: 12 }]);
+});
