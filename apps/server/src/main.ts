@@ -11,7 +11,18 @@ import { closeServices, openServices, type Services, SQLITE_FILE } from './servi
 import { backUp } from './backup/back-up';
 import { restore, type RestoreOptions } from './backup/restore';
 
-const surroundings = { now: Date.now, print: console.log };
+/** The lines of one turn of the event loop go out in one write. */
+function print(line: string) {
+  if (!process.stdout.writableCorked) {
+    process.stdout.cork();
+    setImmediate(() => process.stdout.uncork());
+  }
+  process.stdout.write(`${line}\n`);
+}
+// A closed log does not stop the server.
+process.stdout.on('error', () => undefined);
+
+const surroundings = { now: Date.now, print };
 
 function settings(): Config {
   const config = readConfig({

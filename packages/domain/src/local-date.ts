@@ -7,7 +7,10 @@ export const LocalDate = v.pipe(v.string(), v.check(isLocalDate, 'invalid-date')
 export type LocalDate = string;
 
 export function isLocalDate(text: string): boolean {
-  return /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && fromDayNumber(dayNumber(text)) === text;
+  return (
+    /^(19|2\d)\d\d-(0[1-9]|1[012])-\d\d$/.test(text) &&
+    new Date(dayNumber(text) * DAY_MS).getUTCDate() === +text.slice(8)
+  );
 }
 
 export function dateParts(date: LocalDate): { year: number; month: number; day: number } {

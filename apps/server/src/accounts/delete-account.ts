@@ -114,6 +114,7 @@ export async function eraseAccount(services: Services, userId: string): Promise<
       .updateTable('records')
       .set({ author_id: '' })
       .where('author_id', '=', userId)
+      .where('fields', 'is', null)
       .execute();
     await tx.deleteFrom('users').where('id', '=', userId).execute();
   });
@@ -133,8 +134,11 @@ async function eraseHousehold(services: Services, householdId: string) {
   );
   await commitTo(services, '', [householdId], async ({ tx }) => {
     const records = tx.selectFrom('records').select('id').where('household_id', '=', householdId);
-    for (const table of ['record_dogs', 'record_photos'] as const)
-      await tx.deleteFrom(table).where('record_id', 'in', records).execute();
+    await tx
+      .deleteFrom('record_dogs')
+      .where('dog_id', 'in', records.where('kind', '=', 'dog'))
+      .execute();
+    await tx.deleteFrom('record_photos').where('record_id', 'in', records).execute();
     for (const table of ['records', 'commits', 'members', 'invitations'] as const)
       await tx.deleteFrom(table).where('household_id', '=', householdId).execute();
     await tx.deleteFrom('households').where('id', '=', householdId).execute();

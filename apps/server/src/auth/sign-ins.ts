@@ -6,7 +6,8 @@ import type { Db } from '../db/db';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { deciding } from '../backup/privacy-log';
-import { prepared } from '../db/prepared';
+import { isAmong } from '../db/dialect';
+import { sharedLookUp } from '../db/prepared';
 
 export interface Viewer extends Account {
   signInId: string;
@@ -91,11 +92,12 @@ export async function dropSignIn(services: Services, signInId: string): Promise<
   services.wakeups.emit(signInId);
 }
 
-const userOfSignIn = prepared((db, { signInId }: { signInId: string }) =>
+const userOfSignIn = sharedLookUp((db, signInIds) =>
   db
     .selectFrom('sign_ins')
     .innerJoin('users', 'users.id', 'sign_ins.user_id')
     .select([
+      'sign_ins.id as key',
       'users.id',
       'email',
       'nickname',
@@ -104,7 +106,7 @@ const userOfSignIn = prepared((db, { signInId }: { signInId: string }) =>
       'household_id',
       'suspended',
     ])
-    .where('sign_ins.id', '=', signInId),
+    .where(isAmong(db, 'sign_ins.id', signInIds)),
 );
 
 /** Looks the sign-in up on every request, so that ending it takes effect at once. */
@@ -117,7 +119,7 @@ export async function viewerOf(
   if (token.number <= services.now()) {
     return new Refusal(401, 'token-expired', 'Refresh the access token and try again.');
   }
-  const [user] = await userOfSignIn(services.db, { signInId: token.signInId });
+  const [user] = await userOfSignIn(services.db, token.signInId);
   return user && !user.suspended
     ? { ...accountOf(user), signInId: token.signInId }
     : whyEnded(services.db, token.signInId);

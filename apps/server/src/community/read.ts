@@ -2,6 +2,7 @@ import type { Byline } from '@doglife/domain/api/community';
 import type { Viewer } from '../auth/sign-ins';
 import type { Db } from '../db/db';
 import type { ContributionRow } from './tables';
+import { type Expression, sql } from 'kysely';
 
 export type Seen = ContributionRow & { nickname: string | null };
 
@@ -11,7 +12,7 @@ const PAGE = 20;
  * What this viewer may see: what is shown, and their own hidden things. A block hides each owner's
  * words from the other, but not the places that they added.
  */
-export const selectSeen = (db: Db, viewer: Viewer) =>
+export const selectSeen = (db: Db, viewer: { id: string | Expression<string> }) =>
   db
     .selectFrom('contributions as c')
     .leftJoin('users', 'users.id', 'c.author_id')
@@ -32,10 +33,10 @@ export const selectSeen = (db: Db, viewer: Viewer) =>
       ]);
       return eb.and([
         eb.or([
-          eb('c.state', '=', 'shown'),
-          eb('c.state', '=', 'hidden').and('c.author_id', '=', viewer.id),
+          eb('c.state', '=', sql.lit('shown')),
+          eb('c.state', '=', sql.lit('hidden')).and('c.author_id', '=', viewer.id),
         ]),
-        eb.or([eb('c.kind', '=', 'place'), eb.not(isBlocked)]),
+        eb.or([eb('c.kind', '=', sql.lit('place')), eb.not(isBlocked)]),
       ]);
     });
 
@@ -67,7 +68,10 @@ export async function readPage<Item>(
 /** One more than a page is read, to know whether there is another. */
 export const PAGE_READ = PAGE + 1;
 
-export function pageFrom<Item>(rows: Seen[], itemOf: (row: Seen) => Item) {
+export function pageFrom<Row extends Pick<Seen, 'sort_key'>, Item>(
+  rows: Row[],
+  itemOf: (row: Row) => Item,
+) {
   return {
     items: rows.slice(0, PAGE).map(itemOf),
     next: rows.length > PAGE ? (rows[PAGE - 1]?.sort_key ?? null) : null,

@@ -24,6 +24,7 @@ async function wipe(tx: Db, row: ContributionRow) {
     .set({
       state: 'deleted',
       fields: '{}',
+      excerpt: null,
       folded_title: null,
       rating: null,
       child_count: 0,

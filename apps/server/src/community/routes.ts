@@ -14,17 +14,15 @@ import {
 import type { Viewer } from '../auth/sign-ins';
 import { blockUser } from '../friends/block';
 import { notFound } from '../http/refusal';
-import { route } from '../http/route';
-import { pageFrom, readPage, readSeen, type Seen, selectSeen, shownAs } from './read';
-import { findByTitle } from './titles';
+import { JSON_TYPE, route } from '../http/route';
+import { readPage, readSeen, type Seen, selectSeen, shownAs } from './read';
+import { readFeed } from './feed';
 import { lockRow, saveContribution } from './write';
 import { changeLike } from './likes';
 import { removeContribution } from './remove';
 import { cardOf, readDog } from '../neighbours/dogs';
 import { reachOf, sightOf } from '../neighbours/sight';
 import type { Services } from '../services';
-
-const EXCERPT = /^.{0,200}/su;
 
 function postOf(row: Seen, viewer: Viewer): Post {
   const { dogId: _, ...post } = shownAs<StoredPost>(row, viewer);
@@ -46,18 +44,9 @@ export const communityRoutes = [
     return {};
   }),
 
-  route(listPosts, async ({ input: { boardId, query, after }, viewer, services: { db } }) => {
-    const listed = (row: Seen) => {
-      const post = postOf(row, viewer);
-      return { ...post, body: EXCERPT.exec(post.body)?.[0] ?? '' };
-    };
-    const seen = boardId
-      ? selectSeen(db, viewer).where('c.parent_id', '=', boardId)
-      : selectSeen(db, viewer);
-    return query
-      ? pageFrom(await findByTitle(db, seen, query, after), listed)
-      : readPage(seen.where('c.kind', '=', 'post'), 'desc', after, listed);
-  }),
+  route(listPosts, async ({ input, viewer, services, c }) =>
+    c.body(await readFeed(services.db, viewer.id, input), 200, JSON_TYPE),
+  ),
 
   route(getPost, async ({ input: { id }, viewer, services }) => {
     const { db } = services;

@@ -9,6 +9,8 @@ export interface ContributionRow {
   /** A deleted one keeps its id and no content, so that a late retry cannot bring it back. */
   state: 'shown' | 'hidden' | 'deleted';
   fields: string;
+  /** What a list shows of a post's fields, as JSON. */
+  excerpt: string | null;
   created_at: number;
   /** The time and id, which pages are cut by. */
   sort_key: string;
@@ -26,14 +28,14 @@ export interface ContributionRow {
 export interface CommunityTables {
   contributions: ContributionRow;
   likes: { post_id: string; user_id: string };
-  /** Every one and two letters of each title. Trigrams would miss two-syllable Korean words. */
+  /** Every run of one, two and four letters of each title. */
   title_grams: { gram: string; sort_key: string };
 }
 
 export const COMMUNITY_TABLES = [
   `CREATE TABLE contributions (
     id text PRIMARY KEY, kind text NOT NULL, parent_id text NOT NULL, author_id text,
-    state text NOT NULL, fields text NOT NULL, created_at bigint NOT NULL,
+    state text NOT NULL, fields text NOT NULL, excerpt text, created_at bigint NOT NULL,
     sort_key text NOT NULL UNIQUE, child_count integer NOT NULL, rating_sum integer NOT NULL,
     like_count integer NOT NULL, rating integer, folded_title text, lat double precision,
     lng double precision, external_id text UNIQUE

@@ -1,18 +1,16 @@
-import { foldForSearch } from '@doglife/domain/text';
-import { sql } from 'kysely';
 import { type Db, inParts } from '../db/db';
-import { PAGE_READ, type Seen, type selectSeen } from './read';
 
-/** Enough to tell a rare pair of letters from a common one. */
+/** Trigrams would miss two-syllable Korean words, and pairs alone narrow a long query too little. */
+const GRAM_LENGTHS = [4, 2, 1];
+/** Enough to tell a rare run of letters from a common one. */
 const PROBE_ROWS = 300;
 const PROBED_GRAMS = 8;
 
-function pairsOf(folded: string): string[] {
-  const letters = [...folded];
-  return letters.slice(1).map((letter, index) => letters[index] + letter);
-}
+const runsOf = (letters: string[], length: number) =>
+  letters.slice(length - 1).map((_, start) => letters.slice(start, start + length).join(''));
 
-const gramsOf = (folded: string | null) => new Set(folded ? [...folded, ...pairsOf(folded)] : []);
+const gramsOf = (folded: string | null) =>
+  new Set(GRAM_LENGTHS.flatMap((length) => runsOf([...(folded ?? '')], length)));
 
 export async function reindexTitle(
   tx: Db,
@@ -34,16 +32,12 @@ export async function reindexTitle(
       .execute();
 }
 
-/** Walks the titles that hold the query's rarest pair of letters, newest first, and checks each. */
-export async function findByTitle(
-  db: Db,
-  posts: ReturnType<typeof selectSeen>,
-  query: string,
-  after: string | null | undefined,
-): Promise<Seen[]> {
-  const folded = foldForSearch(query).replace(/\s+/g, ' ');
+export async function rarestGramOf(db: Db, folded: string): Promise<string> {
+  const letters = [...folded];
+  const length = GRAM_LENGTHS.find((each) => each <= letters.length) ?? 0;
+  if (length === letters.length) return folded;
   let rarest = { gram: folded, count: Infinity };
-  for (const gram of [...new Set(pairsOf(folded))].slice(0, PROBED_GRAMS)) {
+  for (const gram of [...new Set(runsOf(letters, length))].slice(0, PROBED_GRAMS)) {
     const { length: count } = await db
       .selectFrom('title_grams')
       .select('sort_key')
@@ -52,13 +46,5 @@ export async function findByTitle(
       .execute();
     if (count < rarest.count) rarest = { gram, count };
   }
-  const pattern = `%${folded.replace(/[!%_]/g, '!$&')}%`;
-  const matches = posts
-    .innerJoin('title_grams as g', 'g.sort_key', 'c.sort_key')
-    .where('g.gram', '=', rarest.gram)
-    .where(sql<boolean>`c.folded_title LIKE ${pattern} ESCAPE '!'`);
-  return (after ? matches.where('g.sort_key', '<', after) : matches)
-    .orderBy('g.sort_key', 'desc')
-    .limit(PAGE_READ)
-    .execute();
+  return rarest.gram;
 }

@@ -13,6 +13,8 @@ import { hasParentRow, readSeen } from './read';
 import type { ContributionRow } from './tables';
 import { reindexTitle } from './titles';
 import { sweepPhotoFiles } from '../photos/files';
+import type { PostFields } from '@doglife/domain/api/community';
+import { excerptOf } from './feed';
 
 export interface Contribution extends Pick<ContributionRow, 'id' | 'kind'> {
   parentId: string;
@@ -34,6 +36,7 @@ export function rowOf(
     author_id: authorId,
     state: 'shown',
     fields: JSON.stringify(fields),
+    excerpt: kind === 'post' ? excerptOf(fields as PostFields) : null,
     created_at: now,
     sort_key: String(now).padStart(14, '0') + id.replaceAll('-', ''),
     child_count: 0,
@@ -173,10 +176,10 @@ async function upsert(
       isMoved
     )
       return null;
-    const { parent_id, fields, rating, folded_title, lat, lng } = row;
+    const { parent_id, fields, excerpt, rating, folded_title, lat, lng } = row;
     await tx
       .updateTable('contributions')
-      .set({ parent_id, fields, rating, folded_title, lat, lng })
+      .set({ parent_id, fields, excerpt, rating, folded_title, lat, lng })
       .where('id', '=', row.id)
       .execute();
   }

@@ -1,5 +1,9 @@
 import type { Compilable, CompiledQuery } from 'kysely';
 import type { Db } from './db';
+import DataLoader from 'dataloader';
+
+/** Few enough that the database works on one statement while this process answers another. */
+const MAX_SHARERS = 16;
 
 class Slot {
   constructor(readonly name: string) {}
@@ -22,5 +26,39 @@ export function prepared<Values extends Record<string, string | number>, Row>(
       value instanceof Slot ? values[value.name] : value,
     );
     return (await executor.executeQuery<Row>({ ...query, parameters })).rows;
+  };
+}
+
+/** One whose only parameter is a list, as JSON. An empty list costs no statement. */
+export function preparedForList<Row>(build: (db: Db, json: string) => Compilable<Row>) {
+  const run = prepared((db, { json }: { json: string }) => build(db, json));
+  return async (db: Db, items: unknown[]): Promise<Row[]> =>
+    items.length > 0 ? run(db, { json: JSON.stringify(items) }) : [];
+}
+
+/**
+ * A look-up that requests arriving together share one statement for. Nothing is cached, and the
+ * statement starts after each of them has arrived, so none gets an older answer than it would alone.
+ */
+export function sharedLookUp<Row extends { key: string }>(
+  build: (db: Db, json: string) => Compilable<Row>,
+) {
+  type Wanted = string | { key: string };
+  const run = preparedForList(build);
+  const loaders = new WeakMap<Db, DataLoader<Wanted, Row[]>>();
+  const loaderFor = (db: Db) =>
+    new DataLoader(
+      async (all: readonly Wanted[]) => {
+        const rows = await run(db, [...all]);
+        const keys = all.map((wanted) => (typeof wanted === 'string' ? wanted : wanted.key));
+        return keys.map((key) => rows.filter((row) => row.key === key));
+      },
+      { cache: false, maxBatchSize: MAX_SHARERS, batchScheduleFn: setImmediate },
+    );
+  return (db: Db, wanted: Wanted): Promise<Row[]> => {
+    if (db.isTransaction) return run(db, [wanted]);
+    const loader = loaders.get(db) ?? loaderFor(db);
+    loaders.set(db, loader);
+    return loader.load(wanted);
   };
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Household } from '@doglife/domain/sync/wire';
 import type { Db } from '../db/db';
-import { prepared } from '../db/prepared';
+import { isAmong } from '../db/dialect';
+import { sharedLookUp } from '../db/prepared';
 
 /** A household as of its newest commit. */
 export type HouseholdHead = Household & { version: number; token: string };
@@ -19,14 +20,22 @@ export async function createHousehold(
   return id;
 }
 
-const membersBeside = prepared((db, { userId }: { userId: string }) =>
+const membersBeside = sharedLookUp((db, userIds) =>
   db
     .selectFrom('members as mine')
     .innerJoin('households as h', 'h.id', 'mine.household_id')
     .innerJoin('members as m', 'm.household_id', 'h.id')
     .innerJoin('users as u', 'u.id', 'm.user_id')
-    .select(['h.id', 'h.keeper_id', 'h.version', 'h.token', 'm.user_id', 'u.nickname'])
-    .where('mine.user_id', '=', userId)
+    .select([
+      'mine.user_id as key',
+      'h.id',
+      'h.keeper_id',
+      'h.version',
+      'h.token',
+      'm.user_id',
+      'u.nickname',
+    ])
+    .where(isAmong(db, 'mine.user_id', userIds))
     .orderBy('h.id')
     .orderBy('m.user_id'),
 );
@@ -41,7 +50,7 @@ export const homesOfMembers = (db: Db, householdIds: string[]) =>
     .execute();
 
 export async function householdsOf(db: Db, userId: string): Promise<HouseholdHead[]> {
-  const rows = await membersBeside(db, { userId });
+  const rows = await membersBeside(db, userId);
   const households = new Map<string, HouseholdHead>();
   for (const { id, keeper_id: keeperId, version, token, user_id, nickname } of rows) {
     const household = households.get(id) ?? { id, keeperId, version, token, members: [] };

@@ -10,6 +10,9 @@ import type { HttpBindings } from '@hono/node-server';
 
 const DEFAULT_BODY_BYTES = 100_000;
 
+/** For an answer that is JSON text already. */
+export const JSON_TYPE = { 'Content-Type': 'application/json' };
+
 interface Call<E extends Endpoint> {
   input: ParsedInputOf<E>;
   viewer: E['access'] extends 'anyone' ? null : Viewer;

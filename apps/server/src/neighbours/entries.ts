@@ -5,8 +5,21 @@ import type { Services } from '../services';
 import { FIRST_IN_PULL } from '../sync/pull-order';
 import { cardOf, readDogs, type StoredDog } from './dogs';
 import { maySeeEntry, reachOf, type Sight } from './sight';
+import { prepared } from '../db/prepared';
 
 const PAGE = 20;
+
+const linksBefore = prepared(
+  (db, { dogId, audience, before }: Record<'dogId' | 'audience' | 'before', string>) =>
+    db
+      .selectFrom('record_dogs')
+      .select(['record_id', 'pull_order'])
+      .where('dog_id', '=', dogId)
+      .where('audience', '=', audience)
+      .where('pull_order', '<', before)
+      .orderBy('pull_order', 'desc')
+      .limit(sql.lit(PAGE + 1)),
+);
 
 /** The entries that reach the viewer through these dogs, newest first. */
 export async function listSharedEntries(
@@ -27,18 +40,14 @@ export async function listSharedEntries(
   for (const dog of through) {
     const reach = reachOf(sight, dog);
     if (!reach) continue;
-    const links = await db
-      .selectFrom('record_dogs')
-      .select(['record_id', 'pull_order'])
-      .where('dog_id', '=', dog.id)
-      .where(
-        reach === 'public' ? sql<boolean>`audience = 'public'` : sql<boolean>`audience IS NOT NULL`,
-      )
-      .where('pull_order', '<', last?.pull_order ?? FIRST_IN_PULL)
-      .orderBy('pull_order', 'desc')
-      .limit(PAGE + 1)
-      .execute();
-    for (const link of links) newest.set(link.record_id, link.pull_order);
+    for (const audience of new Set(['public', reach])) {
+      const links = await linksBefore(db, {
+        dogId: dog.id,
+        audience,
+        before: last?.pull_order ?? FIRST_IN_PULL,
+      });
+      for (const link of links) newest.set(link.record_id, link.pull_order);
+    }
   }
   const ids = [...newest]
     .sort(([, a], [, b]) => (a < b ? 1 : -1))

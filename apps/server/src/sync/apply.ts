@@ -107,14 +107,10 @@ async function checkReferences(
   fields: Fields,
   writerId: string,
 ): Promise<Result<Fields, Refusal>> {
-  const named = new Set(photosOf(row.fields).map(({ id }) => id));
-  const added = photosOf(fields).filter(({ id }) => !named.has(id));
-  const photos = await readPhotos(
-    commit.tx,
-    added.map(({ id }) => id),
-  );
-  if ([...photos.values()].some(({ ownerId }) => ownerId !== writerId))
-    return fail('photo-not-yours');
+  const named = photosOf(row.fields).map(({ id }) => id);
+  const added = photosOf(fields).flatMap(({ id }) => (named.includes(id) ? [] : id));
+  const photos = added.length > 0 ? [...(await readPhotos(commit.tx, added)).values()] : [];
+  if (photos.some(({ ownerId }) => ownerId !== writerId)) return fail('photo-not-yours');
   if (!fields.dogIds) return ok(fields);
 
   await commit.load(fields.dogIds);
@@ -122,7 +118,7 @@ async function checkReferences(
   // Another household's dog is answered like one that does not exist.
   if (dogs.some((dog) => dog?.kind !== 'dog' || dog.householdId !== row.householdId))
     return fail('missing');
-  const dogIds = dogs.flatMap((dog) => (dog?.fields ? dog.id : []));
+  const dogIds = fields.dogIds.filter((_, index) => dogs[index]?.fields);
   // A change that names only deleted dogs leaves the record with the dogs that it has.
   const kept = dogIds.length > 0 ? dogIds : row.fields?.dogIds;
   return kept ? ok({ ...fields, dogIds: kept }) : fail('dog-gone');

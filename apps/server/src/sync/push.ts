@@ -5,14 +5,34 @@ import type { Services } from '../services';
 import { applyMutation, type Writer } from './apply';
 import { type Commit, commitTo } from './commit';
 import { sidesOfDogs } from '../friends/sides';
-import { homesOfMembers, householdsOf } from '../households/households';
+import { homesOfMembers, type HouseholdHead, householdsOf } from '../households/households';
+import { isAmong, selectFromJson } from '../db/dialect';
+import { prepared, preparedForList } from '../db/prepared';
+import { Id } from '@doglife/domain/values';
+import * as v from 'valibot';
 
 export interface Pushed {
   outcomes: Outcome[];
   /** The records that the mutations named, as they are now. */
   rows: Row[];
   missingPhotoIds: string[];
+  /** The writer's, as of this commit. `rows` holds every change after `coveredSince`. */
+  households: (HouseholdHead & { coveredSince?: number })[];
 }
+
+const selectReceipts = prepared((db, { userId, ids }: Record<'userId' | 'ids', string>) =>
+  db
+    .selectFrom('receipts')
+    .select(['id', 'refusal'])
+    .where('user_id', '=', userId)
+    .where(isAmong(db, 'id', ids)),
+);
+const insertReceipts = preparedForList((db, receipts) =>
+  db
+    .insertInto('receipts')
+    .columns(['user_id', 'id', 'refusal'])
+    .expression(selectFromJson(db, receipts, { user_id: 'text', id: 'text', refusal: 'text' })),
+);
 
 /** Applies a request's mutations in order, each with its receipt, in one transaction. */
 export async function push(
@@ -30,7 +50,7 @@ export async function push(
       householdIds.includes(side.household_id) || householdIds.includes(side.other_household_id),
   );
   const homes = dogIds.length > 0 ? await homesOfMembers(services.db, householdIds) : [];
-  return commitTo(
+  const { commit, ...pushed } = await commitTo(
     services,
     writer.id,
     [
@@ -61,12 +81,21 @@ export async function push(
       );
       const photos = await readPhotos(commit.tx, named);
       return {
+        commit,
+        households,
         outcomes,
         rows,
         missingPhotoIds: [...new Set(named)].filter((id) => !photos.get(id)?.isStored),
       };
     },
   );
+  const isCovered =
+    pushed.rows.filter(({ id }) => commit.changed.has(id)).length === commit.changed.size;
+  const households = pushed.households.map((before) => {
+    const { version, token } = commit.heads.get(before.id) ?? before;
+    return { ...before, version, token, coveredSince: isCovered ? before.version : version };
+  });
+  return { ...pushed, households };
 }
 
 async function applyOnce(
@@ -75,18 +104,10 @@ async function applyOnce(
   mutations: Mutation[],
 ): Promise<Outcome[]> {
   if (mutations.length === 0) return [];
-  const receipts = await commit.tx
-    .selectFrom('receipts')
-    .select(['id', 'refusal'])
-    .where('user_id', '=', writer.id)
-    .where(
-      'id',
-      'in',
-      mutations.map(({ id }) => id),
-    )
-    .execute();
+  const ids = JSON.stringify(mutations.map(({ id }) => id));
+  const receipts = await selectReceipts(commit.tx, { userId: writer.id, ids });
   const known = new Map(receipts.map((receipt) => [receipt.id, receipt]));
-  await commit.load(mutations.map(({ recordId }) => recordId));
+  await commit.load(mutations.flatMap(idsNamedBy));
 
   const fresh: Outcome[] = [];
   for (const mutation of mutations) {
@@ -95,11 +116,15 @@ async function applyOnce(
     known.set(mutation.id, outcome);
     fresh.push(outcome);
   }
-  if (fresh.length > 0) {
-    await commit.tx
-      .insertInto('receipts')
-      .values(fresh.map((outcome) => ({ user_id: writer.id, ...outcome })))
-      .execute();
-  }
+  await insertReceipts(
+    commit.tx,
+    fresh.map(({ id, refusal }) => ({ user_id: writer.id, id, refusal })),
+  );
   return mutations.flatMap(({ id }) => known.get(id) ?? []);
+}
+
+/** Its record, and to save a statement its first dog. The fields have not been checked yet. */
+function idsNamedBy(mutation: Mutation): string[] {
+  const dogId = 'fields' in mutation && mutation.fields.dogIds?.[0];
+  return v.is(Id, dogId) ? [mutation.recordId, dogId] : [mutation.recordId];
 }

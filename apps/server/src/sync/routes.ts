@@ -1,12 +1,12 @@
 import { events, HEARTBEAT_MS, sync } from '@doglife/domain/api/sync';
 import { streamSSE } from 'hono/streaming';
 import { householdsOf } from '../households/households';
-import { route } from '../http/route';
+import { JSON_TYPE, route } from '../http/route';
 import { answerSync } from './sync';
 
 export const syncRoutes = [
   route(sync, async ({ input, viewer, services, c }) =>
-    c.body(await answerSync(services, viewer, input), 200, { 'Content-Type': 'application/json' }),
+    c.body(await answerSync(services, viewer, input), 200, JSON_TYPE),
   ),
 
   route(events, ({ viewer, services: { db, wakeups }, c }) => {

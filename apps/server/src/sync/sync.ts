@@ -3,8 +3,8 @@ import type { Viewer } from '../auth/sign-ins';
 import { householdsOf } from '../households/households';
 import type { Services } from '../services';
 import { type Cursor, firstCursor, formatCursor, readCursor } from './cursor';
-import { pull, rowJson } from './pull';
-import { push } from './push';
+import { pull } from './pull';
+import { push, type Pushed } from './push';
 import { leaveNeighbourhood } from '../neighbours/presence';
 
 /** Answers one sync request, as JSON. */
@@ -27,7 +27,7 @@ export async function answerSync(
     await leaveNeighbourhood(services, viewer.id);
     account.showInNeighbourhood = false;
   }
-  let households = await householdsOf(db, viewer.id);
+  let households: Pushed['households'] = await householdsOf(db, viewer.id);
   const answer: Omit<SyncResponse, 'rows'> = {
     account,
     households: households.map(({ id, keeperId, members }) => ({ id, keeperId, members })),
@@ -49,21 +49,18 @@ export async function answerSync(
   }
   if (answer.restored.length > 0) return json();
 
-  const pushedJson = new Set<string>();
   if (request.mutations.length + request.uploadedPhotoIds.length > 0) {
     const pushed = await push(services, { id: viewer.id, households }, request);
     answer.outcomes = pushed.outcomes;
     answer.missingPhotoIds = pushed.missingPhotoIds;
-    for (const row of pushed.rows) pushedJson.add(JSON.stringify(row));
-    rows.push(...pushedJson);
-    households = await householdsOf(db, viewer.id);
+    if (pushed.rows.length > 0) rows.push(JSON.stringify(pushed.rows).slice(1, -1));
+    households = pushed.households;
   }
   for (const household of households) {
     const from = cursors.get(household.id);
+    if (from && from.since === household.coveredSince) from.since = household.version;
     const page = await pull(db, household, from ?? firstCursor(household), !from);
-    rows.push(
-      ...page.rows.map(rowJson).filter((row) => pushedJson.size === 0 || !pushedJson.has(row)),
-    );
+    rows.push(...page.rows);
     answer.cursors[household.id] = formatCursor(page.cursor);
     answer.more ||= page.more;
   }

@@ -14,8 +14,8 @@ export interface RecordRow {
 
 export interface SyncTables {
   records: RecordRow;
-  /** `audience` is set for an entry that is shared beyond its household. */
-  record_dogs: { dog_id: string; record_id: string; pull_order: string; audience: string | null };
+  /** `audience` is empty unless it is an entry that is shared beyond its household. */
+  record_dogs: { dog_id: string; audience: string; pull_order: string; record_id: string };
   /** The token of every commit, by the version that it ended on. */
   commits: { household_id: string; version: number; token: string };
   receipts: { user_id: string; id: string; refusal: Refusal | null };
@@ -27,15 +27,12 @@ export const SYNC_TABLES = [
     version bigint NOT NULL, pull_order text NOT NULL, trail text NOT NULL, fields text
   )`,
   'CREATE INDEX records_by_version ON records (household_id, version)',
-  'CREATE INDEX records_by_author ON records (author_id)',
+  'CREATE INDEX tombstones_by_author ON records (author_id) WHERE fields IS NULL',
   'CREATE INDEX records_by_pull_order ON records (household_id, pull_order)',
   `CREATE TABLE record_dogs (
-    dog_id text NOT NULL, record_id text NOT NULL, pull_order text NOT NULL, audience text,
-    PRIMARY KEY (dog_id, record_id)
+    dog_id text NOT NULL, audience text NOT NULL, pull_order text NOT NULL, record_id text NOT NULL,
+    PRIMARY KEY (dog_id, audience, pull_order)
   )`,
-  'CREATE INDEX shared_entries ON record_dogs (dog_id, pull_order) WHERE audience IS NOT NULL',
-  "CREATE INDEX public_entries ON record_dogs (dog_id, pull_order) WHERE audience = 'public'",
-  'CREATE INDEX record_dogs_by_record ON record_dogs (record_id)',
   `CREATE TABLE commits (
     household_id text NOT NULL, version bigint NOT NULL, token text NOT NULL,
     PRIMARY KEY (household_id, version)
