@@ -29,6 +29,7 @@ export default {
       'SYSTEM_ALERT_WINDOW',
     ].map((name) => `android.permission.${name}`),
   },
+  experiments: { reactCompiler: true },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
     'expo-router',

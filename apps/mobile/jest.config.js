@@ -1,6 +1,13 @@
 const preset = require('jest-expo/ios/jest-preset');
 
-const babel = Object.entries(preset.transform).find(([pattern]) => pattern.includes('[jt]sx'))[1];
+const [sources, [transformer, options]] = Object.entries(preset.transform).find(([pattern]) =>
+  pattern.includes('[jt]sx'),
+);
+// The screens are tested as they are shipped: through the React Compiler.
+const babel = [
+  transformer,
+  { ...options, caller: { ...options.caller, supportsReactCompiler: true } },
+];
 
 module.exports = {
   preset: 'jest-expo/ios',
@@ -14,7 +21,7 @@ module.exports = {
     // Exported for `import` only, which Jest does not resolve.
     '^@zip.js/.*$': '<rootDir>/../../node_modules/$0',
   },
-  transform: { '\\.mjs$': babel },
+  transform: { [sources]: babel, '\\.mjs$': babel },
   // These ship only as ES modules.
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', '(?!(@noble|@zip\\.js|@shopify|lucide|'),

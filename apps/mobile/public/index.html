@@ -19,6 +19,15 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout. Without one, its list measures nothing and draws every row. */
+      #root div[style='display: none;'] {
+        display: flex !important;
+        content-visibility: hidden;
+        pointer-events: none;
+      }
+      [role='article'] {
+        contain: content;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #191512;

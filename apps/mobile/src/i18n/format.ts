@@ -1,19 +1,12 @@
-import {
-  daysBetween,
-  type LocalDate,
-  localDateAt,
-  monthsBetween,
-  noonOf,
-} from '@doglife/domain/local-date';
+import { daysBetween, type LocalDate, monthsBetween, noonOf } from '@doglife/domain/local-date';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-
-export const today = (): LocalDate => localDateAt(Date.now());
+import { useToday } from './today';
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-function createFormat(t: TFunction, language: string) {
+function createFormat(t: TFunction, language: string, today: LocalDate) {
   /** A formatter is slow to make and keeps the zone it was made in, so it is kept per offset. */
   const format = (at: Date, options: Intl.DateTimeFormatOptions) => {
     const key = JSON.stringify([language, at.getTimezoneOffset(), options]);
@@ -43,16 +36,16 @@ function createFormat(t: TFunction, language: string) {
 
     /** A day as one would say it: today, yesterday, and the year only if it is another. */
     day(day: LocalDate): string {
-      const ago = daysBetween(day, today());
+      const ago = daysBetween(day, today);
       if (ago === 0 || ago === 1) return t(ago === 0 ? 'common.today' : 'common.yesterday');
-      if (day.slice(0, 4) !== today().slice(0, 4)) return date(day);
+      if (day.slice(0, 4) !== today.slice(0, 4)) return date(day);
       return format(noonOf(day), { weekday: 'long', month: 'long', day: 'numeric' });
     },
 
     /** A dog's age on a day. It stops when she dies, and is empty before she was born. */
     age(
       { birthDate, diedOn }: { birthDate: LocalDate | null; diedOn: LocalDate | null },
-      day = today(),
+      day = today,
     ): string {
       const on = diedOn && diedOn < day ? diedOn : day;
       if (!birthDate || on < birthDate) return '';
@@ -68,5 +61,6 @@ function createFormat(t: TFunction, language: string) {
 
 export function useFormat() {
   const { t, i18n } = useTranslation();
-  return useMemo(() => createFormat(t, i18n.language), [t, i18n.language]);
+  const today = useToday();
+  return useMemo(() => createFormat(t, i18n.language, today), [t, i18n.language, today]);
 }

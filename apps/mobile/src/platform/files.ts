@@ -2,9 +2,9 @@ import type { Files } from '@doglife/journal/ports';
 import { Directory, File, Paths } from 'expo-file-system';
 
 export interface PhotoFolder extends Files {
-  /** An address that an image can show, to be released when it no longer does. */
+  /** An address that an image can show. */
   uriOf(name: string): Promise<string | null>;
-  release(uri: string): void;
+
   /** In a browser, of everything that the site stores. */
   usedBytes(): Promise<number>;
   erase(): Promise<void>;
@@ -36,6 +36,5 @@ export function openPhotoFolder(folderName: string): Promise<PhotoFolder> {
     remove: async (name) => (await existing(name))?.delete(),
     formPart: existing,
     uriOf: async (name) => (await existing(name))?.uri ?? null,
-    release: () => undefined,
   });
 }

@@ -1,5 +1,8 @@
 import type * as Phone from './files';
 
+/** Several screens full. An image that has loaded stays when its address is revoked. */
+const KEPT_URIS = 500;
+
 export const openPhotoFolder: typeof Phone.openPhotoFolder = async (folderName) => {
   const root = await navigator.storage.getDirectory();
   const folder = await root.getDirectoryHandle(`photos-${folderName}`, { create: true });
@@ -10,10 +13,17 @@ export const openPhotoFolder: typeof Phone.openPhotoFolder = async (folderName) 
     return file?.size ? file : null;
   }
 
+  const uris = new Map<string, string>();
+  function forget(name = '') {
+    URL.revokeObjectURL(uris.get(name) ?? '');
+    uris.delete(name);
+  }
+
   return {
     async write(name, bytes) {
       const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
       await new Blob([bytes as Uint8Array<ArrayBuffer>]).stream().pipeTo(stream);
+      forget(name);
     },
     has: async (name) => !!(await existing(name)),
     async read(name) {
@@ -22,13 +32,20 @@ export const openPhotoFolder: typeof Phone.openPhotoFolder = async (folderName) 
     },
     usedBytes: async () => (await navigator.storage.estimate()).usage ?? 0,
     erase: () => root.removeEntry(folder.name, { recursive: true }),
-    remove: async (name) => void (await folder.removeEntry(name).catch(ignoreAbsence)),
+    remove: (name) =>
+      folder
+        .removeEntry(name)
+        .catch(ignoreAbsence)
+        .then(() => forget(name)),
     formPart: existing,
     async uriOf(name) {
-      const file = await existing(name);
-      return file && URL.createObjectURL(file);
+      const file = uris.has(name) ? null : await existing(name);
+      const uri = uris.get(name) ?? (file && URL.createObjectURL(file));
+      uris.delete(name);
+      if (uri) uris.set(name, uri);
+      if (uris.size > KEPT_URIS) forget(uris.keys().next().value);
+      return uri;
     },
-    release: (uri) => URL.revokeObjectURL(uri),
   };
 };
 

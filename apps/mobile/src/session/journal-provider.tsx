@@ -12,9 +12,6 @@ import { cloud } from '@/platform/icloud';
 /** How a query follows the journal. */
 export interface JournalMeta extends Record<string, unknown> {
   topics: string[];
-  /** Data that no change can improve, such as a photo that has loaded. */
-  isFinal?: (data: unknown) => boolean;
-  release?: (data: unknown) => void;
 }
 
 declare module '@tanstack/react-query' {
@@ -50,8 +47,8 @@ export function JournalProvider({ open, children }: { open: OpenAccount; childre
     const stopWatching = watchNetwork(() => sync.wake());
     const unsubscribe = journal.subscribe((changed) => {
       if (changed.has('wake')) sync.wake();
-      const predicate = ({ meta, state }: { meta?: JournalMeta; state: { data: unknown } }) =>
-        !!meta?.topics.some((topic) => changed.has(topic)) && !meta.isFinal?.(state.data);
+      const predicate = ({ meta }: { meta?: JournalMeta }) =>
+        !!meta?.topics.some((topic) => changed.has(topic));
       queries.removeQueries({ predicate, type: 'inactive' });
       // Cancelled first, because a first read in flight would otherwise end with the old answer.
       void queries
@@ -77,14 +74,10 @@ export function JournalProvider({ open, children }: { open: OpenAccount; childre
 }
 
 function createQueryClient(): QueryClient {
-  const client = new QueryClient({
+  return new QueryClient({
     // These queries read the device: they work offline, and go stale only when the journal says so.
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, retry: false, gcTime: 60_000 },
     },
   });
-  client.getQueryCache().subscribe((event) => {
-    if (event.type === 'removed') event.query.meta?.release?.(event.query.state.data);
-  });
-  return client;
 }

@@ -1,4 +1,4 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { makeStyles } from './theme';
 import { RADIUS, SPACE } from './tokens';
 
@@ -9,26 +9,25 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap, grow, style, ...props }: Props) {
-  return (
-    <View
-      style={[{ gap: gap && SPACE[gap] }, grow && { flex: 1, minWidth: 0 }, style]}
-      {...props}
-    />
-  );
+  return <View style={[gap && gaps[gap], grow && styles.grow, style]} {...props} />;
 }
 
 export function Row({ gap = 's', wrap, style, ...props }: Props & { wrap?: boolean }) {
-  const row = {
-    flexDirection: 'row',
-    alignItems: 'center',
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-  } as const;
-  return <Column gap={gap} style={[row, style]} {...props} />;
+  return <Column gap={gap} style={[styles.row, wrap && styles.wrap, style]} {...props} />;
 }
 
 export function Card({ padded, style, ...props }: Props & { padded?: boolean }) {
   return <Column style={[useStyles().card, padded && { padding: SPACE.l }, style]} {...props} />;
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])),
+);
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});
 
 const useStyles = makeStyles(({ card, line }) => ({
   card: {

@@ -8,6 +8,7 @@ import { Column, Row } from './layout';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { SPACE } from './tokens';
+import { useAfterPaint } from './use-after-paint';
 
 /** A screen opened by its address has nothing to go back to. */
 export function goBack(): void {
@@ -35,6 +36,7 @@ export function Screen({ title, left, right, notice, footer, hasList, isTab, chi
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const isPainted = useAfterPaint(true, !hasList);
   const back = !isTab && <IconButton icon="back" label={t('common.back')} onPress={goBack} />;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -57,7 +59,7 @@ export function Screen({ title, left, right, notice, footer, hasList, isTab, chi
         </Row>
         {!!notice && <View style={styles.notice}>{notice}</View>}
         {hasList ? (
-          <Column grow>{children}</Column>
+          <Column grow>{isPainted && children}</Column>
         ) : (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}

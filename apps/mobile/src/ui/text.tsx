@@ -1,5 +1,5 @@
 import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
-import { useColours } from './theme';
+import { makeStyles } from './theme';
 import type { Colour } from './tokens';
 
 const serif = Platform.select({
@@ -27,6 +27,12 @@ const MAX_SCALE: Partial<Record<keyof typeof variants, number>> = {
   figure: 1.2,
 };
 
+const useInks = makeStyles((colours) =>
+  Object.fromEntries(
+    Object.entries(colours).map(([name, color]) => [name, { color, flexShrink: 1 }]),
+  ),
+);
+
 interface Props extends TextProps {
   variant?: keyof typeof variants;
   colour?: Colour;
@@ -34,16 +40,11 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', colour = 'ink', centred, style, ...props }: Props) {
-  const color = useColours()[colour];
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_SCALE[variant]}
-      style={[
-        variants[variant],
-        { color, flexShrink: 1 },
-        centred && { textAlign: 'center' },
-        style,
-      ]}
+      style={[variants[variant], inks[colour], centred && { textAlign: 'center' }, style]}
       {...props}
     />
   );

@@ -1,4 +1,10 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 import { TOUCH } from './tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -15,10 +21,17 @@ export function Touchable({ label, style, disabled, ...props }: TouchableProps) 
       aria-label={label ?? undefined}
       disabled={disabled}
       style={({ pressed }) => [
-        { minHeight: TOUCH, minWidth: TOUCH, opacity: disabled ? 0.45 : pressed ? 0.65 : 1 },
+        styles.target,
+        disabled ? styles.disabled : pressed && styles.pressed,
         style,
       ]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH, minWidth: TOUCH },
+  disabled: { opacity: 0.45 },
+  pressed: { opacity: 0.65 },
+});

@@ -20,11 +20,19 @@ export const sqlite = {
     return {
       closeAsync: whileAlive(() => void db.close()),
       execAsync: whileAlive((script) => void db.exec(script)),
-      getAllAsync: whileAlive((text, values) => {
+      prepareAsync: whileAlive((text) => {
         const statement = db.prepare(text);
-        return statement.reader
-          ? statement.all(...values).map((row) => ({ ...row }))
-          : (statement.run(...values), []);
+        return {
+          getColumnNamesAsync: async () =>
+            statement.reader ? statement.columns().map(({ name }) => name) : [],
+          finalizeAsync: async () => undefined,
+          executeForRawResultAsync: whileAlive((values) => {
+            const rows = statement.reader
+              ? statement.raw().all(...values)
+              : (statement.run(...values), []);
+            return { getAllAsync: async () => [...rows] };
+          }),
+        };
       }),
     };
   },

@@ -15,7 +15,8 @@ export type Decision =
   | { type: 'narrowed'; householdId: string; visibilities: Record<string, Visibility> }
   | { type: 'hidden'; target: Target }
   | { type: 'contribution-deleted'; userId: string; id: string }
-  | { type: 'joined' | 'removed'; householdId: string; userId: string }
+  | { type: 'joined'; householdId: string; userId: string; at: number }
+  | { type: 'removed'; householdId: string; userId: string }
   | { type: 'handed-over'; householdId: string; userId: string; newHomeId: string }
   /** By this, a restore knows whether it has the log of the server that was backed up. */
   | { type: 'backed-up' };

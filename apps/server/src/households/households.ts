@@ -33,6 +33,7 @@ const membersBeside = sharedLookUp((db, userIds) =>
       'h.version',
       'h.token',
       'm.user_id',
+      'm.joined_at as joinedAt',
       'u.nickname',
     ])
     .where(isAmong(db, 'mine.user_id', userIds))
@@ -52,9 +53,9 @@ export const homesOfMembers = (db: Db, householdIds: string[]) =>
 export async function householdsOf(db: Db, userId: string): Promise<HouseholdHead[]> {
   const rows = await membersBeside(db, userId);
   const households = new Map<string, HouseholdHead>();
-  for (const { id, keeper_id: keeperId, version, token, user_id, nickname } of rows) {
+  for (const { id, keeper_id: keeperId, version, token, user_id, nickname, joinedAt } of rows) {
     const household = households.get(id) ?? { id, keeperId, version, token, members: [] };
-    household.members.push({ id: user_id, nickname });
+    household.members.push({ id: user_id, nickname, joinedAt });
     households.set(id, household);
   }
   return [...households.values()];

@@ -73,8 +73,9 @@ export async function join(
       .set({ used_by: userId })
       .where('hash', '=', hashOf(services, code))
       .execute();
-    await addMember(tx, membership);
-    decide({ type: 'joined', ...membership });
+    const joined = { type: 'joined', ...membership, at: services.now() } as const;
+    await addMember(tx, joined);
+    decide(joined);
     return null;
   });
   if (!refusal) announceMembership(services, membership);

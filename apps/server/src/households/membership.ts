@@ -26,10 +26,13 @@ export function announceMembership(
   for (const topic of [householdId, userId]) wakeups.emit(topic);
 }
 
-export async function addMember(tx: Db, { householdId, userId }: Membership): Promise<void> {
+export async function addMember(
+  tx: Db,
+  { householdId, userId, at }: Membership & { at: number },
+): Promise<void> {
   await tx
     .insertInto('members')
-    .values({ household_id: householdId, user_id: userId })
+    .values({ household_id: householdId, user_id: userId, joined_at: at })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

@@ -8,7 +8,8 @@ export interface HouseholdRow {
 
 export interface HouseholdTables {
   households: HouseholdRow;
-  members: { household_id: string; user_id: string };
+  /** `joined_at` is null for whoever founded the household. */
+  members: { household_id: string; user_id: string; joined_at: number | null };
   /** The code is stored as a keyed hash. `used_by` lets the one who joined ask again. */
   invitations: { hash: string; household_id: string; expires_at: number; used_by: string | null };
 }
@@ -18,7 +19,8 @@ export const HOUSEHOLD_TABLES = [
     id text PRIMARY KEY, keeper_id text NOT NULL, version bigint NOT NULL, token text NOT NULL
   )`,
   `CREATE TABLE members (
-    household_id text NOT NULL, user_id text NOT NULL, PRIMARY KEY (household_id, user_id)
+    household_id text NOT NULL, user_id text NOT NULL, joined_at bigint,
+    PRIMARY KEY (household_id, user_id)
   )`,
   'CREATE INDEX households_by_keeper ON households (keeper_id)',
   'CREATE INDEX members_by_user ON members (user_id)',

@@ -67,7 +67,9 @@ export type Row = v.InferOutput<typeof Row>;
 export const Household = v.object({
   id: Id,
   keeperId: Id,
-  members: v.array(v.object({ id: Id, nickname: v.nullable(v.string()) })),
+  members: v.array(
+    v.object({ id: Id, nickname: v.nullable(v.string()), joinedAt: v.nullish(v.number()) }),
+  ),
 });
 export type Household = v.InferOutput<typeof Household>;
 

@@ -40,7 +40,8 @@ export function weeklyTotals(
   const counted = walks.filter((walk) => !walk.sameAs || !isCountedElsewhere(walk, walks));
   const outings = [...new Map(counted.map((walk) => [walk.outingId, walk])).values()];
   return weeks.map((week) => {
-    const inWeek = outings.filter(({ date }) => weekOf(date) === week);
+    const next = addDays(week, 7);
+    const inWeek = outings.filter(({ date }) => week <= date && date < next);
     const sum = (name: keyof WalkTotals) => inWeek.reduce((total, walk) => total + walk[name], 0);
     return {
       week,

@@ -18,26 +18,33 @@ const DAYS_PER_TRANSACTION = 100;
 
 export async function footprintTotal(db: Database, dogId: string): Promise<number> {
   for (;;) {
-    const days = await db.get<{ total: number; stale: number }>(
-      'SELECT total(amount) AS total, count(*) - count(amount) AS stale FROM footprint_days WHERE dog_id = ?',
+    const cached = await db.get<{ total: number }>(
+      'SELECT total FROM footprint_sums WHERE dog_id = ?',
       [dogId],
     );
-    if (!days?.stale) return days?.total ?? 0;
-    await db.transact(async (tx) => {
-      const stale = await tx.all<{ date: string }>(
-        'SELECT date FROM footprint_days INDEXED BY footprint_days_stale WHERE dog_id = ? AND amount IS NULL LIMIT ?',
-        [dogId, DAYS_PER_TRANSACTION],
-      );
-      const fresh = await listFootprints(
-        tx,
-        dogId,
-        stale.map(({ date }) => date),
-      );
-      await tx.run(
-        `REPLACE INTO footprint_days SELECT ?, value ->> 0, value ->> 1 FROM json_each(?)`,
-        [dogId, JSON.stringify(fresh.map(({ date, amount }) => [date, amount]))],
-      );
-    });
+    const sum =
+      cached ??
+      (await db.transact(async (tx) => {
+        const stale = await tx.all<{ date: string }>(
+          'SELECT date FROM footprint_days INDEXED BY footprint_days_stale WHERE dog_id = ? AND amount IS NULL LIMIT ?',
+          [dogId, DAYS_PER_TRANSACTION],
+        );
+        const fresh = await listFootprints(
+          tx,
+          dogId,
+          stale.map(({ date }) => date),
+        );
+        await tx.run(
+          `REPLACE INTO footprint_days SELECT ?, value ->> 0, value ->> 1 FROM json_each(?)`,
+          [dogId, JSON.stringify(fresh.map(({ date, amount }) => [date, amount]))],
+        );
+        if (stale.length === DAYS_PER_TRANSACTION) return undefined;
+        return tx.get<{ total: number }>(
+          'REPLACE INTO footprint_sums SELECT ?, total(amount) FROM footprint_days WHERE dog_id = ? RETURNING total',
+          [dogId, dogId],
+        );
+      }));
+    if (sum) return sum.total;
   }
 }
 

@@ -27,6 +27,12 @@ export async function storeHouseholds(
   const shape = (list: Household[]) =>
     JSON.stringify(list.map(({ id, members }) => [id, idsOf(members)]));
   await storedHouseholds.write(tx, households);
+  for (const old of before ?? [])
+    await dropRejoined(
+      tx,
+      old,
+      households.find(({ id }) => id === old.id),
+    );
   if (!before || (!wasRestored && shape(before) === shape(households))) return;
   const earlier = [...((await storedLeftIds.read(tx)) ?? []), ...idsOf(before)];
   await storedLeftIds.write(
@@ -155,5 +161,25 @@ async function dropFormerMembers(tx: Writer) {
       [id, JSON.stringify([FORMER_MEMBER, ...idsOf(members)])],
     );
     if (stale.length > 0) await forget(tx, idsOf(stale));
+  }
+}
+
+/** The same for a member who has left and come back unseen. The pull brings all that they have now. */
+async function dropRejoined(tx: Writer, before: Household, now?: Household) {
+  for (const { id, joinedAt } of before.members) {
+    if (
+      id === tx.userId ||
+      !now?.members.some((member) => member.id === id && member.joinedAt !== joinedAt)
+    )
+      continue;
+    await forget(
+      tx,
+      idsOf(
+        await tx.all('SELECT id FROM records WHERE household_id = ? AND author_id = ?', [
+          before.id,
+          id,
+        ]),
+      ),
+    );
   }
 }

@@ -38,8 +38,23 @@ export async function writePhotoFiles(
     await journal.files.write(photoFileName(id, size), files[size]);
 }
 
-/** The name of a photo's file on this device, fetched and kept if it is not here yet. */
-export async function ensurePhoto(
+const fetching = new WeakMap<Journal, Map<string, Promise<ApiResult<string>>>>();
+
+/** The name of a photo's file on this device, fetched once and kept if it is not here yet. */
+export function ensurePhoto(
+  journal: Journal,
+  id: string,
+  size: PhotoSize,
+): Promise<ApiResult<string>> {
+  const underWay = fetching.get(journal) ?? new Map<string, Promise<ApiResult<string>>>();
+  const result =
+    underWay.get(id + size) ??
+    fetchPhoto(journal, id, size).finally(() => underWay.delete(id + size));
+  fetching.set(journal, underWay.set(id + size, result));
+  return result;
+}
+
+async function fetchPhoto(
   journal: Journal,
   id: string,
   size: PhotoSize,

@@ -24,10 +24,21 @@ export interface Database extends Reader {
 /** Matches any value of a JSON array passed as one parameter: `WHERE id IN ${LIST}`. */
 export const LIST = '(SELECT value FROM json_each(?))';
 
-/** Every call goes through one queue, because transactions on one connection would interleave. */
+/** A transaction has the connection to itself. The reads between two of them run side by side. */
 export function createDatabase(driver: SqlDriver): Database {
   const listeners = new Set<(topics: ReadonlySet<string>) => void>();
-  const enqueue = createQueue();
+  const inTurn = createQueue();
+  const reading = new Set<Promise<unknown>>();
+  const enqueue = <Value>(task: () => Promise<Value>) =>
+    inTurn(() => Promise.allSettled(reading).then(task));
+  async function read<Value>(task: () => Promise<Value>): Promise<Value> {
+    const { result } = await inTurn(() => {
+      const result = task();
+      reading.add(result);
+      return Promise.resolve({ result });
+    });
+    return result.finally(() => reading.delete(result));
+  }
 
   function announce(...topics: string[]) {
     const changed = new Set(topics);
@@ -63,8 +74,8 @@ export function createDatabase(driver: SqlDriver): Database {
   }
 
   return {
-    all: (statement, values) => enqueue(() => direct.all(statement, values)),
-    get: (statement, values) => enqueue(() => direct.get(statement, values)),
+    all: (statement, values) => read(() => direct.all(statement, values)),
+    get: (statement, values) => read(() => direct.get(statement, values)),
     transact,
     announce,
     subscribe(listener) {

@@ -2,6 +2,7 @@ import type { Fields } from '@doglife/domain/records/kinds';
 import type { Row } from '@doglife/domain/sync/wire';
 import type { SqlValue } from '../ports';
 import { LIST, type Reader, type Transaction } from '../store/database';
+import { FORMER_MEMBER } from '@doglife/domain/records/rescue';
 
 export async function selectServerRows(
   db: Reader,
@@ -20,7 +21,7 @@ export function serverRowsOf(db: Reader, ids: string[]): Promise<Row[]> {
   return selectServerRows(db, `id IN ${LIST}`, [JSON.stringify(ids)]);
 }
 
-/** A tombstone is never overwritten: a server restored from a backup may send the row again. */
+/** A deletion is never overwritten, though a restored server may send the row again. A move may be. */
 export async function storeServerRows(tx: Transaction, rows: Row[]): Promise<void> {
   if (rows.length === 0) return;
   await tx.run(
@@ -30,7 +31,7 @@ export async function storeServerRows(tx: Transaction, rows: Row[]): Promise<voi
      FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET household_id = excluded.household_id,
        author_id = excluded.author_id, trail = excluded.trail, fields = excluded.fields
-     WHERE fields NOT NULL`,
-    [JSON.stringify(rows)],
+     WHERE fields NOT NULL OR (author_id = ? AND kind != 'friendship')`,
+    [JSON.stringify(rows), FORMER_MEMBER],
   );
 }

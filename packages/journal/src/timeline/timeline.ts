@@ -34,7 +34,7 @@ export function listAlbum(
   db: Reader,
   dogId: string,
   before?: Place | null,
-  limit = 30,
+  limit = 12,
 ): Promise<MomentPage> {
   return listMoments(db, 'album', 'd.photo_count > 0', dogId, before, limit);
 }

@@ -25,8 +25,11 @@ export async function listWeeks(db: Reader, today: LocalDate, count = 8) {
   const weeks = Array.from({ length: count }, (_, index) =>
     addDays(weekOf(today), (index + 1 - count) * 7),
   );
-  const walks = await selectRecords<'walk'>(db, `records r WHERE kind = 'walk' AND date >= ?`, [
-    weeks[0] ?? today,
-  ]);
+  const walks = await db.all<Parameters<typeof weeklyTotals>[0][number]>(
+    `SELECT date, fields ->> 'outingId' AS outingId, fields ->> 'sameAs' AS sameAs,
+       fields ->> 'distanceM' AS distanceM, fields ->> 'activeSeconds' AS activeSeconds
+     FROM records WHERE kind = 'walk' AND date >= ?`,
+    [weeks[0] ?? today],
+  );
   return weeklyTotals(walks, weeks);
 }

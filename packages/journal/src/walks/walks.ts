@@ -78,7 +78,7 @@ export function addWalk(journal: Journal, walk: NewWalk, draftKey?: string): Pro
 export function editWalk(
   journal: Journal,
   seen: Walk,
-  wanted: Partial<NewWalk>,
+  wanted: Partial<NewWalk & Pick<Walk, 'otherTexts'>>,
   draftKey?: string,
 ): Promise<Saved> {
   return journal.write(async (tx) => {

@@ -1,7 +1,8 @@
 import { exportJournal, type ExportProgress } from '@doglife/journal/archive/export';
 import { useTranslation } from 'react-i18next';
 import { useWalkFormat } from '@/features/walks/use-walk-format';
-import { today, useFormat } from '@/i18n/format';
+import { useFormat } from '@/i18n/format';
+import { today } from '@/i18n/today';
 import { createLargeDocument } from '@/platform/documents';
 import { useJournal } from '@/session/journal-provider';
 import { useLongAction } from '@/session/use-long-action';

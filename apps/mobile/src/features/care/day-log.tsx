@@ -9,7 +9,7 @@ import { useWalkFormat } from '@/features/walks/use-walk-format';
 import { useFormat } from '@/i18n/format';
 import { useJournal } from '@/session/journal-provider';
 import { useAction } from '@/session/use-action';
-import { useToday } from '@/session/use-today';
+import { useToday } from '@/i18n/today';
 import { Button, IconButton } from '@/ui/button';
 import { DateField } from '@/ui/date-field';
 import { Icon } from '@/ui/icon';

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { DogPicker } from '@/features/dogs/dog-picker';
 import { DeleteButton } from '@/features/shell/delete-button';
 import { WithRecord } from '@/features/shell/with-record';
-import { today } from '@/i18n/format';
+import { today } from '@/i18n/today';
 import { askForNotifications } from '@/platform/notifications';
 import { useJournal } from '@/session/journal-provider';
 import { useAction } from '@/session/use-action';

@@ -5,7 +5,7 @@ import { useAuthorOf, useIsMine } from '@/features/household/use-households';
 import { useFormat } from '@/i18n/format';
 import { useJournal } from '@/session/journal-provider';
 import { useAction } from '@/session/use-action';
-import { useToday } from '@/session/use-today';
+import { useToday } from '@/i18n/today';
 import { Button, IconButton } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';

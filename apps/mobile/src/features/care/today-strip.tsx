@@ -10,7 +10,7 @@ import { usePreferences } from '@/preferences/preferences';
 import { useJournal } from '@/session/journal-provider';
 import { useJournalQuery } from '@/session/queries';
 import { useAction } from '@/session/use-action';
-import { useToday } from '@/session/use-today';
+import { useToday } from '@/i18n/today';
 import { Chip } from '@/ui/chip';
 import { Icon, type IconName } from '@/ui/icon';
 import { Card, Column, Row } from '@/ui/layout';

@@ -8,7 +8,7 @@ import { useDogs } from '@/features/dogs/use-dogs';
 import { type Planned, planNotifications } from '@/platform/notifications';
 import { usePreferences } from '@/preferences/preferences';
 import { useJournalQuery } from '@/session/queries';
-import { useToday } from '@/session/use-today';
+import { useToday } from '@/i18n/today';
 
 const HOUR = 9;
 /** iOS keeps the 64 soonest. */

@@ -17,6 +17,9 @@ import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 import { router } from 'expo-router';
 import { IconButton } from '@/ui/button';
+import { StyleSheet, View } from 'react-native';
+
+const COLUMNS = 3;
 
 export function AlbumScreen() {
   return <WithRecord kind="dog">{(dog) => <Album dog={dog} />}</WithRecord>;
@@ -35,6 +38,8 @@ function Album({ dog }: { dog: Dog }) {
       ) ?? [],
     [moments],
   );
+  // The list measures each of its items, so an item is a whole row.
+  const rows = items.flatMap((_, index) => (index % COLUMNS === 0 ? index : []));
   const [viewed, setViewed] = useState<number | null>(null);
 
   const caption = ({ moment }: { moment: Moment }) => (
@@ -76,20 +81,24 @@ function Album({ dog }: { dog: Dog }) {
         />
       ) : (
         <FlashList
-          data={items}
-          numColumns={3}
-          keyExtractor={({ moment, photo }) => moment.id + photo.id}
+          data={rows}
+          keyExtractor={String}
           maintainVisibleContentPosition={{ disabled: true }}
           onEndReached={loadMore}
           onEndReachedThreshold={2}
-          renderItem={({ item: { moment, photo, place }, index }) => (
-            <Touchable
-              label={`${format.date(moment.date)}, ${t('entries.photo', { number: place + 1, total: moment.photos.length })}`}
-              style={{ aspectRatio: 1, padding: 1 }}
-              onPress={() => setViewed(index)}
-            >
-              <Photo photo={photo} size="small" />
-            </Touchable>
+          renderItem={({ item: start }) => (
+            <View style={styles.row}>
+              {items.slice(start, start + COLUMNS).map(({ moment, photo, place }, column) => (
+                <Touchable
+                  key={column}
+                  label={`${format.date(moment.date)}, ${t('entries.photo', { number: place + 1, total: moment.photos.length })}`}
+                  style={styles.cell}
+                  onPress={() => setViewed(start + column)}
+                >
+                  <Photo photo={photo} size="small" />
+                </Touchable>
+              ))}
+            </View>
           )}
         />
       )}
@@ -105,3 +114,8 @@ function Album({ dog }: { dog: Dog }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  cell: { width: `${100 / COLUMNS}%`, aspectRatio: 1, padding: 1 },
+});

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { PhotoButtons } from '@/features/photos/photos-field';
 import { usePhotoPicker } from '@/features/photos/use-photo-picker';
 import { WithRecord } from '@/features/shell/with-record';
-import { today } from '@/i18n/format';
+import { today } from '@/i18n/today';
 import { useJournal } from '@/session/journal-provider';
 import { useAction } from '@/session/use-action';
 import { type Draft, useDraft } from '@/session/use-draft';

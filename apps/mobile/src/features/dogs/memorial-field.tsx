@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { today } from '@/i18n/format';
+import { today } from '@/i18n/today';
 import { Button } from '@/ui/button';
 import { DateField } from '@/ui/date-field';
 import { Section } from '@/ui/section';

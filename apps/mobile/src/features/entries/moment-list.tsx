@@ -1,6 +1,6 @@
 import type { Moment } from '@doglife/journal/timeline/timeline';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useCallback } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type Ref, useCallback } from 'react';
 import { View } from 'react-native';
 import { WalkLine } from '@/features/walks/walk-figures';
 import { FAB_CLEARANCE } from '@/ui/button';
@@ -9,7 +9,9 @@ import { MomentCard } from './moment-card';
 
 const Gap = () => <View style={{ height: SPACE.l }} />;
 const keyOf = ({ id }: Moment) => id;
-const typeOf = ({ kind, photos }: Moment) => `${kind} ${Math.min(photos.length, 4)}`;
+// The list also asks about rows that it does not have.
+const typeOf = (moment?: Moment) => moment && `${moment.kind} ${Math.min(moment.photos.length, 4)}`;
+const NONE: Moment[] = [];
 const PADDING = { paddingHorizontal: SPACE.l, paddingBottom: FAB_CLEARANCE };
 // Holding the position would push a new entry out of sight above it.
 const UNHELD = { disabled: true };
@@ -18,6 +20,7 @@ interface Props extends Partial<FlashListProps<Moment>> {
   moments: Moment[] | undefined;
   loadMore?: () => void;
   dogId?: string;
+  ref?: Ref<FlashListRef<Moment>>;
 }
 
 export function MomentList({ moments, loadMore, dogId, ...props }: Props) {
@@ -31,7 +34,7 @@ export function MomentList({ moments, loadMore, dogId, ...props }: Props) {
   );
   return (
     <FlashList
-      data={moments}
+      data={moments ?? NONE}
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={renderItem}

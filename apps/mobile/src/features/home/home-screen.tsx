@@ -15,10 +15,12 @@ import { AlertsButton } from '@/features/alerts/alerts-button';
 
 import { RestoreOffer } from '@/features/backup/restore-offer';
 import { isInvited } from '@/features/shell/use-kept-link';
+import { useAfterPaint } from '@/ui/use-after-paint';
 
 export function HomeScreen() {
   const { t } = useTranslation();
   const [dogs, dog] = [useDogs(), useSelectedDog()];
+  const shownId = useAfterPaint(dog?.id);
   const isNew = useSession((session) => session.isNew);
   useEffect(() => {
     if (!isNew) return;
@@ -61,7 +63,7 @@ export function HomeScreen() {
         </>
       }
     >
-      {dog ? <Timeline key={dog.id} dog={dog} /> : dogs && <NoDogs />}
+      {dog ? <Timeline dog={dogs?.find(({ id }) => id === shownId) ?? dog} /> : dogs && <NoDogs />}
     </Screen>
   );
 }

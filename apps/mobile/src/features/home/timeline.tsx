@@ -1,6 +1,6 @@
 import type { Dog } from '@doglife/journal/dogs/dogs';
 import { syncNow } from '@doglife/journal/sync/sync-now';
-import { listTimeline, MOMENT_TOPICS } from '@doglife/journal/timeline/timeline';
+import { listTimeline, type Moment, MOMENT_TOPICS } from '@doglife/journal/timeline/timeline';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { MomentList } from '@/features/entries/moment-list';
@@ -10,24 +10,35 @@ import { useAction } from '@/session/use-action';
 import { Button, Fab } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { DogHeader } from './dog-header';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
 
 const write = () => router.push('/entries/new');
 
-export function Timeline({ dog }: { dog: Dog }) {
+/** One list serves every dog, and turns to the next when her moments have been read. */
+export function Timeline({ dog: chosen }: { dog: Dog }) {
   const { t } = useTranslation();
   const journal = useJournal();
   const refresh = useAction();
-  const page = useMoments(['timeline', dog.id], MOMENT_TOPICS, (_, before) =>
-    listTimeline(journal, dog.id, before),
+  const read = useMoments(['timeline', chosen.id], MOMENT_TOPICS, (_, before) =>
+    listTimeline(journal, chosen.id, before),
   );
+  const [ready, setReady] = useState({ dog: chosen, moments: read.moments });
+  if (read.moments && (ready.dog !== chosen || ready.moments !== read.moments))
+    setReady({ dog: chosen, moments: read.moments });
+  const { dog, moments } = ready;
+  const list = useRef<FlashListRef<Moment>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [dog.id]);
   return (
     <>
       <MomentList
-        {...page}
+        ref={list}
+        moments={moments}
+        loadMore={read.loadMore}
         dogId={dog.id}
         ListHeaderComponent={<DogHeader dog={dog} />}
         ListEmptyComponent={
-          page.moments && (
+          moments && (
             <EmptyState
               drawing="photos"
               title={t('entries.emptyTitle', { name: dog.name })}

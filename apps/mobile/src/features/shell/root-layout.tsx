@@ -11,6 +11,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { Themed, useStackOptions } from './themed';
 import { followSignIn } from '@/features/walks/recording';
 import { finishErasures } from '@/session/erase';
+import { followToday } from '@/i18n/today';
 
 export function RootLayout() {
   return (
@@ -31,6 +32,7 @@ function Routes() {
     return watchNetwork(finish);
   }, []);
   useEffect(followSignIn, []);
+  useEffect(followToday, []);
   return (
     <Stack screenOptions={useStackOptions()}>
       <Stack.Protected guard={isSignedIn}>

@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { openMoment } from '@/features/entries/moment-card';
 import { Photo } from '@/features/photos/photo';
 import { useJournalQuery } from '@/session/queries';
-import { useToday } from '@/session/use-today';
+import { useToday } from '@/i18n/today';
 import { Card, Column, Row } from '@/ui/layout';
 import { Banner } from '@/ui/notice';
 import { Text } from '@/ui/text';

@@ -6,7 +6,7 @@ import { useFormat } from '@/i18n/format';
 import { useJournal } from '@/session/journal-provider';
 import { useJournalQuery } from '@/session/queries';
 import { useAction } from '@/session/use-action';
-import { useToday } from '@/session/use-today';
+import { useToday } from '@/i18n/today';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Banner, ErrorBanner } from '@/ui/notice';

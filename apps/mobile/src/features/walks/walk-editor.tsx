@@ -8,7 +8,7 @@ import { DogPicker } from '@/features/dogs/dog-picker';
 import { useDogs } from '@/features/dogs/use-dogs';
 import { StoryFields, useStoryPicker } from '@/features/entries/story-fields';
 import { DeleteButton } from '@/features/shell/delete-button';
-import { today } from '@/i18n/format';
+import { today } from '@/i18n/today';
 import { usePreferences } from '@/preferences/preferences';
 import { useJournal } from '@/session/journal-provider';
 import { useAction } from '@/session/use-action';

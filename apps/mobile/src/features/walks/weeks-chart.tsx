@@ -2,7 +2,8 @@ import { listWeeks } from '@doglife/journal/walks/history';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { today, useFormat } from '@/i18n/format';
+import { useFormat } from '@/i18n/format';
+import { useToday } from '@/i18n/today';
 import { useJournalQuery } from '@/session/queries';
 import { Card, Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -20,7 +21,7 @@ export function WeeksChart() {
   const { shortDate } = useFormat();
   const { totals } = useWalkFormat();
   const [shownIndex, setShownIndex] = useState(WEEKS - 1);
-  const day = today();
+  const day = useToday();
   const { data: weeks = [] } = useJournalQuery(['weeks', day], ['walk'], (journal) =>
     listWeeks(journal, day, WEEKS),
   );
