@@ -101,6 +101,8 @@ for (const { width, theme, language, textScale } of LOOKS) {
       permissions: ['geolocation'],
       geolocation,
       colorScheme: theme,
+      // The demo's today is this machine's.
+      timezoneId: Intl.DateTimeFormat().resolvedOptions().timeZone,
       viewport: { width, height: width === 320 ? 640 : 844 },
     });
     await expect(button(page, 'Continue with e-mail')).toBeVisible();

@@ -5,7 +5,7 @@ import { expect } from './test';
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 /** An owner with a dog on the Walk tab, whose clock and position the test moves. */
-export async function walker({ openDevice, server }, { lat, lng } = { lat: 37.5, lng: 127 }) {
+export async function walker({ openDevice, server }, { lat = 37.5, lng = 127, photo } = {}) {
   const at = { north: 0, east: 0, t: Date.parse('2026-05-06T10:00+09:00') };
   const position = () => ({
     latitude: lat + at.north / METRES_PER_DEGREE,
@@ -13,14 +13,16 @@ export async function walker({ openDevice, server }, { lat, lng } = { lat: 37.5,
     accuracy: 5,
   });
   const page = await openDevice({ permissions: ['geolocation'], geolocation: position() });
-  await signUp(page, server);
-  await addDog(page, 'Bori');
+  const email = await signUp(page, server);
+  await addDog(page, 'Bori', { photo });
   await page.clock.setFixedTime(at.t);
   await openTab(page, 'Walk');
 
   const fixesSeen = () => page.evaluate(() => window.fixesSeen ?? 0);
   return {
     page,
+    email,
+    nextDay: () => page.clock.setFixedTime((at.t += 86_400_000)),
     async start(label = 'Start') {
       await tap(page, label);
       await expect(text(page, /^GPS (good|fair)/)).toBeVisible();

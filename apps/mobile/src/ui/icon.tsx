@@ -1,4 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
+import Star from 'lucide-react-native/icons/star';
 import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -112,6 +113,7 @@ const ICONS = {
   reminder: AlarmClock,
   invite: UserPlus,
   memory: Sparkles,
+  star: Star,
 };
 export type IconName = keyof typeof ICONS;
 
@@ -119,11 +121,14 @@ export function Icon({
   name,
   size = 22,
   colour = 'ink',
+  filled,
 }: {
   name: IconName;
   size?: number;
   colour?: Colour;
+  filled?: boolean;
 }) {
   const Drawing = ICONS[name];
-  return <Drawing size={size} color={useColours()[colour]} aria-hidden />;
+  const color = useColours()[colour];
+  return <Drawing size={size} color={color} fill={filled ? color : 'none'} aria-hidden />;
 }

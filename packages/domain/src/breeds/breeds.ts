@@ -1,5 +1,5 @@
 import { foldForSearch } from '../text';
-import list from './list.json';
+import list from './list.json' with { type: 'json' };
 
 export interface Breed {
   /** Stored in dogs' records, so it never changes. */

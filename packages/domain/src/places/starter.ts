@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { PlaceFields, UNKNOWN_RULES } from './place';
-import list from './starter.json';
+import list from './starter.json' with { type: 'json' };
 
 /**
  * Real places in Seoul, shipped with the app and the server. Names, positions, addresses and that

@@ -30,15 +30,29 @@ export function ReminderRow({ reminder, editable }: { reminder: Reminder; editab
       [t('care.doneOn', { day: format.day(done.date) }), authorOf(done)].filter(Boolean).join(' '),
     dueOn && t(isDue ? 'care.due' : 'care.next', { day: format.day(dueOn) }),
   ];
+  const words = (
+    <>
+      <Text variant="label">{title}</Text>
+      <Text variant="caption" colour={action.error ? 'danger' : 'inkSoft'}>
+        {action.error ?? details.filter(Boolean).join(' · ')}
+      </Text>
+    </>
+  );
   return (
     <Row style={{ paddingVertical: SPACE.xs }}>
       <Icon name={done ? 'check' : 'reminder'} colour={isDue ? 'accent' : 'inkSoft'} />
-      <Column grow>
-        <Text variant="label">{title}</Text>
-        <Text variant="caption" colour={action.error ? 'danger' : 'inkSoft'}>
-          {action.error ?? details.filter(Boolean).join(' · ')}
-        </Text>
-      </Column>
+      {editable && isMine(reminder) ? (
+        <Touchable
+          label={t('dogs.editNamed', { name: title })}
+          accessibilityHint={details.filter(Boolean).join(', ')}
+          style={{ flex: 1, justifyContent: 'center' }}
+          onPress={() => router.push(`/reminders/${id}`)}
+        >
+          {words}
+        </Touchable>
+      ) : (
+        <Column grow>{words}</Column>
+      )}
       {done ? (
         isMine(done) && (
           <IconButton
@@ -53,14 +67,6 @@ export function ReminderRow({ reminder, editable }: { reminder: Reminder; editab
           look={isDue ? 'secondary' : 'plain'}
           label={t('common.done')}
           onPress={() => action.run(() => markDone(journal, reminder))}
-        />
-      )}
-      {editable && isMine(reminder) && (
-        <IconButton
-          icon="edit"
-          colour="inkSoft"
-          label={t('dogs.editNamed', { name: title })}
-          onPress={() => router.push(`/reminders/${id}`)}
         />
       )}
     </Row>

@@ -8,7 +8,7 @@ import { Button } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
 import { ErrorBanner } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { EmptyState } from '@/ui/empty-state';
 
 export function BlockedScreen() {
   const { t } = useTranslation();
@@ -30,9 +30,11 @@ export function BlockedScreen() {
         remote={remote}
         items={remote.data?.blocks}
         empty={
-          <Text colour="inkSoft" centred>
-            {t('neighbours.noBlocks')}
-          </Text>
+          <EmptyState
+            drawing="dog"
+            title={t('neighbours.noBlocks')}
+            message={t('neighbours.noBlocksMessage')}
+          />
         }
         renderItem={({ item }) => (
           <ListRow

@@ -41,9 +41,10 @@ export function FriendButton({ otherDogId, hello }: { otherDogId: string; hello?
       <ErrorBanner text={error} />
       {first && (
         <Button
-          large
+          large={ties.length === 0}
+          look={ties.length === 0 ? 'primary' : 'plain'}
           icon="friends"
-          label={t('neighbours.request')}
+          label={t(ties.length === 0 ? 'neighbours.request' : 'neighbours.requestOther')}
           busy={isBusy}
           onPress={() => (dogs.length > 1 ? setChoosing(true) : ask(first.id))}
         />

@@ -48,14 +48,22 @@ export function DogHeader({ dog }: { dog: Dog }) {
           <SyncBadge record={dog} />
           <RecordHiddenBadge id={dog.id} />
         </Column>
-        {isMine(dog) && (
+        <Column>
           <IconButton
-            icon="edit"
+            icon="search"
             colour="inkSoft"
-            label={t('dogs.editNamed', { name: dog.name })}
-            onPress={() => router.push(`/dogs/${dog.id}/edit`)}
+            label={t('story.find')}
+            onPress={() => router.push(`/dogs/${dog.id}/find`)}
           />
-        )}
+          {isMine(dog) && (
+            <IconButton
+              icon="edit"
+              colour="inkSoft"
+              label={t('dogs.editNamed', { name: dog.name })}
+              onPress={() => router.push(`/dogs/${dog.id}/edit`)}
+            />
+          )}
+        </Column>
       </Row>
       <RefusalBanner record={dog} />
       <Row wrap>
@@ -74,12 +82,6 @@ export function DogHeader({ dog }: { dog: Dog }) {
           icon="album"
           label={t('dogs.album')}
           onPress={() => router.push(`/dogs/${dog.id}/album`)}
-        />
-        <IconButton
-          icon="search"
-          colour="inkSoft"
-          label={t('story.find')}
-          onPress={() => router.push(`/dogs/${dog.id}/find`)}
         />
       </Row>
       {!dog.diedOn && <TodayStrip dog={dog} />}

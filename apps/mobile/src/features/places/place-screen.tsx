@@ -98,7 +98,7 @@ function PlaceFacts({ place }: { place: Place }) {
         variant="label"
         colour="accent"
       >{`${t(`places.category-${place.category}`)} · ${useRatingText()(place)}`}</Text>
-      <Text variant="display" role="heading" selectable>
+      <Text variant={place.name.length > 20 ? 'title' : 'display'} role="heading" selectable>
         {place.name}
       </Text>
       {place.isHidden && <HiddenBadge />}

@@ -6,7 +6,7 @@ import { useContribution } from '@/features/community/use-contribution';
 import { WithRemote } from '@/features/shell/with-remote';
 import { useJournal } from '@/session/journal-provider';
 import { type Draft, useDraft } from '@/session/use-draft';
-import { Choice } from '@/ui/chip';
+import { RatingField } from './rating-field';
 import { EditorScreen } from '@/ui/editor-screen';
 import { goBack } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
@@ -66,13 +66,10 @@ function ReviewForm({ name, draft }: { name: string; draft: Draft<Values> }) {
       onSave={submit}
     >
       {notices}
-      <Choice
-        label={t('places.yourRating')}
-        options={['1', '2', '3', '4', '5']}
-        labelOf={(stars) => t('places.stars', { count: Number(stars) })}
+      <RatingField
         error={action.errorOf('rating')}
-        value={String(values.rating)}
-        onChange={(stars) => change({ rating: Number(stars) })}
+        value={values.rating}
+        onChange={(rating) => change({ rating })}
       />
       <TextField
         multiline

@@ -60,7 +60,7 @@ export const en = {
   blocked: 'Blocked owners',
   blockedOwner: '{{name}}’s owner',
   unblock: 'Unblock',
-  noBlocks: 'You have blocked nobody.',
+  noBlocks: 'You have blocked nobody',
   hello: 'Hello code',
   helloMessage:
     'Let another owner point their camera at this to meet {{name}}. It needs no location, and works for 7 days.',
@@ -75,6 +75,8 @@ export const en = {
   new: 'New',
   alertsEmptyTitle: 'No alerts',
   alertsEmptyMessage: 'Friend requests, new friends and comments show up here.',
+  requestOther: 'Ask for another dog',
+  noBlocksMessage: 'You can block an owner from their dog’s profile, a post or a comment.',
 };
 
 export const ko: typeof en = {
@@ -137,7 +139,7 @@ export const ko: typeof en = {
   blocked: '차단한 보호자',
   blockedOwner: '{{name}}의 보호자',
   unblock: '차단 해제',
-  noBlocks: '차단한 보호자가 없어요.',
+  noBlocks: '차단한 보호자가 없어요',
   hello: '인사 코드',
   helloMessage:
     '다른 보호자가 카메라로 비추면 {{name}} 프로필이 열려요. 위치는 필요 없고 7일 동안 쓸 수 있어요.',
@@ -152,4 +154,6 @@ export const ko: typeof en = {
   new: '새 알림',
   alertsEmptyTitle: '알림이 없어요',
   alertsEmptyMessage: '친구 요청과 새 친구, 댓글 소식이 여기에 보여요.',
+  requestOther: '다른 강아지로 친구 요청',
+  noBlocksMessage: '강아지 프로필, 글, 댓글에서 보호자를 차단할 수 있어요.',
 };

@@ -71,7 +71,9 @@ export function RouteMap(props: MapProps) {
                   paddingHorizontal: 6,
                 }}
               >
-                <Text variant="small">{text}</Text>
+                <Text variant="small" numberOfLines={1} style={{ maxWidth: 180 }}>
+                  {text}
+                </Text>
               </View>
             </Marker>
           ))}

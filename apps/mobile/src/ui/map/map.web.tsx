@@ -78,7 +78,7 @@ export function RouteMap(props: MapProps) {
     }
     for (const { at, text, onPress } of pinsOf(props)) {
       const html = asElement(text);
-      html.style.cssText = `position:absolute;transform:translate(-50%,-50%);white-space:nowrap;padding:1px 7px;border-radius:12px;font:600 12px/18px sans-serif;background:${card};color:${ink};border:1.5px solid ${accent}`;
+      html.style.cssText = `position:absolute;transform:translate(-50%,-50%);white-space:nowrap;max-width:160px;overflow:hidden;text-overflow:ellipsis;padding:1px 7px;border-radius:12px;font:600 12px/18px sans-serif;background:${card};color:${ink};border:1.5px solid ${accent}`;
       want(JSON.stringify([at, text]), () =>
         L.marker(at, {
           icon: L.divIcon({ html, className: '', iconSize: [0, 0] }),
