@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import ExifReader from 'exifreader';
 import sharp from 'sharp';
-import { addDog, addEntry, cards, signUp, tap, text } from './support/steps';
+import { addDog, addEntry, cards, expectPhotosShown, signUp, tap, text } from './support/steps';
 import { expect, review, test } from './support/test';
 import { recordRequests } from './support/requests';
 
@@ -58,7 +58,8 @@ for (const folder of ['photos', 'dogs']) {
       expect(paths.filter((path) => hasPosition(readFileSync(path))).length).toBeGreaterThanOrEqual(
         2,
       );
-    const page = await openDevice({ serviceWorkers: 'block' });
+    // The test reads the shown pictures' bytes, which the page's own policy forbids.
+    const page = await openDevice({ serviceWorkers: 'block', bypassCSP: true });
     const requests = await recordRequests(page);
     await signUp(page, server);
     await addDog(page, 'Bori');
@@ -106,3 +107,12 @@ for (const folder of ['photos', 'dogs']) {
     await review(page, `field-${folder}-viewer`);
   });
 }
+
+test('a HEIC is decoded under the content security policy', async ({ openDevice, server }) => {
+  const page = await openDevice();
+  await signUp(page, server);
+  await addDog(page, 'Bori');
+  const heic = filesIn(join(process.env.FIELD_DATA, 'photos')).find((path) => /heic$/i.test(path));
+  await addEntry(page, 'From an iPhone', { photos: [heic] });
+  await expectPhotosShown(cards(page), 1);
+});

@@ -16,9 +16,15 @@ import { EXPO_ENV, ROOT, run } from './run.mjs';
 const DIST = join(ROOT, 'dist');
 const WEB = join(DIST, 'web');
 const SHARED_INPUTS = ['package-lock.json', 'scripts/build.mjs', 'packages/domain/src'];
-const APP_INPUTS = ['src', 'public', 'assets', 'index.ts', 'app.config.ts', 'metro.config.js'].map(
-  (name) => `apps/mobile/${name}`,
-);
+const APP_INPUTS = [
+  'src',
+  'public',
+  'assets',
+  'index.ts',
+  'app.config.ts',
+  'metro.config.js',
+  'babel.config.js',
+].map((name) => `apps/mobile/${name}`);
 
 function filesUnder(path) {
   return statSync(path).isDirectory()
