@@ -11,6 +11,7 @@ import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
 
 export function ReminderRow({ reminder, editable }: { reminder: Reminder; editable?: boolean }) {
   const { t } = useTranslation();
