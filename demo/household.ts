@@ -20,6 +20,11 @@ const MOMENTS = [
   'Learned to give the other paw. Now offers both.',
   '한강에서 노을을 봤다. 집에 가기 싫다고 버텼다.',
   'A bath. We are not on speaking terms.',
+  'The baker has started keeping a biscuit by the till.',
+  'Stole one sock from each pair. A collector, not a thief.',
+  'Sat in the car for ten minutes in case we were going somewhere.',
+  'Barked at a pumpkin until it gave up.',
+  'First swim! More splashing than swimming.',
 ];
 
 /** Mina and Joon, with two dogs and a year behind them. */

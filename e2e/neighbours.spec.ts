@@ -162,6 +162,29 @@ test('acceptance 7: an accepted request makes both dogs friends, with 2 footprin
   await expect(text(mina, 'You have blocked nobody.')).toBeVisible();
 });
 
+test('opening the app moves a dog to its new area, where a friend is made and removed', async ({
+  openDevice,
+  server,
+}) => {
+  const town = [33.4996, 126.5312];
+  const [mina, joon] = await Promise.all([
+    owner({ openDevice, server }, 'Bori', town),
+    owner({ openDevice, server }, 'Coco', [36.3504, 127.3845]),
+  ]);
+  await showToNeighbours(joon, 'Coco');
+  await joon.context().setGeolocation({ latitude: town[0], longitude: town[1] });
+  const moved = joon.waitForResponse('**/api/neighbourhood/presence');
+  await joon.goto('/friends');
+  await moved;
+  await openTab(mina, 'Neighbourhood');
+  await row(mina, 'Coco').click();
+  await tap(mina, 'Ask to be friends');
+  await tap(joon, 'Accept');
+  for (const _ of [1, 2]) await tap(mina, 'Remove friend');
+  await expect(text(joon, 'No friends yet')).toBeVisible();
+  await expect(button(mina, 'Ask to be friends')).toBeVisible();
+});
+
 test('a hello link introduces a friends-only dog to someone who has yet to sign in', async ({
   openDevice,
   server,

@@ -42,12 +42,15 @@ const SUITES = {
     npx(['vitest', 'run', '--project', 'long', 'faults', ...words]);
   },
   package: () => npx(['vitest', 'run', '--project', 'long', 'package', ...words]),
-  screenshots: () =>
-    inBrowser([], {
+  async screenshots() {
+    await inBrowser([], {
       DEMO_PHOTOS: words[0] && resolve(process.env.INIT_CWD ?? '.', words[0]),
       SCREENSHOTS: resolve(ROOT, 'screenshots'),
       TOUR: '1',
-    }),
+    });
+    // Only our own drawings go into the README.
+    if (!words[0]) run('node', ['scripts/draw-strip.mjs']);
+  },
   async field() {
     if (!words[0])
       throw new Error('Name the folder of public test data: npm run test:field -- FOLDER');

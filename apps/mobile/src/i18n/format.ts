@@ -32,6 +32,7 @@ function createFormat(t: TFunction, language: string, today: LocalDate) {
       bytes < 1e9 ? `${Math.ceil(bytes / 1e6)} MB` : `${(bytes / 1e9).toFixed(1)} GB`,
     shortDate: (day: LocalDate) => format(noonOf(day), { month: 'numeric', day: 'numeric' }),
     weekday: (day: LocalDate) => format(noonOf(day), { weekday: 'narrow' }),
+    weekdayName: (day: LocalDate) => format(noonOf(day), { weekday: 'long' }),
     time: (instant: number) => format(new Date(instant), { hour: 'numeric', minute: '2-digit' }),
 
     /** A day as one would say it: today, yesterday, and the year only if it is another. */

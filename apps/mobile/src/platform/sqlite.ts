@@ -4,27 +4,18 @@ import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'ex
 /** Only the asynchronous calls are used: the synchronous ones corrupt results in the browser. */
 export async function openSqlite(name: string): Promise<SqlDriver> {
   const db = await openDatabaseAsync(`${name}.db`);
-  // Each call crosses to another thread, so statements and their column names are kept.
-  const idle = new Map<string, { statement: SQLiteStatement; names: string[] }[]>();
-  async function prepare(text: string) {
-    const statement = await db.prepareAsync(text);
-    return { statement, names: await statement.getColumnNamesAsync() };
-  }
+  // Ids are random, so a first pull writes all over the indexes. 32 MB holds ten years of them.
+  await db.execAsync('PRAGMA cache_size = -32000');
+  // Each call crosses to another thread, so statements are kept. Reads side by side each need their own.
+  const idle = new Map<string, SQLiteStatement[]>();
   return {
     exec: (script) => db.execAsync(script),
     async query<Row>(text: string, values: readonly SqlValue[]) {
-      const { statement, names } = idle.get(text)?.pop() ?? (await prepare(text));
+      const statement = idle.get(text)?.pop() ?? (await db.prepareAsync(text));
       try {
-        const result = await statement.executeForRawResultAsync<Record<string, unknown>>([
-          ...values,
-        ]);
-        const rows = await result.getAllAsync();
-        idle.set(text, [...(idle.get(text) ?? []), { statement, names }]);
-        return rows.map((cells) => {
-          const row: Record<string, unknown> = {};
-          names.forEach((name, index) => (row[name] = cells[index]));
-          return row as Row;
-        });
+        const rows = await (await statement.executeAsync<Row>([...values])).getAllAsync();
+        idle.set(text, [...(idle.get(text) ?? []), statement]);
+        return rows;
       } catch (error) {
         // Finalizing reports the same error again.
         await statement.finalizeAsync().catch(() => undefined);

@@ -2,7 +2,12 @@ import type { Kind } from '@doglife/domain/records/kinds';
 import type { Journal } from '@doglife/journal/journal';
 import { getRecord } from '@doglife/journal/records/read';
 import type { Place } from '@doglife/journal/timeline/timeline';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  replaceEqualDeep,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useJournal } from './journal-provider';
 import { readSyncStatus, SYNC_STATUS_TOPICS } from '@doglife/journal/sync/status';
@@ -22,13 +27,33 @@ export function useRecord<K extends Kind>(kind: K, id: string) {
   return useJournalQuery([kind, id], [kind], (journal) => getRecord(journal, kind, id));
 }
 
-export function useMoments<Item>(
+interface Page<Item> {
+  moments: Item[];
+  next: Place | null;
+}
+
+/** Keeps each unchanged item the same object wherever it has moved, so that its row is not drawn again. */
+function shareById(before: unknown, after: unknown) {
+  type Pages = InfiniteData<Page<{ id: string }>>;
+  const known = new Map(
+    (before as Pages | undefined)?.pages.flatMap(({ moments }) =>
+      moments.map((item) => [item.id, item]),
+    ),
+  );
+  const { pages, pageParams } = after as Pages;
+  return {
+    pageParams,
+    pages: pages.map(({ moments, next }) => ({
+      next,
+      moments: moments.map((item) => replaceEqualDeep(known.get(item.id), item)),
+    })),
+  };
+}
+
+export function useMoments<Item extends { id: string }>(
   queryKey: unknown[],
   topics: string[],
-  read: (
-    journal: Journal,
-    before: Place | null,
-  ) => Promise<{ moments: Item[]; next: Place | null }>,
+  read: (journal: Journal, before: Place | null) => Promise<Page<Item>>,
 ) {
   const journal = useJournal();
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
@@ -36,6 +61,7 @@ export function useMoments<Item>(
     queryFn: ({ pageParam }) => read(journal, pageParam),
     initialPageParam: null as Place | null,
     getNextPageParam: (page) => page.next,
+    structuralSharing: shareById,
     meta: { topics },
     throwOnError: true,
   });

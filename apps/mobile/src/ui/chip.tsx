@@ -3,8 +3,9 @@ import { Labelled } from './field';
 import { Row } from './layout';
 import { Text } from './text';
 import { makeStyles } from './theme';
-import { RADIUS, SPACE } from './tokens';
+import { RADIUS, SPACE, TOUCH } from './tokens';
 import { Touchable } from './touchable';
+import { ScrollView, View, type ViewStyle } from 'react-native';
 
 interface ChipProps {
   label: string;
@@ -12,15 +13,16 @@ interface ChipProps {
   onPress: () => void;
   role: 'radio' | 'checkbox';
   leading?: ReactNode;
+  style?: ViewStyle;
 }
 
-export function Chip({ label, selected, leading, ...props }: ChipProps) {
+export function Chip({ label, selected, leading, style, ...props }: ChipProps) {
   const styles = useStyles();
   return (
     <Touchable
       label={label}
       aria-checked={selected}
-      style={[styles.chip, !!leading && styles.led, selected && styles.selected]}
+      style={[styles.chip, !!leading && styles.led, style, selected && styles.selected]}
       {...props}
     >
       {leading}
@@ -31,44 +33,74 @@ export function Chip({ label, selected, leading, ...props }: ChipProps) {
   );
 }
 
-interface ChoiceProps<Value> {
+interface OneOf<Value> {
   label: string;
   value: Value | null;
   options: readonly Value[];
   labelOf: (value: Value) => string;
   onChange: (value: Value) => void;
-  hint?: string;
-  error?: string;
 }
 
-/** One of a few options, all in view. */
-export function Choice<Value extends string>({
-  label,
-  value,
-  options,
-  labelOf,
-  onChange,
+type Key = string | number;
+
+const radiosOf = <Value extends Key>(
+  { value, options, labelOf, onChange }: OneOf<Value>,
+  style?: ViewStyle,
+) =>
+  options.map((option) => (
+    <Chip
+      key={option}
+      role="radio"
+      label={labelOf(option)}
+      selected={option === value}
+      style={style}
+      onPress={() => onChange(option)}
+    />
+  ));
+
+/** One of a few options, all in view in one track. */
+export function Segments<Value extends Key>(props: OneOf<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={props.label} style={styles.track}>
+      {radiosOf(props, styles.segment)}
+    </View>
+  );
+}
+
+/** Segments as a form's field. */
+export function Choice<Value extends Key>({
   hint,
   error,
-}: ChoiceProps<Value>) {
+  ...props
+}: OneOf<Value> & { hint?: string; error?: string }) {
   return (
-    <Labelled label={label} hint={hint} error={error}>
-      <Row wrap role="radiogroup" aria-label={label}>
-        {options.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            label={labelOf(option)}
-            selected={option === value}
-            onPress={() => onChange(option)}
-          />
-        ))}
-      </Row>
+    <Labelled label={props.label} hint={hint} error={error}>
+      <Segments {...props} />
     </Labelled>
   );
 }
 
-const useStyles = makeStyles(({ card, line, accent, accentWash }) => ({
+/** A filter's options, in a line that scrolls through the screen's margins. */
+export function ChipStrip<Value extends Key>(props: OneOf<Value> & { leading?: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {props.leading}
+      <Row role="radiogroup" aria-label={props.label}>
+        {radiosOf(props)}
+      </Row>
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ card, wash, line, accent, accentWash }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -82,5 +114,21 @@ const useStyles = makeStyles(({ card, line, accent, accentWash }) => ({
     backgroundColor: card,
   },
   led: { paddingLeft: 5 },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 2,
+    borderRadius: TOUCH / 2 + 2,
+    backgroundColor: wash,
+  },
+  segment: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingHorizontal: 6,
+    borderColor: 'transparent',
+    backgroundColor: 'transparent',
+  },
+  strip: { flexGrow: 0, marginHorizontal: -SPACE.l },
+  stripContent: { paddingHorizontal: SPACE.l, gap: SPACE.s },
   selected: { borderColor: accent, backgroundColor: accentWash },
 }));

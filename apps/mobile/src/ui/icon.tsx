@@ -56,10 +56,20 @@ import Weight from 'lucide-react-native/icons/weight';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Coffee from 'lucide-react-native/icons/coffee';
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import List from 'lucide-react-native/icons/list';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 
 /** Imported one by one: the library's index would put every icon into the bundle. */
 const ICONS = {
   add: Plus,
+  cafe: Coffee,
+  lodging: BedDouble,
+  vet: Stethoscope,
+  list: List,
+  comment: MessageCircle,
   album: Images,
   alert: CircleAlert,
   alerts: Bell,

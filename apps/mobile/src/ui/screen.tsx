@@ -49,6 +49,8 @@ export function Screen({ title, left, right, notice, footer, hasList, isTab, chi
                 variant={isTab ? 'title' : 'heading'}
                 role="heading"
                 numberOfLines={1}
+                adjustsFontSizeToFit
+                minimumFontScale={0.7}
                 style={(isTab ?? left === null) && styles.tabTitle}
               >
                 {title}

@@ -12,15 +12,21 @@ export interface AutoSync {
   stop(): void;
 }
 
-/** Syncs after each local write and each event from the server. Only a failure sets a timer. */
+/** The screen shows a write before sync competes with it, and quick taps share a request. */
+const GATHER_MS = 400;
+
+/** Syncs after each local write and each event from the server. An idle app has no timer. */
 export function startAutoSync(journal: Journal): AutoSync {
   const retry = createBackoff(run);
   const reconnect = createBackoff(listen);
   let stream: AbortController | null = null;
+  let gathering: ReturnType<typeof setTimeout> | undefined;
   let active = true;
   let stopped = false;
 
   function run() {
+    clearTimeout(gathering);
+    gathering = undefined;
     if (stopped) return;
     syncNow(journal).then(
       (result) => {
@@ -74,7 +80,10 @@ export function startAutoSync(journal: Journal): AutoSync {
   }
 
   const unsubscribe = journal.subscribe((topics) => {
-    if (topics.has('outbox')) run();
+    if (!topics.has('outbox')) return;
+    // In the background, the system may suspend the app before a timer fires.
+    if (active) gathering ??= setTimeout(run, GATHER_MS);
+    else run();
   });
   sweepPhotos(journal).catch(report);
   wake();
@@ -84,11 +93,13 @@ export function startAutoSync(journal: Journal): AutoSync {
     setActive(next) {
       if (next === active) return;
       active = next;
-      if (active) wake();
-      else hangUp();
+      if (active) return wake();
+      hangUp();
+      if (gathering) run();
     },
     stop() {
       stopped = true;
+      clearTimeout(gathering);
       unsubscribe();
       retry.reset();
       hangUp();

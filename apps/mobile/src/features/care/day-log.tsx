@@ -3,7 +3,7 @@ import { type Care, correctCareTime, undoCare } from '@doglife/journal/care/care
 import type { Dog } from '@doglife/journal/dogs/dogs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openMoment } from '@/features/entries/moment-card';
+import { openMoment } from '@/features/entries/open-moment';
 import { useAuthorOf, useIsMine } from '@/features/household/use-households';
 import { useWalkFormat } from '@/features/walks/use-walk-format';
 import { useFormat } from '@/i18n/format';

@@ -1,5 +1,5 @@
 import { isTopic, TOPICS } from '@doglife/domain/boards';
-import { searchBreeds } from '@doglife/domain/breeds/breeds';
+import { findBreed, searchBreeds } from '@doglife/domain/breeds/breeds';
 import { foldForSearch } from '@doglife/domain/text';
 import { useTranslation } from 'react-i18next';
 import { useBreedName, useDogs } from '@/features/dogs/use-dogs';
@@ -19,42 +19,32 @@ export function useBoardName() {
 }
 
 /** The boards of the owner's breeds come first, then the topics, then the other breeds. */
-export function BoardField({
-  withAll,
-  ...props
-}: {
+export function useBoardPicker() {
+  const { t } = useTranslation();
+  const labelOf = useBoardName();
+  const ownBreeds = [...new Set(useDogs()?.map(({ breed }) => breed))].filter(findBreed);
+  function search(query: string) {
+    const breeds = searchBreeds(query).map(({ id }) => id);
+    const topics = TOPICS.filter((id) =>
+      foldForSearch(labelOf(id)).includes(foldForSearch(query.trim())),
+    );
+    const own = ownBreeds.filter((id) => breeds.includes(id));
+    return { options: [...new Set([...own, ...topics, ...breeds])] };
+  }
+  return {
+    label: t('community.board'),
+    searchLabel: t('community.searchBoards'),
+    search,
+    labelOf,
+    ownBreeds,
+  };
+}
+
+export function BoardField(props: {
   value: string;
   error?: string;
-  withAll?: boolean;
   onChange: (boardId: string) => void;
 }) {
   const { t } = useTranslation();
-  const nameOf = useBoardName();
-  const own = useDogs()?.map(({ breed }) => breed) ?? [];
-  const search = (query: string) => {
-    const breeds = searchBreeds(query).map(({ id }) => id);
-    const topics = TOPICS.filter((id) =>
-      foldForSearch(nameOf(id)).includes(foldForSearch(query.trim())),
-    );
-    return {
-      options: [
-        ...new Set([
-          ...(withAll ? [ALL_BOARDS] : []),
-          ...own.filter((id) => breeds.includes(id)),
-          ...topics,
-          ...breeds,
-        ]),
-      ],
-    };
-  };
-  return (
-    <PickerField
-      {...props}
-      label={t('community.board')}
-      searchLabel={t('community.searchBoards')}
-      placeholder={t('community.chooseBoard')}
-      search={search}
-      labelOf={nameOf}
-    />
-  );
+  return <PickerField {...useBoardPicker()} {...props} placeholder={t('community.chooseBoard')} />;
 }

@@ -2,6 +2,7 @@ import type { Byline as Written } from '@doglife/domain/api/community';
 import { localDateAt } from '@doglife/domain/local-date';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AvatarFrame } from '@/features/dogs/dog-avatar';
 import { HiddenBadge } from '@/features/moderation/hidden-badge';
 import { useFormat } from '@/i18n/format';
 import { Row } from '@/ui/layout';
@@ -10,13 +11,21 @@ import { Text } from '@/ui/text';
 export function Byline({ item, children }: { item: Written; children?: ReactNode }) {
   const { t } = useTranslation();
   const day = useFormat().day(localDateAt(item.createdAt));
+  const [initial] = item.nickname ?? '';
   return (
     <Row>
+      <AvatarFrame size={28}>
+        {initial && (
+          <Text aria-hidden variant="small" colour="accent" maxFontSizeMultiplier={1.2}>
+            {initial.toUpperCase()}
+          </Text>
+        )}
+      </AvatarFrame>
       <Row wrap grow>
-        <Text
-          variant="caption"
-          colour="inkSoft"
-        >{`${item.nickname ?? t('community.formerMember')} · ${day}`}</Text>
+        <Text variant="caption" colour="inkSoft">
+          <Text variant="small">{item.nickname ?? t('community.formerMember')}</Text>
+          {` · ${day}`}
+        </Text>
         {item.isHidden && <HiddenBadge />}
       </Row>
       {children}

@@ -1,22 +1,19 @@
-import { listPosts, type Post } from '@doglife/domain/api/community';
+import { listPosts } from '@doglife/domain/api/community';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { RemotePhoto } from '@/features/photos/remote-photo';
 import { RemoteList, StaleNotice } from '@/features/shell/remote-list';
 import { useRemote } from '@/session/remote';
 import { useSession } from '@/session/session';
 import { Fab, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { Card, Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { TextField } from '@/ui/text-field';
-import { RADIUS, SPACE } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
-import { ALL_BOARDS, BoardField, useBoardName } from './board-field';
-import { Byline } from './byline';
+import { SearchField } from '@/ui/search-field';
+import { SPACE } from '@/ui/tokens';
+import { ALL_BOARDS } from './board-field';
+import { BoardFilter } from './board-filter';
+import { PostCard } from './post-card';
 import { SHARED_TOPICS } from './use-contribution';
 
 const TYPING_PAUSE_MS = 250;
@@ -39,20 +36,10 @@ export function CommunityTab() {
   );
 
   const filters = (
-    <Row style={{ alignItems: 'flex-start', paddingBottom: SPACE.s }}>
-      <Column grow>
-        <BoardField withAll value={board} onChange={setBoard} />
-      </Column>
-      <Column grow>
-        <TextField
-          label={t('community.search')}
-          value={typed}
-          onChangeText={setTyped}
-          autoCorrect={false}
-          enterKeyHint="search"
-        />
-      </Column>
-    </Row>
+    <Column gap="s" style={{ paddingBottom: SPACE.s }}>
+      <SearchField label={t('community.search')} value={typed} onChange={setTyped} />
+      <BoardFilter value={board} onChange={setBoard} />
+    </Column>
   );
   return (
     <Screen
@@ -95,40 +82,5 @@ export function CommunityTab() {
         onPress={() => router.push(`/posts/new?board=${boardId ?? ''}`)}
       />
     </Screen>
-  );
-}
-
-function PostCard({ post }: { post: Post }) {
-  const { t } = useTranslation();
-  const [photo] = post.photos;
-  const facts = [
-    useBoardName()(post.boardId),
-    t('community.comments', { count: post.commentCount }),
-    t('community.likes', { count: post.likeCount }),
-  ];
-  return (
-    <Card role="article" style={{ marginBottom: SPACE.m }}>
-      <Touchable
-        label={null}
-        style={{ padding: SPACE.l, gap: SPACE.xs }}
-        onPress={() => router.push(`/posts/${post.id}`)}
-      >
-        <Text variant="small" colour="accent">
-          {facts.join(' · ')}
-        </Text>
-        <Row gap="m" style={{ alignItems: 'flex-start' }}>
-          <Column grow gap="xs">
-            <Text variant="heading">{post.title}</Text>
-            <Text numberOfLines={2}>{post.body}</Text>
-          </Column>
-          {photo && (
-            <View style={{ width: 76, height: 76, borderRadius: RADIUS.field, overflow: 'hidden' }}>
-              <RemotePhoto photo={photo} size="small" />
-            </View>
-          )}
-        </Row>
-        <Byline item={post} />
-      </Touchable>
-    </Card>
   );
 }

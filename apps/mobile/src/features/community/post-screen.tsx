@@ -23,6 +23,7 @@ import { SHARED_TOPICS } from './use-contribution';
 import type { OutputOf } from '@doglife/domain/api/endpoint';
 import { CardAvatar, openDog } from '@/features/neighbours/dog-card';
 import { Touchable } from '@/ui/touchable';
+import { ReplyCard } from './reply-card';
 
 const topics = [...SHARED_TOPICS, 'event:alerts'];
 
@@ -71,17 +72,9 @@ export function PostScreen() {
             header={<PostBody post={post} />}
             empty={<Text colour="inkSoft">{t('community.noComments')}</Text>}
             renderItem={({ item }) => (
-              <Column role="article" style={{ paddingBottom: SPACE.s }}>
-                <Byline item={item}>
-                  <ItemMenu
-                    key={item.id}
-                    type="comment"
-                    item={item}
-                    onEdit={() => setEdited(item)}
-                  />
-                </Byline>
+              <ReplyCard type="comment" item={item} onEdit={() => setEdited(item)}>
                 <Text selectable>{item.body}</Text>
-              </Column>
+              </ReplyCard>
             )}
           />
         </Screen>

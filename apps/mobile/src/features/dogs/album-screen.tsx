@@ -1,9 +1,8 @@
 import type { Dog } from '@doglife/journal/dogs/dogs';
 import { listAlbum, type Moment, MOMENT_TOPICS } from '@doglife/journal/timeline/timeline';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openMoment } from '@/features/entries/moment-card';
+import { openMoment } from '@/features/entries/open-moment';
 import { Photo } from '@/features/photos/photo';
 import { PhotoViewer } from '@/features/photos/photo-viewer';
 import { WithRecord } from '@/features/shell/with-record';
@@ -18,6 +17,7 @@ import { Touchable } from '@/ui/touchable';
 import { router } from 'expo-router';
 import { IconButton } from '@/ui/button';
 import { StyleSheet, View } from 'react-native';
+import { List } from '@/ui/list';
 
 const COLUMNS = 3;
 
@@ -80,12 +80,10 @@ function Album({ dog }: { dog: Dog }) {
           message={t('dogs.albumEmptyMessage')}
         />
       ) : (
-        <FlashList
+        <List
           data={rows}
           keyExtractor={String}
-          maintainVisibleContentPosition={{ disabled: true }}
           onEndReached={loadMore}
-          onEndReachedThreshold={2}
           renderItem={({ item: start }) => (
             <View style={styles.row}>
               {items.slice(start, start + COLUMNS).map(({ moment, photo, place }, column) => (

@@ -1,61 +1,52 @@
 import type { Moment } from '@doglife/journal/timeline/timeline';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useAuthorOf } from '@/features/household/use-households';
-import { useDogNames, useDogs } from '@/features/dogs/use-dogs';
 import { PhotoCollage } from '@/features/photos/photo-collage';
 import { RefusalBanner, SyncBadge } from '@/features/sync/sync-badge';
-import { useFormat } from '@/i18n/format';
 import { Card, Column, Row } from '@/ui/layout';
 import { Badge } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { RecordHiddenBadge } from '@/features/moderation/hidden-badge';
+import { StyleSheet, View } from 'react-native';
+import { WalkLine } from '@/features/walks/walk-figures';
+import { WalkRow } from '@/features/walks/walk-row';
+import { openMoment } from './open-moment';
+import { useTranslation } from 'react-i18next';
 
-export const openMoment = ({ kind, id }: Moment) =>
-  router.push(kind === 'walk' ? `/walks/${id}` : `/entries/${id}`);
+/** A walk with no words or photos, and no refusal to explain. */
+export const isBareWalk = (moment: Moment) =>
+  moment.kind === 'walk' &&
+  !moment.text &&
+  !moment.refusal &&
+  moment.photos.length + moment.otherTexts.length === 0;
 
-/** An entry or walk in one dog's timeline. `children` go under the date. */
-export function MomentCard({
-  moment,
-  dogId,
-  children,
-}: {
+interface Props {
   moment: Moment;
-  /** The dog whose timeline it is in. */
-  dogId?: string;
-  children?: ReactNode;
-}) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const names = useDogNames()(moment.dogIds.filter((id) => id !== dogId));
-  const dog = useDogs()?.find(({ id }) => id === dogId);
-  const details = [
-    dog && format.age(dog, moment.date),
-    names && (dog ? t('entries.with', { names }) : names),
-    useAuthorOf()(moment),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  day: string;
+  details: string;
+}
+
+/** An entry or walk in a list. */
+export function MomentCard({ moment, day, details }: Props) {
+  if (moment.kind === 'walk' && isBareWalk(moment))
+    return (
+      <View role="article">
+        <WalkRow walk={moment} details={details} />
+      </View>
+    );
   return (
-    <Card role="article">
+    <Card role="article" style={styles.card}>
       <PhotoCollage photos={moment.photos} />
-      <Touchable
-        label={null}
-        style={{ padding: SPACE.l, gap: SPACE.s }}
-        onPress={() => openMoment(moment)}
-      >
+      <Touchable label={null} style={styles.words} onPress={() => openMoment(moment)}>
         <Row wrap>
-          <Text variant="heading" style={{ flexGrow: 1 }}>
-            {format.day(moment.date)}
+          <Text variant="heading" style={styles.day}>
+            {day}
           </Text>
-          {moment.otherTexts.length > 0 && <Badge icon="edit" text={t('entries.versions')} />}
+          {moment.otherTexts.length > 0 && <VersionsBadge />}
           <RecordHiddenBadge id={moment.id} />
           <SyncBadge record={moment} />
         </Row>
-        {children}
+        {moment.kind === 'walk' && <WalkLine walk={moment} />}
         {!!moment.text && <Text numberOfLines={5}>{moment.text}</Text>}
         {!!details && (
           <Text variant="caption" colour="inkSoft">
@@ -71,3 +62,13 @@ export function MomentCard({
     </Card>
   );
 }
+
+function VersionsBadge() {
+  return <Badge icon="edit" text={useTranslation().t('entries.versions')} />;
+}
+
+const styles = StyleSheet.create({
+  card: { marginVertical: SPACE.s },
+  words: { padding: SPACE.l, gap: SPACE.s },
+  day: { flexGrow: 1 },
+});

@@ -1,49 +1,54 @@
 import type { Moment } from '@doglife/journal/timeline/timeline';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type Ref, useCallback } from 'react';
-import { View } from 'react-native';
-import { WalkLine } from '@/features/walks/walk-figures';
+import { useTranslation } from 'react-i18next';
+import { useDogNames, useDogs } from '@/features/dogs/use-dogs';
+import { useAuthorOf } from '@/features/household/use-households';
+import { useFormat } from '@/i18n/format';
 import { FAB_CLEARANCE } from '@/ui/button';
+import { List, type ListProps } from '@/ui/list';
 import { SPACE } from '@/ui/tokens';
-import { MomentCard } from './moment-card';
+import { isBareWalk, MomentCard } from './moment-card';
 
-const Gap = () => <View style={{ height: SPACE.l }} />;
 const keyOf = ({ id }: Moment) => id;
 // The list also asks about rows that it does not have.
-const typeOf = (moment?: Moment) => moment && `${moment.kind} ${Math.min(moment.photos.length, 4)}`;
+const typeOf = (moment?: Moment) =>
+  moment && (isBareWalk(moment) ? 'bare' : Math.min(moment.photos.length, 4));
 const NONE: Moment[] = [];
 const PADDING = { paddingHorizontal: SPACE.l, paddingBottom: FAB_CLEARANCE };
-// Holding the position would push a new entry out of sight above it.
-const UNHELD = { disabled: true };
 
-interface Props extends Partial<FlashListProps<Moment>> {
+interface Props extends Partial<ListProps<Moment>> {
   moments: Moment[] | undefined;
   loadMore?: () => void;
+  /** The dog whose timeline it is. */
   dogId?: string;
-  ref?: Ref<FlashListRef<Moment>>;
 }
 
 export function MomentList({ moments, loadMore, dogId, ...props }: Props) {
-  const renderItem = useCallback(
-    ({ item }: { item: Moment }) => (
-      <MomentCard moment={item} dogId={dogId}>
-        {item.kind === 'walk' && <WalkLine walk={item} />}
-      </MomentCard>
-    ),
-    [dogId],
-  );
+  // Read here, once, since each row would otherwise subscribe to all of these.
+  const { t } = useTranslation();
+  const format = useFormat();
+  const namesOf = useDogNames();
+  const authorOf = useAuthorOf();
+  const dogs = useDogs();
+
+  function renderItem({ item }: { item: Moment }) {
+    const dog = dogs?.find(({ id }) => id === dogId);
+    const day = format.day(item.date);
+    const names = namesOf(item.dogIds.filter((id) => id !== dogId));
+    const details = [
+      isBareWalk(item) ? day : dog && format.age(dog, item.date),
+      names && (dog ? t('entries.with', { names }) : names),
+      authorOf(item),
+    ];
+    return <MomentCard moment={item} day={day} details={details.filter(Boolean).join(' · ')} />;
+  }
   return (
-    <FlashList
+    <List
       data={moments ?? NONE}
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={renderItem}
-      ItemSeparatorComponent={Gap}
       contentContainerStyle={PADDING}
-      maintainVisibleContentPosition={UNHELD}
-      keyboardShouldPersistTaps="handled"
       onEndReached={loadMore}
-      onEndReachedThreshold={2}
       {...props}
     />
   );

@@ -7,7 +7,7 @@ import {
 } from '@doglife/journal/footprints/footprints';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openMoment } from '@/features/entries/moment-card';
+import { openMoment } from '@/features/entries/open-moment';
 import { WithRecord } from '@/features/shell/with-record';
 import { useWalkFormat } from '@/features/walks/use-walk-format';
 import { useFormat } from '@/i18n/format';

@@ -81,6 +81,7 @@ export function DogHeader({ dog }: { dog: Dog }) {
           look="secondary"
           icon="album"
           label={t('dogs.album')}
+          style={{ flexGrow: 1 }}
           onPress={() => router.push(`/dogs/${dog.id}/album`)}
         />
       </Row>
@@ -93,7 +94,7 @@ export function DogHeader({ dog }: { dog: Dog }) {
 }
 
 const useStyles = makeStyles(({ accentWash }) => ({
-  header: { paddingTop: SPACE.m, paddingBottom: 20 },
+  header: { paddingTop: SPACE.m, paddingBottom: SPACE.s },
   footprints: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import { listReviews, type Place } from '@doglife/domain/api/places';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Byline } from '@/features/community/byline';
+import { ReplyCard } from '@/features/community/reply-card';
 import { SHARED_TOPICS } from '@/features/community/use-contribution';
 import { HiddenBadge } from '@/features/moderation/hidden-badge';
 import { ItemMenu } from '@/features/moderation/item-menu';
@@ -19,6 +19,7 @@ import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
 import { answerOf } from './rule-fields';
 import { isStarter, usePlace, useRatingText } from './use-places';
+import { Stars } from './stars';
 
 export function PlaceScreen() {
   const { t } = useTranslation();
@@ -63,15 +64,10 @@ export function PlaceScreen() {
             header={<PlaceFacts place={place} />}
             empty={<Text colour="inkSoft">{t('places.noReviews')}</Text>}
             renderItem={({ item }) => (
-              <Column role="article" style={{ paddingBottom: SPACE.s }}>
-                <Byline item={item}>
-                  <ItemMenu key={item.id} type="review" item={item} onEdit={review} />
-                </Byline>
-                <Text variant="label" colour="accent">
-                  {t('places.stars', { count: item.rating })}
-                </Text>
+              <ReplyCard type="review" item={item} onEdit={review}>
+                <Stars rating={item.rating} />
                 {!!item.text && <Text selectable>{item.text}</Text>}
-              </Column>
+              </ReplyCard>
             )}
           />
         </Screen>

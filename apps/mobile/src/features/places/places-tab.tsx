@@ -5,7 +5,6 @@ import { foldForSearch } from '@doglife/domain/text';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { useLivingDogs } from '@/features/dogs/use-dogs';
 import { HiddenBadge } from '@/features/moderation/hidden-badge';
 import { RemoteList, StaleNotice } from '@/features/shell/remote-list';
@@ -13,15 +12,15 @@ import { useLocationAccess } from '@/features/walks/use-location-access';
 import { useWalkFormat } from '@/features/walks/use-walk-format';
 import { useJournal } from '@/session/journal-provider';
 import { Fab } from '@/ui/button';
-import { Chip } from '@/ui/chip';
+import { Chip, ChipStrip, Segments } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Card, Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { RouteMap } from '@/ui/map/map';
 import { Banner } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { TextField } from '@/ui/text-field';
+import { SearchField } from '@/ui/search-field';
+import { PlaceTile } from './place-tile';
 import {
   DEFAULT_CENTRE,
   type RadiusKm,
@@ -78,6 +77,7 @@ export function PlacesTab() {
 
   const header = (
     <Column gap="m">
+      <SearchField label={t('places.search')} value={query} onChange={setQuery} />
       <Card style={{ height: 210 }}>
         {centre && (
           <RouteMap
@@ -108,17 +108,15 @@ export function PlacesTab() {
         />
       )}
       <Row wrap>
-        <Row role="radiogroup" aria-label={t('places.radius')}>
-          {RADII_KM.map((km) => (
-            <Chip
-              key={km}
-              role="radio"
-              label={t('places.km', { km })}
-              selected={km === radiusKm}
-              onPress={() => setRadiusKm(km)}
-            />
-          ))}
-        </Row>
+        <Column style={{ flexGrow: 1, maxWidth: '100%' }}>
+          <Segments
+            label={t('places.radius')}
+            value={radiusKm}
+            options={RADII_KM}
+            labelOf={(km) => t('places.km', { km })}
+            onChange={setRadiusKm}
+          />
+        </Column>
         <Chip
           role="checkbox"
           label={t('places.fits')}
@@ -126,25 +124,12 @@ export function PlacesTab() {
           onPress={() => setOnlyFitting(!onlyFitting)}
         />
       </Row>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <Row role="radiogroup" aria-label={t('places.category')}>
-          {(['all', ...Category.options] as const).map((option) => (
-            <Chip
-              key={option}
-              role="radio"
-              label={t(`places.category-${option}`)}
-              selected={option === category}
-              onPress={() => setCategory(option)}
-            />
-          ))}
-        </Row>
-      </ScrollView>
-      <TextField
-        label={t('places.search')}
-        value={query}
-        onChangeText={setQuery}
-        autoCorrect={false}
-        enterKeyHint="search"
+      <ChipStrip
+        label={t('places.category')}
+        value={category}
+        options={['all', ...Category.options]}
+        labelOf={(option) => t(`places.category-${option}`)}
+        onChange={(option) => setCategory(option)}
       />
     </Column>
   );
@@ -184,11 +169,7 @@ export function PlacesTab() {
             ]
               .filter(Boolean)
               .join(' · ')}
-            leading={
-              <Text variant="heading" colour="accent" centred style={{ minWidth: 24 }}>
-                {index + 1}
-              </Text>
-            }
+            leading={<PlaceTile place={item} number={index + 1} />}
             trailing={item.isHidden && <HiddenBadge />}
             onPress={() => openPlace(item.id)}
           />

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Labelled } from '@/ui/field';
-import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { Touchable } from '@/ui/touchable';
+import { RATINGS, Star } from './stars';
 
 export function RatingField({
   value,
@@ -18,7 +18,7 @@ export function RatingField({
   return (
     <Labelled label={label} error={error}>
       <Row gap="xs" role="radiogroup" aria-label={label}>
-        {[1, 2, 3, 4, 5].map((count) => (
+        {RATINGS.map((count) => (
           <Touchable
             key={count}
             role="radio"
@@ -27,12 +27,7 @@ export function RatingField({
             style={{ justifyContent: 'center' }}
             onPress={() => onChange(count)}
           >
-            <Icon
-              name="star"
-              size={38}
-              colour={count <= value ? 'accent' : 'inkSoft'}
-              filled={count <= value}
-            />
+            <Star size={38} isLit={count <= value} />
           </Touchable>
         ))}
       </Row>

@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProblemText } from '@/i18n/problems';
@@ -8,6 +8,7 @@ import { Button, FAB_CLEARANCE } from '@/ui/button';
 import { EmptyState, Loading } from '@/ui/empty-state';
 import { Banner, ErrorBanner } from '@/ui/notice';
 import { SPACE } from '@/ui/tokens';
+import { List } from '@/ui/list';
 
 type AnyRemote = Pick<Remote<unknown>, 'pages' | 'problem' | 'reload' | 'loadMore'>;
 
@@ -59,7 +60,7 @@ export function RemoteList<Item extends { id: string }>({
 }: Props<Item>) {
   const refresh = useAction();
   return (
-    <FlashList
+    <List
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={renderItem}
@@ -70,8 +71,6 @@ export function RemoteList<Item extends { id: string }>({
         paddingTop: SPACE.xs,
         paddingBottom: underFab ? FAB_CLEARANCE : SPACE.l,
       }}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={remote.loadMore}
       refreshing={refresh.isBusy}
       onRefresh={() => refresh.run(remote.reload)}

@@ -74,6 +74,13 @@ export function TabsLayout() {
 
 const useStyles = makeStyles(({ card, line }) => ({
   bar: { flexDirection: 'row', backgroundColor: card, borderTopWidth: 1, borderColor: line },
-  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
+  tab: {
+    flexGrow: 1,
+    minWidth: '16%',
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: 8,
+    paddingBottom: 6,
+  },
   label: { fontSize: 11 },
 }));

@@ -1,7 +1,6 @@
 import { isBlank } from '@doglife/domain/text';
 import { listMonths, searchMoments } from '@doglife/journal/timeline/search';
 import { MOMENT_TOPICS } from '@doglife/journal/timeline/timeline';
-import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,10 +11,11 @@ import { EmptyState } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { TextField } from '@/ui/text-field';
+import { SearchField } from '@/ui/search-field';
 import { makeStyles } from '@/ui/theme';
 import { RADIUS, SPACE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { List } from '@/ui/list';
 
 /** Search, and while nothing is typed a calendar of the dog's months. */
 export function FindScreen() {
@@ -28,13 +28,7 @@ export function FindScreen() {
       title={t('story.find')}
       notice={
         <Column style={{ paddingBottom: SPACE.s }}>
-          <TextField
-            label={t('story.search')}
-            value={typed}
-            onChangeText={setTyped}
-            autoCorrect={false}
-            enterKeyHint="search"
-          />
+          <SearchField label={t('story.search')} value={typed} onChange={setTyped} />
         </Column>
       }
     >
@@ -74,12 +68,11 @@ function Calendar() {
     listMonths(db, id),
   );
   return (
-    <FlashList
+    <List
       data={[...new Set(months?.map((month) => month.slice(0, 4)))]}
       extraData={months}
       keyExtractor={String}
       contentContainerStyle={{ paddingHorizontal: SPACE.l }}
-      keyboardShouldPersistTaps="handled"
       ListEmptyComponent={
         months && (
           <EmptyState

@@ -8,7 +8,6 @@ import {
   stagePhotos,
   type Staging,
 } from '@doglife/journal/photos/import';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +28,7 @@ import { Progress } from '@/ui/progress';
 import { Screen } from '@/ui/screen';
 import { SPACE } from '@/ui/tokens';
 import { StagedDayCard } from './staged-day';
+import { List } from '@/ui/list';
 
 const NAMED_FAILURES = 5;
 
@@ -116,11 +116,10 @@ export function ImportScreen() {
           />
         </EmptyState>
       ) : (
-        <FlashList
+        <List
           data={days}
           keyExtractor={({ date }) => date ?? ''}
           contentContainerStyle={{ padding: SPACE.l, paddingTop: SPACE.s }}
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={
             <Column gap="l" style={{ paddingBottom: SPACE.l }}>
               <DogPicker dogIds={dogIds} onChange={setDogIds} />

@@ -3,7 +3,7 @@ import type { Dog } from '@doglife/journal/dogs/dogs';
 import { listOnThisDay } from '@doglife/journal/timeline/search';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { openMoment } from '@/features/entries/moment-card';
+import { openMoment } from '@/features/entries/open-moment';
 import { Photo } from '@/features/photos/photo';
 import { useJournalQuery } from '@/session/queries';
 import { useToday } from '@/i18n/today';

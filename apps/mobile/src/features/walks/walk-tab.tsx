@@ -2,12 +2,10 @@ import { fail } from '@doglife/domain/result';
 import { MAX_GPX_BYTES } from '@doglife/domain/walks/gpx';
 import { listWalks } from '@doglife/journal/walks/history';
 import { importGpx } from '@doglife/journal/walks/import-gpx';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { NoDogs } from '@/features/dogs/no-dogs';
 import { useDogNames, useDogs } from '@/features/dogs/use-dogs';
-import { SyncBadge } from '@/features/sync/sync-badge';
 import { useFormat } from '@/i18n/format';
 import { pickDocument } from '@/platform/documents';
 import { useJournal } from '@/session/journal-provider';
@@ -16,16 +14,16 @@ import { useAction } from '@/session/use-action';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
 import { ErrorBanner } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { SPACE } from '@/ui/tokens';
 import { LiveWalkScreen } from './live-walk-screen';
 import { useRecording } from './recording';
 import { StartCard, useWalkDogIds } from './start-card';
-import { useWalkFormat } from './use-walk-format';
+import { WalkRow } from './walk-row';
 import { WeeksChart } from './weeks-chart';
 import { useAuthorOf } from '@/features/household/use-households';
+import { List } from '@/ui/list';
 
 export function WalkTab() {
   const { t } = useTranslation();
@@ -42,18 +40,16 @@ export function WalkTab() {
 function History() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { totals } = useWalkFormat();
   const authorOf = useAuthorOf();
   const namesOf = useDogNames();
   const { moments: walks, loadMore } = useMoments(['walks'], ['walk'], (journal, before) =>
     listWalks(journal, before),
   );
   return (
-    <FlashList
+    <List
       data={walks}
       keyExtractor={({ id }) => id}
       contentContainerStyle={{ padding: SPACE.l, paddingTop: SPACE.xs }}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadMore}
       ListHeaderComponent={
         <Column gap="l">
@@ -72,17 +68,15 @@ function History() {
         )
       }
       renderItem={({ item }) => (
-        <ListRow
-          title={totals(item)}
-          detail={[
+        <WalkRow
+          walk={item}
+          details={[
             `${format.day(item.date)}, ${format.time(item.at)}`,
             namesOf(item.dogIds),
             authorOf(item),
           ]
             .filter(Boolean)
             .join(' · ')}
-          trailing={<SyncBadge record={item} />}
-          onPress={() => router.push(`/walks/${item.id}`)}
         />
       )}
     />

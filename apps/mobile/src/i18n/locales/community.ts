@@ -1,7 +1,8 @@
 export const en = {
   tab: 'Community',
   board: 'Board',
-  allBoards: 'All boards',
+  boards: 'Boards',
+  allBoards: 'All',
   chooseBoard: 'Choose a board',
   searchBoards: 'Search boards',
   'board-food': 'Food',
@@ -73,7 +74,8 @@ export const en = {
 export const ko: typeof en = {
   tab: '커뮤니티',
   board: '게시판',
-  allBoards: '전체 게시판',
+  boards: '게시판',
+  allBoards: '전체',
   chooseBoard: '게시판 선택',
   searchBoards: '게시판 검색',
   'board-food': '먹거리',

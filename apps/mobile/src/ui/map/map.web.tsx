@@ -1,4 +1,5 @@
 import 'leaflet/dist/leaflet.css';
+import './map.css';
 import { appSettings } from '@doglife/domain/api/server';
 import { callServer } from '@doglife/journal/api/client';
 import * as L from 'leaflet';
@@ -119,12 +120,13 @@ export function RouteMap(props: MapProps) {
 
   // The dots show where there are no tiles.
   const background = `radial-gradient(${line} 1.5px, transparent 1.5px) 0 0 / 20px 20px ${wash}`;
+  const colours = { '--card': card, '--ink': ink, '--line': line };
   return (
     <div
       ref={box}
       role="group"
       aria-label={props.label}
-      style={{ flex: 1, zIndex: 0, background }}
+      style={{ flex: 1, zIndex: 0, background, ...colours }}
     />
   );
 }
