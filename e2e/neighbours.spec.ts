@@ -159,7 +159,7 @@ test('acceptance 7: an accepted request makes both dogs friends, with 2 footprin
   await expect(text(mina, 'Coco’s owner')).toBeVisible();
   await review(mina, 'blocked');
   await tap(mina, 'Unblock');
-  await expect(text(mina, 'You have blocked nobody.')).toBeVisible();
+  await expect(text(mina, 'You have blocked nobody')).toBeVisible();
 });
 
 test('opening the app moves a dog to its new area, where a friend is made and removed', async ({

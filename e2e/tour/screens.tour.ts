@@ -67,7 +67,7 @@ for (const { width, theme, language, textScale } of LOOKS) {
       if (textScale) await page.evaluate(enlargeText, textScale);
       await review(page, `${look}/${name}`);
     }
-    return { page, show, say: await speakerOf(language) };
+    return { page, show, say: speakerOf(language) };
   }
 
   test(`every screen at ${look}`, async ({ openDevice, server }) => {

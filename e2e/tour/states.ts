@@ -10,16 +10,15 @@ import {
   tap,
 } from '../support/steps';
 import { legs } from '../support/walking';
+import { createRequire } from 'node:module';
 
-const FEATURES = ['account', 'common', 'community', 'household', 'story', 'walks'];
+const load = createRequire(import.meta.url);
 
 /** The app's words in a language, by their keys. */
-export async function speakerOf(language) {
-  const words = {};
-  for (const name of FEATURES)
-    words[name] = (await import(`../../apps/mobile/src/i18n/locales/${name}.ts`))[language];
-  return (key) => key.split('.').reduce((part, name) => part[name], words);
-}
+export const speakerOf = (language) => (key) => {
+  const [feature, name] = key.split('.');
+  return load(`../../apps/mobile/src/i18n/locales/${feature}.ts`)[language][name];
+};
 
 export async function showSignIn({ page, show, say }) {
   await show('welcome', '/');
@@ -44,7 +43,7 @@ export async function showEmpty({ page, show, say }) {
 
 export async function showStates({ page, show, say }, screens) {
   await page.goto(screens.album);
-  await page.getByTestId('photo-small').last().click();
+  await page.getByTestId('photo-small').filter({ visible: true }).first().click();
   await show('album-viewer');
 
   await page.goto(screens['dog-find']);
@@ -58,7 +57,7 @@ export async function showStates({ page, show, say }, screens) {
 
   await page.goto('/import');
   await pickFiles(page, say('story.choose'), await photoFile('undated'));
-  await page.getByTestId('photo-small').last().waitFor();
+  await page.getByTestId('photo-small').filter({ visible: true }).first().waitFor();
   await show('import-review');
 
   await page.goto('/community');
