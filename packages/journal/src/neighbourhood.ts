@@ -1,7 +1,7 @@
 import { reportPresence } from '@doglife/domain/api/neighbours';
 import { cellOf } from '@doglife/domain/geo/cell';
 import type { Position } from '@doglife/domain/geo/position';
-import { readAccount, storedAccount, unsentLeave } from './account';
+import { readAccount, storedAccount, storedAccountDeleted, unsentLeave } from './account';
 import type { Journal } from './journal';
 import type { ApiResult } from './ports';
 import { storedValue } from './store/state';
@@ -45,6 +45,7 @@ export async function refreshPresence(
   locate: () => Promise<Position | null>,
 ): Promise<void> {
   if (!(await readAccount(journal)).showInNeighbourhood) return;
+  if (await storedAccountDeleted.read(journal)) return;
   const position = await locate();
   if (position && (await readAccount(journal)).showInNeighbourhood)
     await sendPresence(journal, position, false);

@@ -6,13 +6,11 @@ import type { ApiResult } from '../ports';
 import { singleFlight } from '../store/single-flight';
 import { exchange } from './exchange';
 import { noteSyncProblem } from './status';
-import { storedAccountDeleted } from '../account';
+import { unlessDeleted } from './deleted-account';
 
 const syncRecords = singleFlight(async (journal: Journal): Promise<ApiResult<null>> => {
   for (;;) {
-    const exchanged = await exchange(journal);
-    if (!exchanged.ok && exchanged.problem.code === 'account-deleted')
-      await journal.write((tx) => storedAccountDeleted.write(tx, true));
+    const exchanged = await unlessDeleted(journal, exchange);
     noteSyncProblem(journal, exchanged.ok ? null : exchanged.problem);
     if (!exchanged.ok) return exchanged;
     if (exchanged.value.again) continue;
