@@ -39,6 +39,7 @@ export async function exchange(journal: Journal): Promise<ApiResult<{ again: boo
       return ok({ again: true });
     }
     await storeResponse(tx, request, response);
+    if (request.uploadedPhotoIds.length === MAX_MUTATIONS_PER_SYNC) return ok({ again: true });
     const hasUnsent = async () =>
       !!(await tx.get('SELECT 1 FROM outbox WHERE refusal IS NULL LIMIT 1'));
     if (response.more || (await hasUnsent())) return ok({ again: true });
