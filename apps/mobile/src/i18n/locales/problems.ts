@@ -69,6 +69,10 @@ export const en = {
     'iCloud is off on this device. Turn on iCloud Drive for Dog Life in the phone’s Settings.',
   'icloud-full':
     'The backup is stuck because iCloud or this phone is full. Free some space and it goes on.',
+  'icloud-gone':
+    'This phone’s backup is no longer in iCloud. It is made again once the server confirms your account.',
+  'backup-has-grown':
+    'That phone has backed up more since, so its backup stays. Restore again first.',
   'icloud-failed': 'The last backup failed. It is tried again by itself.',
   'icloud-kept':
     'Your account is deleted, but its iCloud copy could not be. Try again, or switch that off.',
@@ -169,6 +173,8 @@ export const ko: typeof en = {
   stopped: '멈췄어요. 잃은 것은 없고, 다시 시작할 수 있어요.',
   'icloud-off': '이 기기에서 iCloud가 꺼져 있어요. 설정에서 Dog Life의 iCloud Drive를 켜 주세요.',
   'icloud-full': 'iCloud나 휴대폰의 공간이 부족해 백업이 멈췄어요. 공간을 비우면 이어서 진행돼요.',
+  'icloud-gone': '이 기기의 백업이 iCloud에 없어요. 서버에서 계정이 확인되면 다시 만들어요.',
+  'backup-has-grown': '그 기기가 그 뒤로 더 백업해서 지우지 않았어요. 먼저 다시 복원하세요.',
   'icloud-failed': '마지막 백업에 실패했어요. 자동으로 다시 시도해요.',
   'icloud-kept':
     '계정은 삭제됐지만 iCloud 사본은 지우지 못했어요. 다시 시도하거나 그 항목을 꺼 주세요.',
