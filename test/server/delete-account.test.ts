@@ -4,6 +4,7 @@ import { deleteAccount } from '@doglife/domain/api/account';
 import { registerPushToken } from '@doglife/domain/api/alerts';
 import { acceptRules, getPost, listPosts, setLike } from '@doglife/domain/api/community';
 import { blockOwner } from '@doglife/domain/api/friends';
+import { handOverHousehold } from '@doglife/domain/api/households';
 import { reportContent } from '@doglife/domain/api/moderation';
 import { reportPresence, searchNeighbourhood } from '@doglife/domain/api/neighbours';
 import { getPlace, saveReview } from '@doglife/domain/api/places';
@@ -153,6 +154,27 @@ test.each([
   if (handsOver) must(await partner.api.downloadPhoto(dogs[0].photo.id, 'full'));
   expect(await textsOf(partner)).toEqual(['By the partner', 'Private']);
   expect(JSON.stringify(await server.dump())).not.toContain(keeper.userId);
+});
+
+test('a deletion that is refused has handed no household over', async () => {
+  const [keeper, partner, friend] = [
+    await phoneOf(server),
+    await phoneOf(server),
+    await phoneOf(server),
+  ];
+  const [ownId, givenId] = [keeper.account.householdId, friend.account.householdId];
+  await joinHousehold(keeper, partner);
+  await joinHousehold(friend, keeper);
+  must(await friend.api.call(handOverHousehold, { id: givenId, userId: keeper.userId }));
+  const { households } = await server.dump();
+  // Each of them is in only one of the two.
+  for (const { userId } of [partner, friend]) {
+    const successors = { [ownId]: userId, [givenId]: userId };
+    expect((await keeper.api.call(deleteAccount, { successors })).problem?.code).toBe(
+      'choose-successor',
+    );
+    expect((await server.dump()).households).toEqual(households);
+  }
 });
 
 test('a deletion that fails midway has ended the account, and the next sweep finishes it', async () => {

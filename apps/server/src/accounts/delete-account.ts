@@ -25,7 +25,12 @@ export async function closeAccount(
     'choose-successor',
     'For each household that you share, name its next keeper or null.',
   );
-  if (shared.some(({ id }) => successors[id] === undefined)) return undecided;
+  const isDecided = shared.every(
+    ({ id, members }) =>
+      successors[id] === null ||
+      members.some((each) => each.id === successors[id] && each.id !== userId),
+  );
+  if (!isDecided) return undecided;
   for (const { id: householdId } of shared) {
     const next = successors[householdId];
     if (next && !(await handOver(services, { householdId, userId: next }, userId)))
