@@ -30,18 +30,16 @@ test('an entry with a photo, written offline, outlives a kill and a purged cache
   await app.see(/list.jpg was left out/);
   await app.type('What happened?', 'Bori met a duck');
   await app.tap(/^Date:/);
-  app.fire(
-    await app.until(() => app.screen.UNSAFE_getByType('DatePicker')),
-    'valueChange',
-    {},
-    new Date(2024, 1, 29, 23, 30),
-  );
+  const picker = await app.until(() => app.screen.UNSAFE_getByType('DatePicker'));
+  // All of today can be chosen, whatever the time.
+  expect(+picker.props.maximumDate).toBe(new Date(picker.props.value).setHours(23, 59, 59));
+  app.fire(picker, 'valueChange', {}, new Date(2024, 1, 29, 23, 30));
   await app.tap('Done');
   await app.tap('Save');
   await app.see('Pending');
 
   for (const name of readdirSync(join(phone.folder, 'cache')))
-    rmSync(join(phone.folder, 'cache', name));
+    rmSync(join(phone.folder, 'cache', name), { recursive: true });
   app = launch();
   for (const words of ['February 29, 2024', 'Pending', /^Offline/]) await app.see(words);
   const image = await app.until(() =>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import { useFormat } from '@/i18n/format';
+import { useToday } from '@/i18n/today';
 import { Button } from './button';
 import { SelectField } from './select-field';
 import { Sheet } from './sheet';
@@ -32,19 +33,22 @@ export function DateField({
   onChange,
 }: DateFieldProps) {
   const { t, i18n } = useTranslation();
-  const format = useFormat();
+  const [format, today] = [useFormat(), useToday()];
   const { accent } = useColours();
   const [picked, setPicked] = useState<Date | null>(null);
   const isDate = mode === 'date';
-  const stored =
-    value === null ? null : isDate ? noonOf(value) : new Date(`2001-01-01T${value}:00`);
+  const stored = value === null ? null : isDate ? noonOf(value) : new Date(`${today}T${value}:00`);
 
   const close = () => setPicked(null);
   const finish = (date: Date | null) => {
     close();
     onChange(date && (isDate ? localDateAt(date.getTime()) : date.toTimeString().slice(0, 5)));
   };
-  const shared = { mode, maximumDate: isDate && !ahead ? new Date() : undefined };
+  // The picker compares instants, and holds a day as its noon.
+  const shared = {
+    mode,
+    maximumDate: isDate && !ahead ? new Date(`${today}T23:59:59`) : undefined,
+  };
   return (
     <>
       <SelectField
