@@ -1,24 +1,13 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import type { LargeFile } from '@doglife/journal/archive/zip';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, FileMode } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-
-const OUTGOING = 'export';
-/** Where the picker puts its copies. */
-const INCOMING = 'DocumentPicker';
-
-/** A folder of the cache, with nothing left in it. */
-function emptied(name: string): Directory {
-  const folder = new Directory(Paths.cache, name);
-  if (folder.exists) folder.delete();
-  folder.create();
-  return folder;
-}
+import { emptiedCacheFolder, emptyCache } from './cache';
 
 /** Any file may be chosen: phones know no type for GPX, and would grey it out. */
 export async function pickDocument(): Promise<(LargeFile & { text(): Promise<string> }) | null> {
-  emptied(INCOMING);
+  emptiedCacheFolder('DocumentPicker');
   const [asset] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
   if (!asset) return null;
   const file = new File(asset.uri);
@@ -35,7 +24,7 @@ export async function pickDocument(): Promise<(LargeFile & { text(): Promise<str
 
 /** A file that is written a piece at a time and then shared. It replaces the last of its kind. */
 export function createLargeDocument(name: string, mimeType: string) {
-  const file = new File(emptied(OUTGOING), name);
+  const file = new File(emptiedCacheFolder('export'), name);
   file.create();
   const handle = file.open(FileMode.WriteOnly);
   return Promise.resolve({
@@ -46,14 +35,14 @@ export function createLargeDocument(name: string, mimeType: string) {
   });
 }
 
-/** An export holds the whole journal, and a route leads to the door, so an erasure takes them too. */
+/** An export holds the whole journal, and a route or a picked original leads to the door. */
 export function eraseDocuments(): Promise<void> {
-  return Promise.resolve([OUTGOING, INCOMING].forEach(emptied));
+  return Promise.resolve(emptyCache());
 }
 
 /** Opens the share sheet, from which the file can be saved or sent. */
 export async function shareDocument(name: string, mimeType: string, text: string): Promise<void> {
-  const file = new File(emptied(OUTGOING), name);
+  const file = new File(emptiedCacheFolder('export'), name);
   file.write(text);
   await shareAsync(file.uri, { mimeType });
 }

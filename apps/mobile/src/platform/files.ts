@@ -25,7 +25,7 @@ export function openPhotoFolder(folderName: string): Promise<PhotoFolder> {
     write: (name, bytes) =>
       later(() => {
         // Written aside and then moved, so that a kill never leaves half a photo under its name.
-        const part = new File(Paths.cache, `${name}.part`);
+        const part = new File(folder, 'part');
         part.write(bytes);
         part.moveSync(new File(folder, name), { overwrite: true });
       }),

@@ -1,6 +1,6 @@
 import { fitPhoto, type PhotoSize } from '@doglife/domain/photo';
 import { fail, ok, type Result } from '@doglife/domain/result';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';
 import {
@@ -13,6 +13,7 @@ import { sha256 } from './sha256';
 import type { PickedPhoto } from '@doglife/journal/photos/import';
 import type { Ports } from '@doglife/journal/ports';
 import { randomUUID } from 'expo-crypto';
+import { cacheFolder } from './cache';
 
 /** `limit` is at least 1: to the picker, 0 means no limit. */
 export async function pickPhotos(
@@ -66,7 +67,7 @@ async function inspect(asset: Picker.ImagePickerAsset): ReturnType<PickedPhoto['
 }
 
 export const shrink: Ports['shrink'] = async (full) => {
-  const file = new File(Paths.cache, `${randomUUID()}.jpg`);
+  const file = new File(cacheFolder('ImageManipulator'), `${randomUUID()}.jpg`);
   file.write(full);
   const image = await render(file.uri).catch(() => null);
   try {

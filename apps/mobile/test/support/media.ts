@@ -1,18 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import { phone } from './phone';
 
 const pathOf = (uri) => uri.replace('file://', '');
 
-function cached(bytes) {
-  const path = join(phone.folder, 'cache', randomUUID());
+function cached(module, bytes) {
+  const path = join(phone.folder, 'cache', module, randomUUID());
+  mkdirSync(dirname(path), { recursive: true });
   writeFileSync(path, bytes);
   return `file://${path}`;
 }
 
 /** Pickers return the original bytes, tags included, in a folder that the system purges. */
-async function pick({ exif: wantsExif } = {}) {
+async function pick({ exif: wantsExif }, module = 'ImagePicker') {
   // iOS fails the whole selection for one picture that it cannot load.
   if (phone.picked.some(({ bytes }) => !bytes)) {
     phone.picked = [];
@@ -20,7 +21,7 @@ async function pick({ exif: wantsExif } = {}) {
   }
   const assets = phone.picked.splice(0).map(({ name, bytes, exif }) => ({
     exif: wantsExif ? exif : undefined,
-    uri: cached(bytes),
+    uri: cached(module, bytes),
     fileName: name,
     width: 0,
     height: 0,
@@ -36,7 +37,7 @@ export const imagePicker = {
   getPendingResultAsync: async () => null,
 };
 
-export const documentPicker = { getDocumentAsync: pick };
+export const documentPicker = { getDocumentAsync: (options) => pick(options, 'DocumentPicker') };
 
 export const sharing = {
   shareAsync: async (uri) => void phone.shared.push(readFileSync(pathOf(uri))),
@@ -53,7 +54,9 @@ export const imageManipulator = {
         async renderAsync() {
           await phone.encoding;
           const { data, info } = await image.png().toBuffer({ resolveWithObject: true });
-          const saveAsync = async () => ({ uri: cached(await host.sharp(data).jpeg().toBuffer()) });
+          const saveAsync = async () => ({
+            uri: cached('ImageManipulator', await host.sharp(data).jpeg().toBuffer()),
+          });
           return {
             pixels: data,
             width: info.width,
