@@ -1,4 +1,6 @@
 import { readGpx } from '@doglife/domain/walks/gpx';
+import { exportJournal } from '@doglife/journal/archive/export';
+import { hashOf } from '@doglife/journal/archive/format';
 import { mergeArchives } from '@doglife/journal/archive/merge';
 import { openExport, sourceOfJournal } from '@doglife/journal/archive/sources';
 import { readZip } from '@doglife/journal/archive/zip';
@@ -7,25 +9,28 @@ import { listReminders, markDone, saveReminder } from '@doglife/journal/care/rem
 import { logWeight } from '@doglife/journal/care/weights';
 import { listDogs } from '@doglife/journal/dogs/dogs';
 import { footprintTotal } from '@doglife/journal/footprints/footprints';
-import { ensurePhoto } from '@doglife/journal/photos/files';
+import { addPhoto, ensurePhoto } from '@doglife/journal/photos/files';
+import { readSyncStatus } from '@doglife/journal/sync/status';
 import { listWeeks } from '@doglife/journal/walks/history';
 import { readTrack } from '@doglife/journal/walks/tracks';
-import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { must } from '../../packages/journal/test/support/device';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { must, offlineApi } from '../../packages/journal/test/support/device';
 import {
   asFile,
   exportOf,
+  joinHousehold,
   newDog,
   newEntry,
   newPhoto,
   newWalk,
+  PAGE_WORDS,
   phoneOf,
   recordsOf,
   syncInOrder,
   textsOf,
 } from '../support/journals';
 import { startServer } from '../support/server';
+import { zipLikeAnArchiver } from './archiver';
 
 const MARKUP = '</p><script>alert(1)</script> & "quotes"';
 let [server, phone, zip] = [];
@@ -85,13 +90,10 @@ async function viewOf(journal) {
 /** The export as an archiver leaves it: compressed, with each file changed or renamed by `change`. */
 async function zipAgain(change, extra = {}) {
   const original = await readZip(asFile(zip));
-  const writer = new ZipWriter(new Uint8ArrayWriter(), { useWebWorkers: false });
   const files = await Promise.all(
     original.names.map(async (name) => change(name, Buffer.from(await original.read(name)))),
   );
-  for (const [name, bytes] of [...files, ...Object.entries(extra)])
-    await writer.add(name, new Uint8ArrayReader(new Uint8Array(Buffer.from(bytes))));
-  return Buffer.from(await writer.close());
+  return zipLikeAnArchiver([...files, ...Object.entries(extra)]);
 }
 
 test('an import into an empty account gives the same journal, and a second adds nothing', async () => {
@@ -155,10 +157,16 @@ test('the page keeps text as text, and names only files that are in the ZIP', as
 test.each([
   [
     'in a folder, by the Finder',
-    (name) => `dog life/${name}`,
-    { '__MACOSX/dog life/._journal.json': 'x', '.DS_Store': 'x' },
+    (name) => `${'보리'.normalize('NFD')} 2/${name}`,
+    { '__MACOSX/': '', '__MACOSX/보리 2/._journal.json': 'x', '.DS_Store': 'x' },
   ],
   ['with backslashes, by Windows', (name) => `Export\\${name.replaceAll('/', '\\')}`, {}],
+  [
+    "in a folder named in Korean Windows's own encoding",
+    (name) => Buffer.concat([Buffer.from('bab8b8ae', 'hex'), Buffer.from(`/${name}`)]),
+    {},
+  ],
+  ['from inside its folder, by tar', (name) => `./${name}`, { './': '' }],
 ])('an export zipped again %s imports the same', async (_, rename, extra) => {
   const other = await phoneOf(server);
   expect(
@@ -200,4 +208,94 @@ test('a file that is no whole export is refused with its cause, and a damaged ph
     missing: 3,
   });
   expect(must(await importInto(other, zip))).toMatchObject({ records: 0, photos: 3, missing: 0 });
+});
+
+test("sharing as before does not publish another keeper's dog", async () => {
+  const [keeper, sitter, next] = [
+    await phoneOf(server),
+    await phoneOf(server),
+    await phoneOf(server),
+  ];
+  await newDog(keeper, 'Theirs');
+  await newDog(sitter, 'Mine');
+  await joinHousehold(keeper, sitter);
+  must(await importInto(next, await exportOf(sitter), { shareAgain: true }));
+  expect((await listDogs(next)).map(({ name, visibility }) => [name, visibility]).sort()).toEqual([
+    ['Mine', 'public'],
+    ['Theirs', 'private'],
+  ]);
+});
+
+test('an invalid record is counted, and does not take its month with it', async () => {
+  const files = await readZip(asFile(zip));
+  const name = files.names.find((each) => each.startsWith('parts/2026-05.'));
+  const part = Buffer.from(
+    String(Buffer.from(await files.read(name))).replace('"distanceM":', '"distanceM":-'),
+  );
+  const hash = await hashOf(phone, part);
+  const rehash = (text) => String(text).replace(name.split('.')[1], hash);
+  const edited = await zipAgain((each, bytes) => [
+    rehash(each),
+    { [name]: part, 'journal.json': rehash(bytes) }[each] ?? bytes,
+  ]);
+  const other = await phoneOf(server);
+  expect(must(await importInto(other, edited))).toMatchObject({ records: 7, missing: 1 });
+  expect(await textsOf(other)).toContain(MARKUP);
+});
+
+test('with the server gone, an export can make do with this device, and counts a thumbnail as lacking', async () => {
+  const tablet = await phoneOf(server, phone.email);
+  await syncInOrder(tablet);
+  const [dog] = await listDogs(tablet);
+  must(await ensurePhoto(tablet, dog.photo.id, 'small'));
+  await newEntry(tablet, dog.id, 'Only here', {
+    visibility: 'private',
+    photos: [await newPhoto(tablet)],
+  });
+  vi.spyOn(tablet.api, 'downloadPhoto').mockImplementation(offlineApi.downloadPhoto);
+  let written = '';
+  const run = (withoutServer) =>
+    exportJournal(tablet, async (bytes) => void (written += Buffer.from(bytes)), {
+      words: PAGE_WORDS,
+      withoutServer,
+    });
+  expect((await run(false)).problem.code).toBe('export-offline');
+  expect(must(await run(true))).toMatchObject({ photos: 1, missing: 2 });
+  for (const words of ['<p>Only here</p>', `photos/${dog.photo.id}.jpg`])
+    expect(written).toContain(words);
+});
+
+test('after an import of many photos that the server has, one sync leaves nothing waiting', async () => {
+  const first = await phoneOf(server);
+  const dogId = await newDog(first);
+  for (let n = 0; n < 11; n++)
+    await newEntry(first, dogId, '', {
+      photos: await Promise.all(Array.from({ length: 10 }, () => newPhoto(first))),
+    });
+  await syncInOrder(first);
+  const next = await phoneOf(server, first.email);
+  must(await importInto(next, await exportOf(first)));
+  await syncInOrder(next);
+  expect((await readSyncStatus(next)).waiting).toBe(0);
+});
+
+test('an export has written each photo before it reads the next', async () => {
+  const owner = await phoneOf(server);
+  const dogId = await newDog(owner);
+  const full = new Uint8Array(1_000_000);
+  for (let n = 0; n < 4; n++) {
+    const photo = must(
+      await addPhoto(owner, { width: 4, height: 3, files: { full, medium: full, small: full } }),
+    );
+    await newEntry(owner, dogId, '', { photos: [photo] });
+  }
+  let writtenBytes = 0;
+  const megabytesAtRead = [];
+  owner.files.read = async () => (megabytesAtRead.push(Math.floor(writtenBytes / 1e6)), full);
+  must(
+    await exportJournal(owner, async ({ length }) => void (writtenBytes += length), {
+      words: PAGE_WORDS,
+    }),
+  );
+  expect(megabytesAtRead).toEqual([0, 1, 2, 3]);
 });

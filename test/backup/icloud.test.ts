@@ -1,8 +1,10 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { removeMember } from '@doglife/domain/api/households';
-import { backUp, deleteBackup } from '@doglife/journal/backup/back-up';
+import { startAutoBackup } from '@doglife/journal/backup/auto-backup';
+import { backUp } from '@doglife/journal/backup/back-up';
+import { deleteBackup } from '@doglife/journal/backup/delete-backup';
 import { findBackups } from '@doglife/journal/backup/other-installs';
 import { restoreBackup } from '@doglife/journal/backup/restore';
 import { readBackupStatus, setBackupOn } from '@doglife/journal/backup/state';
@@ -15,7 +17,7 @@ import { callAndSync } from '@doglife/journal/sync/call-and-sync';
 import { syncNow } from '@doglife/journal/sync/sync-now';
 import { readTrack } from '@doglife/journal/walks/tracks';
 import { trimWalk } from '@doglife/journal/walks/walks';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { must } from '../../packages/journal/test/support/device';
 import { cloudOn } from '../support/cloud';
 import { filesIn } from '../support/files-in';
@@ -31,17 +33,11 @@ import {
   textsOf,
 } from '../support/journals';
 import { startServer } from '../support/server';
-import { ownerOn, PRIVATE, restore, save } from './owner';
+import { newestFile, ownerOn, PRIVATE, restore, save } from './owner';
 
 let server;
 beforeAll(async () => void (server = await startServer()));
 afterAll(() => server.close());
-
-const newest = (phone, folder, part) =>
-  join(
-    folder,
-    phone.cloud.written.findLast((name) => name.includes(part)),
-  );
 
 test('1,200 private photos come back with matching hashes after two interruptions', async () => {
   const { phone, dogId, install } = await ownerOn(server);
@@ -150,7 +146,7 @@ test.each(['/snapshots/', '/parts/2026-05'])(
     const { phone, dogId, install, folder } = await ownerOn(server);
     for (const text of ['First', 'Second'])
       await newEntry(phone, dogId, text, PRIVATE).then(() => save(phone));
-    const path = newest(phone, folder, part);
+    const path = newestFile({ phone, folder }, part);
     const whole = readFileSync(path);
     truncateSync(path, 60);
     const next = await install();
@@ -169,7 +165,10 @@ test("a snapshot from a newer version is refused, and another account's is ignor
   expect((await restoreBackup(await phoneOf(server), cloudOn(folder))).problem.code).toBe(
     'no-backup-yet',
   );
-  writeFileSync(newest(phone, folder, '/snapshots/'), '{"format":"doglife-journal","version":2}');
+  const manifest = newestFile({ phone, folder }, '/snapshots/');
+  writeFileSync(manifest, readFileSync(manifest, 'utf8').replace(phone.userId, randomUUID()));
+  expect((await restore(await install())).problem.code).toBe('no-backup-yet');
+  writeFileSync(manifest, '{"format":"doglife-journal","version":2}');
   expect((await restore(await install())).problem.code).toBe('archive-newer');
 });
 
@@ -279,7 +278,55 @@ test('offline, full, off and deleted are each told from backed up, and each reco
   const next = await install();
   must(await restore(next));
   expect(await next.files.has(photoFileName(photo.id, 'full'))).toBe(true);
-  await deleteBackup(phone, phone.cloud);
-  await save(phone);
+  must(await deleteBackup(phone, phone.cloud));
+  expect(await backUp(phone, phone.cloud)).toBe('off');
   expect(filesIn(folder)).toEqual([]);
+});
+
+test('turning backup off stops the one that is being written', async () => {
+  const { phone, dogId } = await ownerOn(server);
+  const photos = [await newPhoto(phone), await newPhoto(phone), await newPhoto(phone)];
+  await newEntry(phone, dogId, 'Secret', { ...PRIVATE, photos });
+  const { write } = phone.cloud;
+  phone.cloud.write = async (name, bytes) => {
+    if (name.endsWith('.jpg')) await setBackupOn(phone, false);
+    return write(name, bytes);
+  };
+  await backUp(phone, phone.cloud);
+  expect(phone.cloud.written.filter((name) => /photos|2026|snapshots/.test(name))).toHaveLength(1);
+  expect(await readBackupStatus(phone)).toMatchObject({ backedUpAt: null, problem: null });
+});
+
+test("a journal that is erased during its backup does not hold up the next one's", async () => {
+  const { phone, install } = await ownerOn(server);
+  await new Promise((resolve) => {
+    phone.cloud.write = () => phone.close().then(resolve);
+    void backUp(phone, phone.cloud);
+  });
+  await save(await install());
+}, 10_000);
+
+test('deleting the copy while iCloud is off says so, and leaves backup on', async () => {
+  const { phone, folder } = await ownerOn(server);
+  await save(phone);
+  const files = filesIn(folder);
+  phone.cloud.isOn = false;
+  expect((await deleteBackup(phone, phone.cloud)).problem.code).toBe('icloud-off');
+  expect([filesIn(folder), (await readBackupStatus(phone)).isOn]).toEqual([files, true]);
+}, 10_000);
+
+test('a change is backed up by itself, and counts once iCloud has uploaded it', async () => {
+  const { phone, dogId, folder } = await ownerOn(server);
+  const auto = startAutoBackup(phone, phone.cloud);
+  onTestFinished(auto.stop);
+  auto.now();
+  await save(phone);
+  Object.assign(phone.cloud, { isOnline: false, written: [] });
+  await newEntry(phone, dogId, 'Secret', PRIVATE);
+  const soon = (read) => expect.poll(read, { timeout: 20_000 });
+  await soon(() => phone.cloud.written).toHaveLength(2);
+  await soon(() => readBackupStatus(phone)).toMatchObject({ waitingFiles: 2 });
+  phone.cloud.isOnline = true;
+  await soon(() => readBackupStatus(phone)).toMatchObject({ waitingFiles: 0 });
+  expect(readFileSync(newestFile({ phone, folder }, '/parts/'), 'utf8')).toContain('Secret');
 });

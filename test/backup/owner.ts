@@ -1,3 +1,5 @@
+import { renameSync } from 'node:fs';
+import { join } from 'node:path';
 import { backUp } from '@doglife/journal/backup/back-up';
 import { restoreBackup } from '@doglife/journal/backup/restore';
 import { expect } from 'vitest';
@@ -19,3 +21,18 @@ export async function ownerOn(server) {
 }
 export const save = async (phone) => expect(await backUp(phone, phone.cloud)).toBe('done');
 export const restore = (phone, options) => restoreBackup(phone, phone.cloud, options);
+
+/** Where iCloud holds the last file of this kind that the owner's first phone wrote. */
+export const newestFile = ({ phone, folder }, part) =>
+  join(
+    folder,
+    phone.cloud.written.findLast((name) => name.includes(part)),
+  );
+
+/** Runs `work` while iCloud lacks that file. */
+export async function without(owner, part, work) {
+  const path = newestFile(owner, part);
+  renameSync(path, `${path}.late`);
+  await work();
+  renameSync(`${path}.late`, path);
+}

@@ -51,3 +51,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 require('../../../../test/support/like-hermes');
+// A phone's only streams are the ones that Expo puts in the bundle.
+for (const name of ['CompressionStream', 'DecompressionStream', 'WebAssembly'])
+  delete globalThis[name];
+require('expo/virtual/streams');

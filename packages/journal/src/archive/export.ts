@@ -1,104 +1,83 @@
 import { ok, type Result } from '@doglife/domain/result';
 import { writeGpx } from '@doglife/domain/walks/gpx';
+import { storedAccountDeleted } from '../account';
 import { listDogs } from '../dogs/dogs';
 import type { Journal } from '../journal';
-import { photoFileName } from '../photos/files';
-import { selectRecords } from '../records/read';
 import { readTrack } from '../walks/tracks';
 import { readOuting } from '../walks/walks';
 import {
+  encodeManifest,
   encodeText,
   hashOf,
   type Manifest,
+  MANIFEST_NAME,
+  manifestOf,
   partName,
   photoName,
   trackName,
-  writeManifest,
 } from './format';
-import { listPartKeys, packPart, recordsOfPart, type Target, trackBytes } from './pack';
+import { listPartKeys, momentsOfPart, packPart, type Target, trackBytes } from './pack';
 import { createPage, type PageWords, routeName } from './page';
-import { writeZip } from './zip';
+import { fullPhotoReader, readLocalPhoto } from './photo-copies';
 import { Stopped, unlessStopped } from './stopped';
-
-export const MANIFEST_NAME = 'journal.json';
+import { writeZip } from './zip';
 
 export interface ExportProgress {
   done: number;
+  /** Photos at their full size. */
   photos: number;
-  /** Photos that neither this device nor the server has. */
+  /** Photos that are left out, or in as the smaller copy that this device has. */
   missing: number;
 }
 
-/** The largest copy that is here. */
-export async function readLocalPhoto({ files }: Journal, id: string): Promise<Uint8Array | null> {
-  return (
-    (await files.read(photoFileName(id, 'full'))) ??
-    (await files.read(photoFileName(id, 'medium'))) ??
-    files.read(photoFileName(id, 'small'))
-  );
+export interface ExportOptions {
+  words: PageWords;
+  /** Makes do with the photos on this device, for when the server is gone. */
+  withoutServer?: boolean;
+  signal?: AbortSignal;
+  onProgress?: (progress: ExportProgress) => void;
 }
 
-/** Writes the ZIP one file at a time. Photos that only the server has pass through and are not kept. */
+/** Writes the ZIP one file at a time. */
 export async function exportJournal(
   journal: Journal,
   append: (bytes: Uint8Array) => Promise<void>,
-  {
-    words,
-    signal,
-    onProgress,
-  }: { words: PageWords; signal?: AbortSignal; onProgress?: (progress: ExportProgress) => void },
+  { words, withoutServer, signal, onProgress }: ExportOptions,
 ): Promise<Result<ExportProgress, { code: string }>> {
   const zip = writeZip(append);
   const page = createPage(await listDogs(journal), words);
   const progress = { done: 0, photos: 0, missing: 0 };
-  const written = new Map<string, string | null>();
-  let isSignedIn = true;
+  const readFullPhoto = fullPhotoReader(journal, {
+    withoutServer: withoutServer || !!(await storedAccountDeleted.read(journal)),
+  });
 
-  async function fetchPhoto(id: string) {
-    const here = await journal.files.read(photoFileName(id, 'full'));
-    const download = here || !isSignedIn ? null : await downloadPatiently(journal, id);
-    if (download?.ok) return download.value;
-    if (download?.problem.kind === 'unreachable') throw new Stopped('export-offline');
-    if (download?.problem.kind === 'signed-out') isSignedIn = false;
-    return here ?? readLocalPhoto(journal, id);
+  async function addPhoto(id: string) {
+    const full = await readFullPhoto(id);
+    progress[full ? 'photos' : 'missing']++;
+    const bytes = full ?? (await readLocalPhoto(journal, id));
+    if (!bytes) return null;
+    await zip.add(photoName(id), bytes);
+    return hashOf(journal, bytes);
   }
-  async function once(id: string, write: () => Promise<string | null>) {
+  async function addTrack(id: string) {
+    const [bytes, track] = [await trackBytes(journal, id), await readTrack(journal, id)];
+    const [walk] = (await readOuting(journal, id)).walks;
+    if (!bytes || !track || !walk) return null;
+    const hash = await hashOf(journal, bytes);
+    const gpx = writeGpx(track, { date: walk.date, name: words.date(walk.date) });
+    await zip.add(trackName(id, hash), bytes);
+    await zip.add(routeName(walk), encodeText(gpx));
+    return hash;
+  }
+  // Two parts can name one file, and a ZIP cannot hold a name twice.
+  const hashes = new Map<string, string | null>();
+  const once = (add: (id: string) => Promise<string | null>) => async (id: string) => {
     if (signal?.aborted) throw new Stopped('stopped');
-    if (!written.has(id)) written.set(id, await write());
+    if (!hashes.has(id)) hashes.set(id, await add(id));
     onProgress?.({ ...progress });
-    return written.get(id) ?? null;
-  }
-  const target: Target = {
-    photo: (id) =>
-      once(id, async () => {
-        const bytes = await fetchPhoto(id);
-        progress[bytes ? 'photos' : 'missing']++;
-        if (bytes) await zip.add(photoName(id), bytes);
-        return bytes && hashOf(journal, bytes);
-      }),
-    track: (id) =>
-      once(id, async () => {
-        const [
-          bytes,
-          track,
-          {
-            walks: [walk],
-          },
-        ] = [
-          await trackBytes(journal, id),
-          await readTrack(journal, id),
-          await readOuting(journal, id),
-        ];
-        if (!bytes || !track || !walk) return null;
-        const hash = await hashOf(journal, bytes);
-        await zip.add(trackName(id, hash), bytes);
-        await zip.add(
-          routeName(walk),
-          encodeText(writeGpx(track, { date: walk.date, name: words.date(walk.date) })),
-        );
-        return hash;
-      }),
+    return hashes.get(id) ?? null;
   };
+  const target: Target = { photo: once(addPhoto), track: once(addTrack) };
 
   const parts: Manifest['parts'] = {};
   const keys = await listPartKeys(journal);
@@ -107,31 +86,14 @@ export async function exportJournal(
       progress.done = index / keys.length;
       const part = await packPart(journal, key, target);
       if (!part) continue;
-      await zip.add(partName(key, (parts[key] = part.hash)), part.bytes);
-      const [where, values] = recordsOfPart(key, journal.userId);
-      if (/^\d{4}-\d\d$/.test(key))
-        page.addMonth(
-          await selectRecords<'entry' | 'walk'>(
-            journal,
-            `records r WHERE ${where} ORDER BY date, at`,
-            values,
-          ),
-          part,
-        );
+      parts[key] = part.hash;
+      await zip.add(partName(key, part.hash), part.bytes);
+      page.addMonth(await momentsOfPart(journal, key), part);
     }
   });
   if (stopped) return stopped;
   await zip.add('index.html', encodeText(page.html()));
-  await zip.add(MANIFEST_NAME, writeManifest(journal.userId, journal.now(), parts));
+  await zip.add(MANIFEST_NAME, encodeManifest(manifestOf(journal, parts)));
   await zip.close();
   return ok({ ...progress, done: 1 });
-}
-
-/** One of thousands of downloads will fail, and would take the whole export with it. */
-async function downloadPatiently(journal: Journal, id: string) {
-  for (let waitMs = 500; ; waitMs *= 2) {
-    const download = await journal.api.downloadPhoto(id, 'full');
-    if (download.ok || download.problem.kind !== 'unreachable' || waitMs > 2000) return download;
-    await new Promise((resolve) => setTimeout(resolve, waitMs));
-  }
 }

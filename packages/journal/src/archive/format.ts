@@ -1,13 +1,15 @@
+import { EntryFields } from '@doglife/domain/records/entry';
 import { Kind } from '@doglife/domain/records/kinds';
 import { parseFields } from '@doglife/domain/records/rules';
 import { fail, ok, type Result } from '@doglife/domain/result';
 import { Trail } from '@doglife/domain/sync/trail';
 import { Id } from '@doglife/domain/values';
 import * as v from 'valibot';
+import type { Journal } from '../journal';
 import type { Ports } from '../ports';
 import type { Portable } from '../records/take-in';
 
-export const ARCHIVE_VERSION = 1;
+const ARCHIVE_VERSION = 1;
 
 const Hash = v.pipe(v.string(), v.regex(/^[0-9a-f]{32}$/));
 /** The dogs, the deletions that the server does not know of, or a month's moments or care. */
@@ -22,22 +24,36 @@ const Manifest = v.object({
 });
 export type Manifest = v.InferOutput<typeof Manifest>;
 
+const ArchivedRecord = v.object({
+  id: Id,
+  householdId: Id,
+  kind: Kind,
+  isPrivate: v.boolean(),
+  trail: Trail,
+  fields: v.unknown(),
+});
+
+const Private = v.object({ visibility: v.literal('private') });
+/** A private entry outlives its dog, so unlike any other record it may have none. */
+const PrivateEntryFields = v.object({
+  ...EntryFields.entries,
+  dogIds: v.union([EntryFields.entries.dogIds, v.strictTuple([])]),
+});
+
 const Part = v.object({
-  records: v.array(
-    v.object({
-      id: Id,
-      householdId: Id,
-      kind: Kind,
-      isPrivate: v.boolean(),
-      trail: Trail,
-      fields: v.unknown(),
-    }),
-  ),
+  records: v.array(ArchivedRecord),
   /** The hash of each file that it brings, by outing and by photo. */
   tracks: v.record(Id, Hash),
   photos: v.record(Id, Hash),
 });
-export type Part = Omit<v.InferOutput<typeof Part>, 'records'> & { records: Portable[] };
+export type Part = Omit<v.InferOutput<typeof Part>, 'records'> & {
+  records: Portable[];
+  /** Whether it had a record that breaks its kind's rules, which is left out. */
+  hasInvalid: boolean;
+};
+
+/** The manifest's name in an export. */
+export const MANIFEST_NAME = 'journal.json';
 
 // Every name is built from checked ids and hashes, so none can lead out of its folder.
 export const partName = (key: string, hash: string): string => `parts/${key}.${hash}.json`;
@@ -51,21 +67,18 @@ export const hashOf = async (
 ): Promise<string> => (await sha256(bytes)).slice(0, 32);
 export const encodeText = (text: string): Uint8Array => new TextEncoder().encode(text);
 
-export function writeManifest(
-  accountId: string,
-  createdAt: number,
-  parts: Manifest['parts'],
-): Uint8Array {
-  return encodeText(
-    JSON.stringify({
-      format: 'doglife-journal',
-      version: ARCHIVE_VERSION,
-      accountId,
-      createdAt,
-      parts,
-    }),
-  );
+export function manifestOf({ userId, now }: Journal, parts: Manifest['parts']): Manifest {
+  return {
+    format: 'doglife-journal',
+    version: ARCHIVE_VERSION,
+    accountId: userId,
+    createdAt: now(),
+    parts,
+  };
 }
+
+export const encodeManifest = (manifest: Manifest): Uint8Array =>
+  encodeText(JSON.stringify(manifest));
 
 export function readJsonAs<Schema extends v.GenericSchema>(
   schema: Schema,
@@ -87,21 +100,25 @@ export function readManifest(
   return manifest ? ok(manifest) : fail({ code: 'archive-damaged' });
 }
 
-/** Null unless every record in it is valid. */
-export function readPart(bytes: Uint8Array | null): Part | null {
+export function readPart(bytes: Uint8Array): Part | null {
   const part = readJsonAs(Part, bytes);
-  const records: Portable[] = [];
-  for (const record of part?.records ?? []) {
-    const parsed = record.fields === null ? ok(null) : parseFields(record.kind, record.fields);
-    if (!parsed.ok) return null;
-    const isPrivate =
-      record.kind === 'entry' &&
-      (parsed.value
-        ? 'visibility' in parsed.value && parsed.value.visibility === 'private'
-        : record.isPrivate);
-    records.push({ ...record, isPrivate, fields: parsed.value });
+  if (!part) return null;
+  const records = part.records.flatMap((record) => readRecord(record) ?? []);
+  return { ...part, records, hasInvalid: records.length < part.records.length };
+}
+
+/** An entry's own visibility says whether it is private, whatever the file claims beside it. */
+function readRecord(record: v.InferOutput<typeof ArchivedRecord>): Portable | null {
+  const isEntry = record.kind === 'entry';
+  if (record.fields === null)
+    return { ...record, isPrivate: isEntry && record.isPrivate, fields: null };
+  const isPrivate = isEntry && v.is(Private, record.fields);
+  if (isPrivate) {
+    const parsed = v.safeParse(PrivateEntryFields, record.fields);
+    return parsed.success ? { ...record, isPrivate, fields: parsed.output } : null;
   }
-  return part && { ...part, records };
+  const parsed = parseFields(record.kind, record.fields);
+  return parsed.ok ? { ...record, isPrivate, fields: parsed.value } : null;
 }
 
 /** Where an archive's files are read. It rejects if a file may be readable later. */

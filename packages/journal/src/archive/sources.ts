@@ -1,17 +1,18 @@
 import { fail, ok, type Result } from '@doglife/domain/result';
 import type { Journal } from '../journal';
-import { MANIFEST_NAME, readLocalPhoto } from './export';
 import {
   hashOf,
   type Manifest,
+  MANIFEST_NAME,
+  manifestOf,
   partName,
   photoName,
   readManifest,
   type Source,
   trackName,
-  writeManifest,
 } from './format';
 import { listPartKeys, packPart, trackBytes } from './pack';
+import { readLocalPhoto } from './photo-copies';
 import { type LargeFile, readZip } from './zip';
 
 /** An export, also after it was unpacked and zipped again inside a folder. */
@@ -30,34 +31,22 @@ export async function openExport(file: LargeFile): Promise<Result<Source, { code
 /** Another account's journal on this device, as the export that it would make. */
 export async function sourceOfJournal(journal: Journal): Promise<Source> {
   const files = new Map<string, () => Promise<Uint8Array | null>>();
-  const offer = async (
-    nameOf: (hash: string) => string,
-    read: () => Promise<Uint8Array | null>,
-  ) => {
-    const bytes = await read();
+  const offer = (nameOf: typeof trackName, read: typeof readLocalPhoto) => async (id: string) => {
+    const bytes = await read(journal, id);
     const hash = bytes && (await hashOf(journal, bytes));
-    if (hash) files.set(nameOf(hash), read);
+    if (hash) files.set(nameOf(id, hash), () => read(journal, id));
     return hash;
   };
+  const target = { photo: offer(photoName, readLocalPhoto), track: offer(trackName, trackBytes) };
   const parts: Manifest['parts'] = {};
   for (const key of await listPartKeys(journal)) {
-    const part = await packPart(journal, key, {
-      photo: (id) =>
-        offer(
-          () => photoName(id),
-          () => readLocalPhoto(journal, id),
-        ),
-      track: (id) =>
-        offer(
-          (hash) => trackName(id, hash),
-          () => trackBytes(journal, id),
-        ),
-    });
-    if (part) files.set(partName(key, (parts[key] = part.hash)), () => Promise.resolve(part.bytes));
+    const part = await packPart(journal, key, target);
+    if (!part) continue;
+    parts[key] = part.hash;
+    files.set(partName(key, part.hash), () => Promise.resolve(part.bytes));
   }
-  const manifest = readManifest(writeManifest(journal.userId, journal.now(), parts));
   return {
-    manifests: manifest.ok ? [manifest.value] : [],
+    manifests: [manifestOf(journal, parts)],
     read: async (name) => (await files.get(name)?.()) ?? null,
   };
 }

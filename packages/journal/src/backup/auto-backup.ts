@@ -1,4 +1,5 @@
 import { RECORD_KINDS } from '@doglife/domain/records/kinds';
+import { storedAccountDeleted } from '../account';
 import type { Journal } from '../journal';
 import type { Cloud } from '../ports';
 import { createBackoff } from '../sync/backoff';
@@ -20,13 +21,15 @@ export function startAutoBackup(journal: Journal, cloud: Cloud) {
     if (isStopped) return;
     backUp(journal, cloud).then(
       (state) =>
-        isStopped || state === 'done' || state === 'icloud-off' ? retry.reset() : retry.schedule(),
+        isStopped || ['done', 'off', 'icloud-off'].includes(state)
+          ? retry.reset()
+          : retry.schedule(),
       (error: unknown) => isStopped || journal.reportError(error),
     );
   }
 
   const unsubscribe = journal.subscribe((topics) => {
-    if (topics.has(storedBackupOff.topic)) run();
+    if (topics.has(storedBackupOff.topic) || topics.has(storedAccountDeleted.topic)) run();
     else if (Object.keys(RECORD_KINDS).some((kind) => topics.has(kind)))
       timer ??= setTimeout(run, SETTLE_MS);
   });

@@ -1,7 +1,7 @@
 import type { Journal } from '../journal';
 import type { Cloud } from '../ports';
 import { LIST } from '../store/database';
-import { forgetBackup, type Install } from './state';
+import { storedInstall } from './state';
 
 export const KEPT_GENERATIONS = 3;
 
@@ -9,8 +9,7 @@ export const KEPT_GENERATIONS = 3;
 export async function checkUploads(
   journal: Journal,
   cloud: Cloud,
-  { generation }: Install,
-): Promise<'done' | 'waiting' | 'icloud-full'> {
+): Promise<'done' | 'waiting' | 'icloud-full' | 'lost'> {
   const states = new Map<string, Awaited<ReturnType<Cloud['stateOf']>>>();
   for (const { name } of await journal.all<{ name: string }>(
     'SELECT name FROM backup_files WHERE NOT is_uploaded',
@@ -18,7 +17,7 @@ export async function checkUploads(
     states.set(name, await cloud.stateOf(name));
   const namesThatAre = (wanted: string) =>
     [...states].flatMap(([name, state]) => (state === wanted ? name : []));
-  if (namesThatAre('missing').length > 0) return forgetBackup(journal).then(() => 'waiting');
+  if (namesThatAre('missing').length > 0) return 'lost';
   await journal.write((tx) =>
     tx.run(`UPDATE backup_files SET is_uploaded = 1 WHERE name IN ${LIST}`, [
       JSON.stringify(namesThatAre('uploaded')),
@@ -27,17 +26,26 @@ export async function checkUploads(
   if (namesThatAre('full').length > 0) return 'icloud-full';
   if (namesThatAre('waiting').length > 0) return 'waiting';
 
-  // Manifests first, and each forgotten before it is removed: a kill then leaves only a spare file.
+  const newest = (await storedInstall.read(journal))?.generation ?? 0;
+  if (newest > 0)
+    await removeRetiredFiles(journal, cloud, Math.max(1, newest - KEPT_GENERATIONS + 1));
+  return 'done';
+}
+
+/** Removes the files that neither this generation nor a later one names. */
+export async function removeRetiredFiles(
+  journal: Journal,
+  cloud: Cloud,
+  oldestKept: number,
+): Promise<void> {
+  // Manifests first, and each forgotten before it is removed: a kill then leaves only spare files.
   const retired = await journal.all<{ name: string }>(
     'SELECT name FROM backup_files WHERE retired_in <= ? ORDER BY hash NOT NULL',
-    [generation - KEPT_GENERATIONS + 1],
+    [oldestKept],
   );
-  if (retired.length > 0)
-    await journal.write((tx) =>
-      tx.run(`DELETE FROM backup_files WHERE name IN ${LIST}`, [
-        JSON.stringify(retired.map(({ name }) => name)),
-      ]),
-    );
+  if (retired.length === 0) return;
+  await journal.write((tx) =>
+    tx.run('DELETE FROM backup_files WHERE retired_in <= ?', [oldestKept]),
+  );
   for (const { name } of retired) await cloud.remove(name);
-  return 'done';
 }

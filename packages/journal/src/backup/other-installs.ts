@@ -1,14 +1,13 @@
-import { fail, ok, type Result } from '@doglife/domain/result';
 import { readManifest } from '../archive/format';
 import type { Journal } from '../journal';
 import type { Cloud } from '../ports';
 import type { Reader } from '../store/database';
 import { storedValue } from '../store/state';
-import { backUp } from './back-up';
-import { installFolder, isBackupOn, manifestName, snapshotsFolder, storedInstall } from './state';
+import { manifestName, snapshotsFolder } from './names';
+import { storedInstall } from './state';
 
 /** The installs whose backup the owner has declined, or restored up to a generation. */
-const storedSettled =
+export const storedSettled =
   storedValue<Record<string, { at: number; generation?: number }>>('settled-backups');
 export const RESTORE_OFFER_TOPICS = [storedSettled.topic];
 
@@ -60,21 +59,3 @@ export function settleBackups(
 
 export const hasRestoredBackups = async (db: Reader): Promise<boolean> =>
   Object.values((await storedSettled.read(db)) ?? {}).some(({ generation }) => generation);
-
-/** Frees the space of the backups that were restored here whole, once this install's own is uploaded. */
-export async function dropRestoredBackups(
-  journal: Journal,
-  cloud: Cloud,
-): Promise<Result<null, { code: string }>> {
-  if (!(await isBackupOn(journal)) || (await backUp(journal, cloud)) !== 'done')
-    return fail({ code: 'not-backed-up' });
-  const settled = await storedSettled.read(journal);
-  for (const [id, generations] of await listSnapshots(journal, cloud)) {
-    if (generations[0] !== settled?.[id]?.generation) continue;
-    for (const generation of generations.reverse())
-      await cloud.remove(manifestName(journal.userId, id, generation));
-    await cloud.remove(installFolder(journal.userId, id));
-    await settleBackups(journal, [id]);
-  }
-  return ok(null);
-}

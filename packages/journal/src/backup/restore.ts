@@ -1,11 +1,13 @@
 import { fail } from '@doglife/domain/result';
 import { readManifest, type Source } from '../archive/format';
-import { mergeArchives, type Merged, type MergeOptions } from '../archive/merge';
+import { mergeArchives, type Merged } from '../archive/merge';
+import type { MergeOptions } from '../archive/merging';
 import type { Journal } from '../journal';
 import type { Cloud } from '../ports';
-import { listSnapshots, settleBackups } from './other-installs';
 import { KEPT_GENERATIONS } from './check-uploads';
-import { installFolder, manifestName, storedInstall } from './state';
+import { installFolder, manifestName } from './names';
+import { listSnapshots, settleBackups } from './other-installs';
+import { storedInstall } from './state';
 
 /** Merges every other install's newest valid snapshot. It works with the backup switch off. */
 export async function restoreBackup(

@@ -1,7 +1,7 @@
+import { storedAccountDeleted } from '../account';
 import type { Journal } from '../journal';
 import type { Reader } from '../store/database';
 import { storedValue } from '../store/state';
-import { storedAccountDeleted } from '../account';
 
 /** This install's own run of snapshots. */
 export interface Install {
@@ -16,17 +16,12 @@ export interface Install {
 export const storedInstall = storedValue<Install>('backup-install');
 export const storedBackupOff = storedValue<boolean>('backup-off');
 
-export type BackupProblem = 'icloud-off' | 'icloud-full' | 'icloud-failed';
+/** `icloud-gone`: the files were deleted, and the server has yet to say that the account was not. */
+export type BackupProblem = 'icloud-off' | 'icloud-full' | 'icloud-gone' | 'icloud-failed';
 export const storedOutcome = storedValue<{
   backedUpAt: number | null;
   problem: BackupProblem | null;
 }>('backup-outcome');
-
-export const snapshotsFolder = (accountId: string): string => `${accountId}/snapshots`;
-export const manifestName = (accountId: string, installId: string, generation: number): string =>
-  `${snapshotsFolder(accountId)}/${installId}.${generation}.json`;
-export const installFolder = (accountId: string, installId: string): string =>
-  `${accountId}/${installId}`;
 
 export const BACKUP_STATUS_TOPICS = [
   'backup',
@@ -57,13 +52,3 @@ export const isBackupOn = async (db: Reader): Promise<boolean> =>
 
 export const setBackupOn = (journal: Journal, isOn: boolean): Promise<void> =>
   journal.write((tx) => storedBackupOff.write(tx, !isOn));
-
-/** The next backup then starts a new run of snapshots, and writes everything. */
-export function forgetBackup(journal: Journal): Promise<void> {
-  return journal.write(async (tx) => {
-    for (const table of ['backup_files', 'backup_uses']) await tx.run(`DELETE FROM ${table}`);
-    await tx.run('UPDATE archive_parts SET backed_up = 0, hash = NULL');
-    await storedInstall.write(tx, null);
-    await storedOutcome.write(tx, null);
-  });
-}

@@ -4,6 +4,11 @@ const keyOf = (row: string) =>
 const touch = (keys: string) =>
   `INSERT INTO archive_parts (key) ${keys} ON CONFLICT DO UPDATE SET changes = changes + 1;`;
 
+/** Counts a change to each part that names a photo whose id passes the test. */
+export const touchPartsWithPhoto = (idTest: string): string =>
+  `UPDATE archive_parts SET changes = changes + 1 WHERE key IN (
+    SELECT ${keyOf('r')} FROM photo_holders h CROSS JOIN records r ON r.id = h.holder_id WHERE h.photo_id ${idTest})`;
+
 /**
  * `archive_parts` counts the changes to each part, so a backup rewrites only those that have new
  * ones. `backup_files` holds what this install has written, by the photo or outing that it is of,
@@ -44,7 +49,6 @@ CREATE TRIGGER archive_track AFTER INSERT ON tracks BEGIN
     SELECT ${keyOf('r')} FROM records r WHERE kind IN ('walk', 'care') AND fields ->> 'outingId' = +new.outing_id);
 END;
 CREATE TRIGGER archive_uploaded AFTER DELETE ON uploads BEGIN
-  UPDATE archive_parts SET changes = changes + 1 WHERE key IN (
-    SELECT ${keyOf('r')} FROM photo_holders h CROSS JOIN records r ON r.id = h.holder_id WHERE h.photo_id = old.photo_id);
+  ${touchPartsWithPhoto('= old.photo_id')};
 END;
 `;

@@ -40,10 +40,14 @@ export async function takeIn(tx: Writer, records: Portable[]): Promise<number> {
   await storePrivateRecords(tx, stored);
   if (offers.length > 0) await enqueue(tx, offers);
   await rebuild(tx, [...stored.map(({ id }) => id), ...offers.map(({ recordId }) => recordId)]);
-  return stored.filter(({ fields }) => fields).length + offers.length;
+  return [...stored, ...offers].filter((each) => 'fields' in each && each.fields).length;
 }
 
 type Place = (fields: Fields) => Promise<Placement | null>;
+
+/** With no remembered version in common, the copy with the shorter trail is only very old. */
+const supersedes = (trail: string, other: string) =>
+  descendsFrom(trail, other) || (!shareAncestor(trail, other) && trail.length > other.length);
 
 async function mergePrivate(
   tx: Writer,
@@ -62,19 +66,15 @@ async function mergePrivate(
   for (const record of records) {
     const { fields, trail } = record;
     const ours = here.get(record.id);
-    if (ours && (!ours.fields || descendsFrom(ours.trail, trail))) continue;
-    // A deletion elsewhere does not take what was written here since.
+    if (ours && (!ours.fields || supersedes(ours.trail, trail))) continue;
+    const diverged = ours?.fields &&
+      !supersedes(trail, ours.trail) && { ...ours, fields: ours.fields };
     if (!fields) {
-      if (!ours || descendsFrom(trail, ours.trail)) merged.push(record);
+      // A deletion elsewhere does not take what was written here since.
+      if (!diverged) merged.push(record);
       continue;
     }
-    // With no remembered version in common, the copy with the shorter trail is only very old.
-    const lead = ours && !shareAncestor(ours.trail, trail) ? trail.length - ours.trail.length : 0;
-    if (lead < 0) continue;
-    const next =
-      ours?.fields && lead === 0
-        ? reconcile({ ...ours, fields: ours.fields }, { fields, trail }, tx.newId())
-        : { fields, trail };
+    const next = diverged ? reconcile(diverged, { fields, trail }, tx.newId()) : { fields, trail };
     const { householdId = record.householdId, dogIds = [] } = (await place(next.fields)) ?? {};
     merged.push({ ...record, householdId, trail: next.trail, fields: { ...next.fields, dogIds } });
   }
@@ -86,23 +86,21 @@ async function mergeShared(tx: Writer, records: Portable[], place: Place): Promi
     tx,
     records.map(({ id }) => id),
   );
-  const keptIds = (await listHouseholds(tx)).flatMap(({ id, keeperId }) =>
-    keeperId === tx.userId ? id : [],
-  );
+  const households = await listHouseholds(tx);
+  const keptIds = households.flatMap(({ id, keeperId }) => (keeperId === tx.userId ? id : []));
   const offers: Mutation[] = [];
   for (const { id, kind, trail, fields, householdId } of records) {
     if (!fields) {
       const row = known.get(id);
-      if (
-        row?.fields &&
-        row.authorId === tx.userId &&
-        kind !== 'dog' &&
-        descendsFrom(trail, row.trail)
-      )
+      // One that the server never had is deleted too, or an older archive would bring it there.
+      const isDue = row
+        ? row.fields && row.authorId === tx.userId && descendsFrom(trail, row.trail)
+        : households.some((each) => each.id === householdId);
+      if (isDue && kind !== 'dog')
         offers.push({
           id: tx.newId(),
           op: 'delete',
-          householdId: row.householdId,
+          householdId: row?.householdId ?? householdId,
           kind,
           recordId: id,
         });

@@ -1,6 +1,7 @@
 import { deleteAccount } from '@doglife/domain/api/account';
 import { fail } from '@doglife/domain/result';
-import { deleteBackup } from '@doglife/journal/backup/back-up';
+import { deleteBackup } from '@doglife/journal/backup/delete-backup';
+import { storedInstall } from '@doglife/journal/backup/state';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,6 @@ import { Screen } from '@/ui/screen';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 import { eraseAndSignOut } from './erase-button';
-import { storedInstall } from '@doglife/journal/backup/state';
 
 const DELETE = 'delete';
 
@@ -40,8 +40,8 @@ export function DeleteAccountScreen() {
     const deleted = await journal.api.call(deleteAccount, { successors });
     // After a lost answer, the repeat finds it done.
     if (!deleted.ok && deleted.problem.code !== 'account-deleted') return deleted;
-    if (reachable && (await deleteBackup(journal, reachable).catch(() => 'failed')))
-      return fail({ code: 'icloud-kept' });
+    const removed = reachable && (await deleteBackup(journal, reachable).catch(() => null));
+    if (reachable && !removed?.ok) return fail({ code: 'icloud-kept' });
     return eraseAndSignOut(journal);
   }
   return (

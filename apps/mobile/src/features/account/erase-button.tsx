@@ -1,8 +1,8 @@
 import { readAccount } from '@doglife/journal/account';
 import type { Journal } from '@doglife/journal/journal';
-import { countOnlyHere } from '@doglife/journal/only-here';
+import { countOnlyHere, ONLY_HERE_TOPICS } from '@doglife/journal/only-here';
 import { useTranslation } from 'react-i18next';
-import { useBackupStatus } from '@/features/backup/icloud-section';
+import { useBackupStatus } from '@/features/backup/use-backup-status';
 import { DeleteButton } from '@/features/shell/delete-button';
 import { cloud } from '@/platform/icloud';
 import { eraseHere } from '@/session/erase';
@@ -19,16 +19,13 @@ export async function eraseAndSignOut(journal: Journal): Promise<void> {
 export function EraseButton() {
   const { t } = useTranslation();
   const [journal, backup] = [useJournal(), useBackupStatus()];
-  const { data: counts } = useJournalQuery(
-    ['only-here'],
-    ['entry', 'walk', 'sync', 'outbox', 'drafts'],
-    countOnlyHere,
-  );
+  const { data: counts } = useJournalQuery(['only-here'], ONLY_HERE_TOPICS, countOnlyHere);
   if (!counts) return null;
   const message = Object.values(counts).some(Boolean)
     ? [
         t(counts.isEverything ? 'backup.onlyCopy' : 'backup.onlyHere', counts),
         cloud && backup.summary,
+        cloud && backup.problem,
       ]
     : [t('backup.allOnServer')];
   return (

@@ -1,7 +1,7 @@
 import { type Href, router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBackupStatus } from '@/features/backup/icloud-section';
+import { useBackupStatus } from '@/features/backup/use-backup-status';
 import { VisibilityChoice } from '@/features/neighbours/opt-in';
 import { cloud } from '@/platform/icloud';
 import { useSession } from '@/session/session';

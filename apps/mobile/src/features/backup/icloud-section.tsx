@@ -1,15 +1,14 @@
-import { localDateAt } from '@doglife/domain/local-date';
-import type { MergeProgress } from '@doglife/journal/archive/merge';
-import { backUp, deleteBackup } from '@doglife/journal/backup/back-up';
+import type { MergeProgress } from '@doglife/journal/archive/merging';
+import { backUp } from '@doglife/journal/backup/back-up';
+import { deleteBackup, dropRestoredBackups } from '@doglife/journal/backup/delete-backup';
+import { hasRestoredBackups, RESTORE_OFFER_TOPICS } from '@doglife/journal/backup/other-installs';
 import { restoreBackup } from '@doglife/journal/backup/restore';
-import { BACKUP_STATUS_TOPICS, readBackupStatus, setBackupOn } from '@doglife/journal/backup/state';
+import { setBackupOn } from '@doglife/journal/backup/state';
 import type { Cloud } from '@doglife/journal/ports';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteButton } from '@/features/shell/delete-button';
-import { useFormat } from '@/i18n/format';
-import { useProblemText } from '@/i18n/problems';
 import { useJournal } from '@/session/journal-provider';
 import { useJournalQuery } from '@/session/queries';
 import { useAction } from '@/session/use-action';
@@ -19,35 +18,7 @@ import { Banner, ErrorBanner } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { SwitchRow } from '@/ui/switch-row';
 import { MergeStatus } from './merge-status';
-import {
-  dropRestoredBackups,
-  hasRestoredBackups,
-  RESTORE_OFFER_TOPICS,
-} from '@doglife/journal/backup/other-installs';
-
-/** When the backup last succeeded, what is waiting and what failed. */
-export function useBackupStatus() {
-  const { t } = useTranslation();
-  const [format, problemText] = [useFormat(), useProblemText()];
-  const { data: status } = useJournalQuery(
-    ['backup-status'],
-    BACKUP_STATUS_TOPICS,
-    readBackupStatus,
-  );
-  if (!status?.isOn) return { isOn: false, summary: status ? t('backup.off') : '' };
-  const { backedUpAt: at, waitingFiles, problem } = status;
-  const lines = [
-    at
-      ? t('backup.last', { when: `${format.day(localDateAt(at))}, ${format.time(at)}` })
-      : t('backup.never'),
-    waitingFiles > 0 && problem !== 'icloud-off' && t('backup.waiting', { count: waitingFiles }),
-  ];
-  return {
-    isOn: true,
-    summary: lines.filter(Boolean).join(' '),
-    problem: problem ? problemText({ code: problem }) : undefined,
-  };
-}
+import { useBackupStatus } from './use-backup-status';
 
 export function ICloudSection({ cloud }: { cloud: Cloud }) {
   const { t } = useTranslation();

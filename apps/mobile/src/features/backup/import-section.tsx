@@ -1,7 +1,8 @@
 import type { Account } from '@doglife/domain/account';
 import { ok } from '@doglife/domain/result';
 import type { Source } from '@doglife/journal/archive/format';
-import { mergeArchives, type MergeProgress } from '@doglife/journal/archive/merge';
+import { mergeArchives } from '@doglife/journal/archive/merge';
+import { isForeign, type MergeProgress } from '@doglife/journal/archive/merging';
 import { openExport, sourceOfJournal } from '@doglife/journal/archive/sources';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,8 +36,7 @@ export function ImportSection() {
     merging.start((options) => mergeArchives(journal, [source], { ...options, shareAgain }));
   }
   const onOpened = (source?: Source) =>
-    source &&
-    (source.manifests[0]?.accountId === journal.userId ? merge(source, true) : setForeign(source));
+    source && (isForeign(journal, source) ? setForeign(source) : merge(source, true));
   const openFile = () =>
     opening.run(
       () => pickDocument().then((file) => (file ? openExport(file) : undefined)),

@@ -1,4 +1,4 @@
-import type { MergeProgress } from '@doglife/journal/archive/merge';
+import type { MergeProgress } from '@doglife/journal/archive/merging';
 import { useTranslation } from 'react-i18next';
 import type { useLongAction } from '@/session/use-long-action';
 import { Banner, ErrorBanner } from '@/ui/notice';

@@ -14,8 +14,8 @@ import { Section } from '@/ui/section';
 import { Banner } from '@/ui/notice';
 import { useFormerAccount } from './use-former-account';
 
-/** iCloud lists files late after an install, so it is asked this often, at doubling waits. */
-const LOOKS = 8;
+/** iCloud lists files late after an install, so it is asked at doubling waits, for over two hours. */
+const LOOKS = 14;
 
 export function RestoreOffer() {
   const { t } = useTranslation();
