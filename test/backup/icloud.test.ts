@@ -206,6 +206,24 @@ test("two phones' private entries both come back, and nothing deleted, trimmed o
   expect(await readTrack(next, outingId)).toEqual(await readTrack(tablet, outingId));
 });
 
+test("one phone's edit of a private entry outlasts twenty on another", async () => {
+  const { phone, dogId, install } = await ownerOn(server);
+  const id = await newEntry(phone, dogId, 'First', PRIVATE);
+  await syncInOrder(phone);
+  await save(phone);
+  const tablet = await install();
+  must(await restore(tablet));
+  const edit = async (device, text) =>
+    must(await editEntry(device, await getRecord(device, 'entry', id), { text }));
+  await edit(phone, 'Of the phone');
+  await save(phone);
+  for (let n = 0; n < 20; n++) await edit(tablet, `Edit ${n}`);
+
+  must(await restore(tablet));
+  const { text, otherTexts } = await getRecord(tablet, 'entry', id);
+  expect([text, ...otherTexts].sort()).toEqual(['Edit 19', 'Of the phone']);
+});
+
 test('what a lost phone never sent reaches the server through its backup', async () => {
   const { phone, dogId, install } = await ownerOn(server);
   const [early, late] = [await newPhoto(phone), await newPhoto(phone)];

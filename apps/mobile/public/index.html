@@ -25,6 +25,9 @@
         content-visibility: hidden;
         pointer-events: none;
       }
+      :focus-visible {
+        outline-color: light-dark(#ad4519, #f0965f);
+      }
       [role='article'] {
         contain: content;
       }

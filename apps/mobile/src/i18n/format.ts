@@ -36,11 +36,11 @@ function createFormat(t: TFunction, language: string, today: LocalDate) {
     time: (instant: number) => format(new Date(instant), { hour: 'numeric', minute: '2-digit' }),
 
     /** A day as one would say it: today, yesterday, and the year only if it is another. */
-    day(day: LocalDate): string {
+    day(day: LocalDate, length: 'long' | 'short' = 'long'): string {
       const ago = daysBetween(day, today);
       if (ago === 0 || ago === 1) return t(ago === 0 ? 'common.today' : 'common.yesterday');
       if (day.slice(0, 4) !== today.slice(0, 4)) return date(day);
-      return format(noonOf(day), { weekday: 'long', month: 'long', day: 'numeric' });
+      return format(noonOf(day), { weekday: length, month: length, day: 'numeric' });
     },
 
     /** A dog's age on a day. It stops when she dies, and is empty before she was born. */

@@ -5,7 +5,7 @@ import { Text } from './text';
 import { makeStyles } from './theme';
 import { RADIUS, SPACE, TOUCH } from './tokens';
 import { Touchable } from './touchable';
-import { ScrollView, View, type ViewStyle } from 'react-native';
+import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 
 interface ChipProps {
   label: string;
@@ -13,7 +13,7 @@ interface ChipProps {
   onPress: () => void;
   role: 'radio' | 'checkbox';
   leading?: ReactNode;
-  style?: ViewStyle;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Chip({ label, selected, leading, style, ...props }: ChipProps) {
@@ -45,7 +45,7 @@ type Key = string | number;
 
 const radiosOf = <Value extends Key>(
   { value, options, labelOf, onChange }: OneOf<Value>,
-  style?: ViewStyle,
+  style?: StyleProp<ViewStyle>,
 ) =>
   options.map((option) => (
     <Chip
@@ -58,12 +58,17 @@ const radiosOf = <Value extends Key>(
     />
   ));
 
-/** One of a few options, all in view in one track. */
+const LETTERS_PER_LINE = 30;
+
+/** One of a few options, all in view in one track. Too many for a line make even columns. */
 export function Segments<Value extends Key>(props: OneOf<Value>) {
   const styles = useStyles();
+  const { options, labelOf } = props;
+  const isLong = options.map(labelOf).join('').length > LETTERS_PER_LINE;
+  const columns = isLong && (options.length % 3 === 0 ? styles.third : styles.half);
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.track}>
-      {radiosOf(props, styles.segment)}
+      {radiosOf(props, [styles.segment, columns])}
     </View>
   );
 }
@@ -128,6 +133,8 @@ const useStyles = makeStyles(({ card, wash, line, accent, accentWash }) => ({
     borderColor: 'transparent',
     backgroundColor: 'transparent',
   },
+  half: { minWidth: '49%' },
+  third: { minWidth: '33%' },
   strip: { flexGrow: 0, marginHorizontal: -SPACE.l },
   stripContent: { paddingHorizontal: SPACE.l, gap: SPACE.s },
   selected: { borderColor: accent, backgroundColor: accentWash },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './icon';
-import { Column } from './layout';
+import { Card, Column } from './layout';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { SPACE } from './tokens';
@@ -41,7 +41,17 @@ export function ListRow({ title, detail, leading, trailing, onPress }: Props) {
   );
 }
 
+/** Rows in a card, whose edge covers the last one's line. */
+export function RowGroup({ children }: { children: ReactNode }) {
+  return (
+    <Card>
+      <View style={useStyles().group}>{children}</View>
+    </Card>
+  );
+}
+
 const useStyles = makeStyles(({ line }) => ({
+  group: { paddingHorizontal: SPACE.l, marginBottom: -1 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

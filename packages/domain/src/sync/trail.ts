@@ -24,6 +24,8 @@ export function extendTrail(trail: string, mutationId: string): string {
   return (trail + nextStamp(trail, mutationId)).slice(-STAMP_LENGTH * MAX_STAMPS);
 }
 
+export const isFirstVersion = (trail: string): boolean => trail.length === STAMP_LENGTH;
+
 export function holdsMutation(trail: string, mutationId: string): boolean {
   return stampsOf(trail).some(
     (stamp, index, stamps) => stamp === nextStamp(stamps[index - 1] ?? '', mutationId),

@@ -2,7 +2,7 @@ import { derivedId } from '@doglife/domain/derived-id';
 import type { Fields, Kind } from '@doglife/domain/records/kinds';
 import { followsWriter, FORMER_MEMBER } from '@doglife/domain/records/rescue';
 import { reconcile } from '@doglife/domain/sync/merge';
-import { descendsFrom, shareAncestor } from '@doglife/domain/sync/trail';
+import { descendsFrom, isFirstVersion, shareAncestor } from '@doglife/domain/sync/trail';
 import type { Mutation, Row } from '@doglife/domain/sync/wire';
 import { listHouseholds } from '../account';
 import { noteLostDog, placeFor, type Placement } from '../households/place';
@@ -45,9 +45,15 @@ export async function takeIn(tx: Writer, records: Portable[]): Promise<number> {
 
 type Place = (fields: Fields) => Promise<Placement | null>;
 
-/** With no remembered version in common, the copy with the shorter trail is only very old. */
-const supersedes = (trail: string, other: string) =>
-  descendsFrom(trail, other) || (!shareAncestor(trail, other) && trail.length > other.length);
+/**
+ * With no remembered version in common, the copy with the shorter trail is very old. If it was ever
+ * edited it may still have words that the other lacks, so only a deletion takes its place.
+ */
+const supersedes = (copy: PrivateRecord, { trail }: PrivateRecord) =>
+  descendsFrom(copy.trail, trail) ||
+  (!shareAncestor(copy.trail, trail) &&
+    copy.trail.length > trail.length &&
+    (!copy.fields || isFirstVersion(trail)));
 
 async function mergePrivate(
   tx: Writer,
@@ -66,9 +72,8 @@ async function mergePrivate(
   for (const record of records) {
     const { fields, trail } = record;
     const ours = here.get(record.id);
-    if (ours && (!ours.fields || supersedes(ours.trail, trail))) continue;
-    const diverged = ours?.fields &&
-      !supersedes(trail, ours.trail) && { ...ours, fields: ours.fields };
+    if (ours && (!ours.fields || supersedes(ours, record))) continue;
+    const diverged = ours?.fields && !supersedes(record, ours) && { ...ours, fields: ours.fields };
     if (!fields) {
       // A deletion elsewhere does not take what was written here since.
       if (!diverged) merged.push(record);

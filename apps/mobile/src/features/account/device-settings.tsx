@@ -9,6 +9,7 @@ import { useRemote } from '@/session/remote';
 import { Choice } from '@/ui/chip';
 import { Section } from '@/ui/section';
 import { SwitchRow } from '@/ui/switch-row';
+import { Card } from '@/ui/layout';
 
 const set = (change: Partial<Preferences>) => void usePreferences.setState(change);
 
@@ -18,34 +19,36 @@ export function DeviceSettings() {
 
   return (
     <>
-      <Choice
-        label={t('account.language')}
-        options={['system', 'en', 'ko'] as const}
-        labelOf={(option) => t(`account.language-${option}`)}
-        value={language}
-        onChange={(language) => set({ language })}
-      />
-      <Choice
-        label={t('account.theme')}
-        options={['system', 'light', 'dark'] as const}
-        labelOf={(option) => t(`account.theme-${option}`)}
-        value={theme}
-        onChange={(theme) => set({ theme })}
-      />
-      <Choice
-        label={t('walks.units')}
-        options={['km', 'mi'] as const}
-        labelOf={(unit) => t(`walks.units-${unit}`)}
-        value={distanceUnit}
-        onChange={(distanceUnit) => set({ distanceUnit })}
-      />
-      <Choice
-        label={t('care.weight')}
-        options={['kg', 'lb'] as const}
-        labelOf={(unit) => t(`care.units-${unit}`)}
-        value={weightUnit}
-        onChange={(weightUnit) => set({ weightUnit })}
-      />
+      <Card padded gap="l">
+        <Choice
+          label={t('account.language')}
+          options={['system', 'en', 'ko'] as const}
+          labelOf={(option) => t(`account.language-${option}`)}
+          value={language}
+          onChange={(language) => set({ language })}
+        />
+        <Choice
+          label={t('account.theme')}
+          options={['system', 'light', 'dark'] as const}
+          labelOf={(option) => t(`account.theme-${option}`)}
+          value={theme}
+          onChange={(theme) => set({ theme })}
+        />
+        <Choice
+          label={t('walks.units')}
+          options={['km', 'mi'] as const}
+          labelOf={(unit) => t(`walks.units-${unit}`)}
+          value={distanceUnit}
+          onChange={(distanceUnit) => set({ distanceUnit })}
+        />
+        <Choice
+          label={t('care.weight')}
+          options={['kg', 'lb'] as const}
+          labelOf={(unit) => t(`care.units-${unit}`)}
+          value={weightUnit}
+          onChange={(weightUnit) => set({ weightUnit })}
+        />
+      </Card>
       {hasNotifications && (
         <Section title={t('backup.notifications')}>
           {(['friends', 'comments', 'reminders', 'walk'] as const).map((kind) => (

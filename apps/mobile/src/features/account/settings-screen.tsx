@@ -8,8 +8,8 @@ import { useSession } from '@/session/session';
 import { signOut } from '@/session/sign-in';
 import { Button } from '@/ui/button';
 import { Icon, type IconName } from '@/ui/icon';
-import { Column } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
+import { Card } from '@/ui/layout';
+import { ListRow, RowGroup } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Confirm } from '@/ui/sheet';
@@ -32,7 +32,7 @@ export function SettingsScreen() {
   const [isAsking, setAsking] = useState(false);
   return (
     <Screen title={t('account.settings')}>
-      <Column>
+      <RowGroup>
         {link('edit', t('account.nickname'), '/nickname', account?.nickname ?? undefined)}
         {link('household', t('household.title'), '/household')}
         {link(
@@ -44,8 +44,10 @@ export function SettingsScreen() {
         {link('album', t('story.import'), '/import')}
         {link('block', t('neighbours.blocked'), '/friends/blocked')}
         {link('private', t('community.about'), '/privacy')}
-      </Column>
-      <VisibilityChoice />
+      </RowGroup>
+      <Card padded>
+        <VisibilityChoice />
+      </Card>
       <DeviceSettings />
       <Section
         title={t('backup.account')}

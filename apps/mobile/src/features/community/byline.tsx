@@ -8,15 +8,24 @@ import { useFormat } from '@/i18n/format';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
+const AVATAR_SIZE = 28;
+
 export function Byline({ item, children }: { item: Written; children?: ReactNode }) {
   const { t } = useTranslation();
   const day = useFormat().day(localDateAt(item.createdAt));
   const [initial] = item.nickname ?? '';
   return (
     <Row>
-      <AvatarFrame size={28}>
+      <AvatarFrame size={AVATAR_SIZE}>
         {initial && (
-          <Text aria-hidden variant="small" colour="accent" maxFontSizeMultiplier={1.2}>
+          <Text
+            aria-hidden
+            variant="small"
+            colour="accent"
+            centred
+            allowFontScaling={false}
+            style={{ lineHeight: AVATAR_SIZE }}
+          >
             {initial.toUpperCase()}
           </Text>
         )}

@@ -71,7 +71,7 @@ function History() {
         <WalkRow
           walk={item}
           details={[
-            `${format.day(item.date)}, ${format.time(item.at)}`,
+            `${format.day(item.date, 'short')}, ${format.time(item.at)}`,
             namesOf(item.dogIds),
             authorOf(item),
           ]
