@@ -6,6 +6,7 @@ import { addEntry } from '../src/entries/entries';
 import { footprintTotal } from '../src/footprints/footprints';
 import {
   addPickedPhoto,
+  IMPORT_TOPIC,
   listStagedDays,
   reviewStaged,
   saveStaged,
@@ -29,7 +30,7 @@ const picked = (name, takenAt, onPrepare) => ({
   name,
   inspect: async () => ({
     ok: true,
-    value: { takenAt, fingerprint: createHash('sha256').update(name).digest('hex') },
+    value: { takenAt: [takenAt], fingerprint: createHash('sha256').update(name).digest('hex') },
   }),
   prepare: async () =>
     (await onPrepare?.()) ?? {
@@ -100,6 +101,32 @@ test('photos with no date wait to be asked about, and one that an entry already 
   await reviewStaged(journal, [photos[1]], null);
   expect([await save(), await listStagedDays(journal)]).toEqual([1, []]);
   expect(await listMonths(journal, dogId)).toEqual(['2024-02', '2020-01', '2015-06']);
+});
+
+test("a dog's portrait is imported like any other photo", async () => {
+  const journal = await openTestJournal();
+  const favourite = picked('favourite', '2024:05:01 10:00:00');
+  const { photo } = must(await addPickedPhoto(journal, favourite));
+  must(await addDog(journal, { name: 'Bori', breed: 'mixed', sex: 'f', photo }));
+  expect(await stagePhotos(journal, [favourite, favourite])).toMatchObject({
+    added: 1,
+    duplicates: 1,
+  });
+});
+
+test("an import that breaks off shows what it has read, and removes the picker's copies", async () => {
+  const { journal } = await withDog();
+  const [released, topics] = [[], []];
+  journal.subscribe((changed) => topics.push(...changed));
+  const files = [
+    picked('read', '2024:05:01 10:00:00'),
+    picked('fatal', undefined, () => Promise.reject(new Error('database or disk is full'))),
+    picked('unread'),
+  ].map((file) => ({ ...file, release: () => released.push(file.name) }));
+  await expect(stagePhotos(journal, files)).rejects.toThrow('disk is full');
+  expect(released).toEqual(['read', 'fatal', 'unread']);
+  expect(topics).toContain(IMPORT_TOPIC);
+  expect(await listStagedDays(journal)).toMatchObject([{ date: '2024-05-01' }]);
 });
 
 test('search finds parts of words in any order, case and accent, and takes % as a character', async () => {

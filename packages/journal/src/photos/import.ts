@@ -1,7 +1,7 @@
 import { derivedId } from '@doglife/domain/derived-id';
 import { type LocalDate, localDateAt, noonOf } from '@doglife/domain/local-date';
 import type { PhotoRef } from '@doglife/domain/photo';
-import { takenFromExif } from '@doglife/domain/photo-date';
+import { takenFromTags } from '@doglife/domain/photo-date';
 import type { EntryFields } from '@doglife/domain/records/entry';
 import { PHOTOS_MAX } from '@doglife/domain/records/moment';
 import { ok, type Result } from '@doglife/domain/result';
@@ -16,9 +16,9 @@ export const IMPORT_TOPIC = 'staged-photos';
 /** A picture that the owner picked. Its bytes are read only when they are needed. */
 export interface PickedPhoto {
   name: string;
-  /** The original's SHA-256, and its EXIF `DateTimeOriginal` if it has one. */
+  /** The original's SHA-256, and the values of its `TAKEN_TAGS`. */
   inspect(): Promise<
-    Result<{ fingerprint: string; takenAt: unknown }, { code: 'not-a-photo' | 'photo-too-large' }>
+    Result<{ fingerprint: string; takenAt: unknown[] }, { code: 'not-a-photo' | 'photo-too-large' }>
   >;
   /** Re-encodes the picture, which drops its metadata. */
   prepare(): Promise<
@@ -40,7 +40,7 @@ export async function addPickedPhoto(journal: Journal, file: PickedPhoto) {
   );
   return ok({
     photo: added.value,
-    date: takenFromExif(original.value.takenAt, localDateAt(journal.now()))?.date ?? null,
+    date: takenFromTags(original.value.takenAt, localDateAt(journal.now()))?.date ?? null,
   });
 }
 
@@ -58,19 +58,22 @@ export async function stagePhotos(
   { signal, onProgress }: { signal?: AbortSignal; onProgress?: (staging: Staging) => void } = {},
 ): Promise<Staging> {
   const staging: Staging = { total: files.length, added: 0, duplicates: 0, failed: [] };
-  for (const file of files) {
-    if (signal?.aborted) break;
-    const staged = await stagePhoto(journal, file);
-    file.release?.();
-    if (staged.ok) staging[staged.value]++;
-    else staging.failed.push({ name: file.name, code: staged.problem.code });
-    onProgress?.({ ...staging });
-    if (!staged.ok && staged.problem.code === 'disk-full') break;
+  const waiting = [...files];
+  try {
+    for (const file of files) {
+      if (signal?.aborted) break;
+      const staged = await stagePhoto(journal, file);
+      waiting.shift()?.release?.();
+      if (staged.ok) staging[staged.value]++;
+      else staging.failed.push({ name: file.name, code: staged.problem.code });
+      onProgress?.({ ...staging });
+      if (!staged.ok && staged.problem.code === 'disk-full') break;
+    }
+    return staging;
+  } finally {
+    for (const file of waiting) file.release?.();
+    journal.announce(IMPORT_TOPIC);
   }
-  for (const file of files.slice(staging.added + staging.duplicates + staging.failed.length))
-    file.release?.();
-  journal.announce(IMPORT_TOPIC);
-  return staging;
 }
 
 async function stagePhoto(
@@ -82,15 +85,11 @@ async function stagePhoto(
   const { fingerprint, takenAt } = original.value;
   // Its id comes from its content, so it is also known again after a restore or on another device.
   const id = derivedId(journal.userId, fingerprint);
-  const isHere = await journal.get(
-    'SELECT 1 FROM photo_holders WHERE photo_id IN (SELECT ? UNION SELECT photo_id FROM photo_origins WHERE fingerprint = ?)',
-    [id, fingerprint],
-  );
-  if (isHere) return ok('duplicates');
+  if (await isInJournal(journal, id, fingerprint)) return ok('duplicates');
   const prepared = await file.prepare();
   const added = prepared.ok ? await addPhoto(journal, prepared.value, id) : prepared;
   if (!added.ok) return added;
-  const taken = takenFromExif(takenAt, localDateAt(journal.now()));
+  const taken = takenFromTags(takenAt, localDateAt(journal.now()));
   await journal.write((tx) =>
     tx.run('INSERT INTO staged_photos VALUES (?, ?, ?, ?, ?)', [
       id,
@@ -101,6 +100,16 @@ async function stagePhoto(
     ]),
   );
   return ok('added');
+}
+
+/** A dog's portrait does not count, or the favourite photo would be the one that the timeline lacks. */
+async function isInJournal(db: Reader, id: string, fingerprint: string): Promise<boolean> {
+  return !!(await db.get(
+    `SELECT 1 FROM photo_holders LEFT JOIN records r ON r.id = holder_id
+     WHERE photo_id IN (SELECT ? UNION SELECT photo_id FROM photo_origins WHERE fingerprint = ?)
+       AND r.kind IS NOT 'dog'`,
+    [id, fingerprint],
+  ));
 }
 
 export interface StagedDay {

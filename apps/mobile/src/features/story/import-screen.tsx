@@ -4,6 +4,7 @@ import {
   IMPORT_TOPIC,
   listStagedDays,
   MAX_PHOTOS_PER_PICK,
+  reviewStaged,
   saveStaged,
   stagePhotos,
   type Staging,
@@ -12,7 +13,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DogPicker } from '@/features/dogs/dog-picker';
-import { useSelectedDog } from '@/features/dogs/use-dogs';
+import { selectDog, useSelectedDog } from '@/features/dogs/use-dogs';
+import { DeleteButton } from '@/features/shell/delete-button';
 import { useProblemText } from '@/i18n/problems';
 import { pickPhotos } from '@/platform/photos';
 import { useJournal } from '@/session/journal-provider';
@@ -58,11 +60,13 @@ export function ImportScreen() {
         ? fail({ code: 'too-many-picked' })
         : ok(await stagePhotos(journal, picked.value, options));
     });
-  const save = () =>
-    saving.run(
-      () => saveStaged(journal, { dogIds, visibility }),
-      () => days?.[0]?.date && router.dismissTo('/'),
-    );
+  function onSaved() {
+    if (dogIds[0] && !dogIds.includes(dog?.id ?? '')) selectDog(dogIds[0]);
+    if (days?.every(({ date }) => date)) router.dismissTo('/');
+  }
+  const save = () => saving.run(() => saveStaged(journal, { dogIds, visibility }), onSaved);
+  const leaveAllOut = () =>
+    reviewStaged(journal, days?.flatMap(({ photos }) => photos) ?? [], null);
   const failures =
     result?.failed
       .slice(0, NAMED_FAILURES)
@@ -142,6 +146,15 @@ export function ImportScreen() {
                 busy={reading.isBusy}
                 onPress={pick}
               />
+              {!reading.isBusy && (
+                <DeleteButton
+                  label={t('story.discardImport')}
+                  title={t('story.discardImportTitle')}
+                  message={t('story.discardImportMessage')}
+                  confirmLabel={t('common.discard')}
+                  remove={leaveAllOut}
+                />
+              )}
             </Column>
           }
           renderItem={({ item }) => <StagedDayCard key={item.date} day={item} />}

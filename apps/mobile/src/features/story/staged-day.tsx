@@ -32,7 +32,8 @@ export function StagedDayCard({ day: { date, photos } }: { day: StagedDay }) {
     useColours(),
   ];
   const [tickedIds, setTickedIds] = useState<string[]>([]);
-  const [given, setGiven] = useState<string | null>(null);
+  const [given, setGiven] = useState(date);
+  const [isDating, setDating] = useState(!date);
   const [shown, setShown] = useState(SHOWN);
   const ticked = photos.filter(({ id }) => tickedIds.includes(id));
   const meant = ticked.length > 0 ? ticked : photos;
@@ -47,7 +48,19 @@ export function StagedDayCard({ day: { date, photos } }: { day: StagedDay }) {
   return (
     <Card role="article" gap="s" style={{ padding: SPACE.m, marginBottom: SPACE.m }}>
       <Row wrap style={{ justifyContent: 'space-between' }}>
-        <Text variant="heading">{date ? format.date(date) : t('story.noDate')}</Text>
+        {date ? (
+          <Touchable
+            label={t('story.redate', { date: format.date(date) })}
+            aria-expanded={isDating}
+            style={{ flexDirection: 'row', alignItems: 'center', gap: SPACE.s }}
+            onPress={() => setDating(!isDating)}
+          >
+            <Text variant="heading">{format.date(date)}</Text>
+            <Icon name="edit" size={16} colour="inkSoft" />
+          </Touchable>
+        ) : (
+          <Text variant="heading">{t('story.noDate')}</Text>
+        )}
         <Button
           look="plain"
           label={t('story.leaveOut', { count: meant.length })}
@@ -85,16 +98,16 @@ export function StagedDayCard({ day: { date, photos } }: { day: StagedDay }) {
       {photos.length > shown && (
         <Button look="plain" label={t('care.more')} onPress={() => setShown(shown + SHOWN * 4)} />
       )}
-      {!date && (
+      {isDating && (
         <>
           <Text variant="caption" colour="inkSoft">
-            {t('story.noDateMessage')}
+            {t(date ? 'story.redateMessage' : 'story.noDateMessage')}
           </Text>
           <DateField label={t('entries.date')} value={given} onChange={setGiven} />
           <Button
             look="secondary"
             label={t('story.giveDate', { count: meant.length })}
-            onPress={() => action.run(giveDate)}
+            onPress={() => action.run(giveDate, () => setDating(!date))}
           />
         </>
       )}

@@ -34,6 +34,12 @@ export const en = {
   noDate: 'When were these taken?',
   noDateMessage:
     'These photos carry no date. Tick those of one day and give it; until then they wait here.',
+  redate: 'Change the date, {{date}}',
+  redateMessage:
+    'If the camera’s clock was wrong, give the right day. Tick photos to move only those.',
+  discardImport: 'Discard this import',
+  discardImportTitle: 'Discard this import?',
+  discardImportMessage: 'None of the photos waiting here is saved. They stay in your library.',
   giveDate_one: 'Date {{count}} photo',
   giveDate_other: 'Date {{count}} photos',
   leaveOut: 'Leave out {{count}}',
@@ -76,6 +82,11 @@ export const ko: typeof en = {
   noDate: '언제 찍은 사진인가요?',
   noDateMessage:
     '날짜 정보가 없는 사진이에요. 같은 날 사진을 골라 날짜를 정해 주세요. 그때까지 여기서 기다려요.',
+  redate: '날짜 바꾸기, {{date}}',
+  redateMessage: '카메라 시계가 틀렸다면 맞는 날짜를 정해 주세요. 사진을 고르면 그 사진만 옮겨요.',
+  discardImport: '가져오기 그만두기',
+  discardImportTitle: '가져오기를 그만둘까요?',
+  discardImportMessage: '여기서 기다리는 사진은 저장되지 않아요. 사진 보관함에는 그대로 있어요.',
   giveDate_one: '{{count}}장 날짜 정하기',
   giveDate_other: '{{count}}장 날짜 정하기',
   leaveOut: '{{count}}장 빼기',
