@@ -1,8 +1,10 @@
 import { fitPhoto, type PhotoSize } from '@doglife/domain/photo';
+import { TAKEN_TAGS } from '@doglife/domain/photo-date';
 import { fail, ok, type Result } from '@doglife/domain/result';
 import { File } from 'expo-file-system';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import {
   JPEG_QUALITY,
   MAX_PICKED_BYTES,
@@ -27,7 +29,8 @@ export async function pickPhotos(
   }
   const options = {
     allowsMultipleSelection: limit > 1,
-    selectionLimit: limit,
+    // Android's picker throws for a limit above its own, which is 100.
+    selectionLimit: Platform.OS === 'android' ? Math.min(limit, 100) : limit,
     orderedSelection: true,
     exif: true,
   };
@@ -62,7 +65,10 @@ async function inspect(asset: Picker.ImagePickerAsset): ReturnType<PickedPhoto['
     return fail({ code: 'photo-too-large' });
   const bytes = await new File(asset.uri).bytes().catch(() => null);
   return bytes
-    ? ok({ fingerprint: await sha256(bytes), takenAt: asset.exif?.DateTimeOriginal as unknown })
+    ? ok({
+        fingerprint: await sha256(bytes),
+        takenAt: TAKEN_TAGS.map((tag): unknown => asset.exif?.[tag]),
+      })
     : fail({ code: 'not-a-photo' });
 }
 

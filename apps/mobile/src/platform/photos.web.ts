@@ -1,4 +1,5 @@
 import { fitPhoto, type PhotoSize } from '@doglife/domain/photo';
+import { TAKEN_TAGS } from '@doglife/domain/photo-date';
 import { fail, ok } from '@doglife/domain/result';
 import { chooseFiles } from './choose-files.web';
 import type * as Phone from './photos';
@@ -34,7 +35,7 @@ async function inspect(file: File): ReturnType<PickedPhoto['inspect']> {
     .catch(() => null);
   return ok({
     fingerprint: await sha256(new Uint8Array(bytes)),
-    takenAt: tags?.DateTimeOriginal?.description,
+    takenAt: TAKEN_TAGS.map((tag) => tags?.[tag]?.description),
   });
 }
 
