@@ -1,8 +1,8 @@
 import { deleteAccount } from '@doglife/domain/api/account';
 import { handOverHousehold } from '@doglife/domain/api/households';
 import { listReminders, markDone, saveReminder } from '@doglife/journal/care/reminders';
-import { logWeight } from '@doglife/journal/care/weights';
-import { listDogs } from '@doglife/journal/dogs/dogs';
+import { deleteWeight, listWeights, logWeight } from '@doglife/journal/care/weights';
+import { editDog, listDogs } from '@doglife/journal/dogs/dogs';
 import { callAndSync } from '@doglife/journal/sync/call-and-sync';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { must } from '../../packages/journal/test/support/device';
@@ -15,7 +15,7 @@ afterAll(() => server.close());
 
 async function household() {
   const [keeper, partner] = [await phoneOf(server), await phoneOf(server)];
-  const dogId = await newDog(keeper, 'Bori', { weightKg: 4 });
+  const dogId = await newDog(keeper);
   await joinHousehold(keeper, partner);
   return { keeper, partner, dogId };
 }
@@ -63,9 +63,26 @@ test('a reminder that is done and then moved to an earlier day comes due on it',
   expect((await reminderOf(keeper)).dueOn).toBe('2090-01-20');
 });
 
-test("a member's weighing reaches the profile", async () => {
+const profileKg = async (phone) => (await listDogs(phone))[0].weightKg;
+
+test("a member's weighing reaches the profile, and leaves it when it is deleted", async () => {
   const { keeper, partner, dogId } = await household();
-  must(await logWeight(partner, dogId, '2026-05-01', 12));
+  must(await logWeight(partner, dogId, '2026-05-01', 45));
   await syncInOrder(partner, keeper, partner);
-  expect(await listDogs(partner)).toMatchObject([{ weightKg: 12 }]);
+  expect(await profileKg(partner)).toBe(45);
+  must(await deleteWeight(partner, (await listWeights(partner, dogId))[0]));
+  await syncInOrder(partner, keeper, partner);
+  expect(await profileKg(partner)).toBeNull();
+});
+
+test("an old weight added on the keeper's other device does not replace the profile's", async () => {
+  const { keeper, dogId } = await household();
+  const tablet = await phoneOf(server, keeper.email);
+  await syncInOrder(tablet);
+  must(await editDog(keeper, (await listDogs(keeper))[0], { weightKg: 12 }));
+  must(await editDog(keeper, (await listDogs(keeper))[0], { name: 'Bo', weightKg: 12 }));
+  must(await logWeight(tablet, dogId, '2020-05-01', 2));
+  await syncInOrder(keeper, tablet, keeper);
+  expect(await listWeights(keeper, dogId)).toMatchObject([{ weightKg: 12 }, { weightKg: 2 }]);
+  expect(await profileKg(keeper)).toBe(12);
 });

@@ -34,3 +34,18 @@ export const DogFields = v.object({
   createdAt: Instant,
 });
 export type DogFields = v.InferOutput<typeof DogFields>;
+
+const LIFE_DATES = ['birthDate', 'adoptedOn', 'diedOn'] as const;
+
+/** The first of a profile's dates that cannot be. */
+export function impossibleDateOf(
+  dog: Pick<DogFields, (typeof LIFE_DATES)[number]>,
+  today: LocalDate,
+) {
+  for (const field of LIFE_DATES) {
+    const date = dog[field];
+    if (date && date > today) return { code: 'future-date', field };
+    if (date && dog.birthDate && date < dog.birthDate) return { code: 'before-birth', field };
+  }
+  return null;
+}

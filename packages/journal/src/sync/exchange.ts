@@ -8,6 +8,8 @@ import {
   type SyncResponse,
 } from '@doglife/domain/sync/wire';
 import { storedAccount, unsentLeave, unsentNickname } from '../account';
+import { dogsWeighedIn, showNewestWeights } from '../care/weights';
+import { keepLostDogs, rehome, storeHouseholds } from '../households/rehome';
 import type { Journal, Writer } from '../journal';
 import { confirmUploads, sentUploadIds } from '../photos/uploads';
 import type { ApiResult } from '../ports';
@@ -19,8 +21,6 @@ import { selectQueued } from './outbox';
 import { pullProgress, storedCursors } from './progress';
 import { requeue } from './requeue';
 import { storeServerRows } from './server-rows';
-import { keepLostDogs, rehome, storeHouseholds } from '../households/rehome';
-import { followWeights } from '../care/weights';
 
 /** In UTF-16 units. At three bytes each, a request stays well under the server's limit. */
 const MAX_BATCH_LENGTH = 500_000;
@@ -74,6 +74,7 @@ async function storeResponse(tx: Writer, request: SyncRequest, response: SyncRes
   if (request.leaveNeighbourhood) await unsentLeave.write(tx, null);
   await keepMissedWords(tx, response);
   await keepLostDogs(tx, response.rows);
+  const weighedIds = await dogsWeighedIn(tx, response.rows);
   await storeServerRows(tx, response.rows);
   await storeOutcomes(tx, request.mutations, response);
   await confirmUploads(tx, request.uploadedPhotoIds, response.missingPhotoIds);
@@ -81,7 +82,7 @@ async function storeResponse(tx: Writer, request: SyncRequest, response: SyncRes
     ...response.rows.map(({ id }) => id),
     ...request.mutations.map(({ recordId }) => recordId),
   ]);
-  await followWeights(tx, response.rows);
+  await showNewestWeights(tx, weighedIds);
   await storedCursors.write(tx, response.cursors);
   await pullProgress.write(tx, response.more ? 'partial' : 'complete');
 

@@ -1,12 +1,17 @@
 import { isDescribed } from '@doglife/domain/breeds/breeds';
-import { BREED_NAME_MAX, DOG_NAME_MAX, type DogFields } from '@doglife/domain/records/dog';
-import { fail } from '@doglife/domain/result';
+import {
+  BREED_NAME_MAX,
+  DOG_NAME_MAX,
+  type DogFields,
+  impossibleDateOf,
+} from '@doglife/domain/records/dog';
 import { parseWeightKg } from '@doglife/domain/records/weight';
-import { logWeight } from '@doglife/journal/care/weights';
-import { useWeightFormat } from '@/features/care/use-weight-format';
+import { fail } from '@doglife/domain/result';
 import { addDog, type Dog, editDog } from '@doglife/journal/dogs/dogs';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useWeightFormat } from '@/features/care/use-weight-format';
+import { HouseholdField } from '@/features/household/household-field';
 import { PhotoButtons } from '@/features/photos/photos-field';
 import { usePhotoPicker } from '@/features/photos/use-photo-picker';
 import { WithRecord } from '@/features/shell/with-record';
@@ -24,9 +29,8 @@ import { TextField } from '@/ui/text-field';
 import { BreedField } from './breed-field';
 import { DeleteDog } from './delete-dog';
 import { DogAvatar } from './dog-avatar';
-import { selectDog } from './use-dogs';
 import { MemorialField } from './memorial-field';
-import { HouseholdField } from '@/features/household/household-field';
+import { selectDog } from './use-dogs';
 
 interface Values extends Pick<
   DogFields,
@@ -41,7 +45,8 @@ interface Values extends Pick<
   | 'diedOn'
 > {
   sex: DogFields['sex'] | null;
-  weight: string;
+  /** Absent until it is typed in. */
+  weight?: string;
   householdId?: string;
   /** The dog as the form first showed it, so that only what was changed here is written. */
   seen: Dog | null;
@@ -56,7 +61,6 @@ const BLANK: Values = {
   diedOn: null,
   sex: null,
   neutered: false,
-  weight: '',
   photo: null,
   visibility: 'public',
   seen: null,
@@ -76,12 +80,7 @@ export function EditDogScreen() {
 }
 
 function EditDog({ dog }: { dog: Dog }) {
-  const { typed } = useWeightFormat();
-  const draft = useDraft<Values>(`dog ${dog.id}`, {
-    ...dog,
-    weight: typed(dog.weightKg),
-    seen: dog,
-  });
+  const draft = useDraft<Values>(`dog ${dog.id}`, { ...dog, seen: dog });
   return draft && <DogForm draft={draft} />;
 }
 
@@ -92,25 +91,17 @@ function DogForm({ draft }: { draft: Draft<Values> }) {
   const action = useAction();
   const { values, change } = draft;
   const picker = usePhotoPicker({ max: 1, taken: 0, onAdd: (photo) => change({ photo }) });
-  const { seen, weight, sex, ...rest } = values;
   const { unit, typed } = useWeightFormat();
+  const seenKg = values.seen?.weightKg ?? null;
+  const { seen, weight = typed(seenKg), sex, ...rest } = values;
 
   async function save() {
-    for (const field of ['birthDate', 'adoptedOn', 'diedOn'] as const) {
-      const date = values[field];
-      if (date && date > today()) return fail({ code: 'future-date', field });
-      if (date && date < (values.birthDate ?? '')) return fail({ code: 'before-birth', field });
-    }
-    const isReweighed = weight !== typed(seen?.weightKg ?? null);
-    const weightKg = isReweighed ? parseWeightKg(weight, unit) : (seen?.weightKg ?? null);
+    const problem = impossibleDateOf(values, today());
+    if (problem) return fail(problem);
+    const weightKg = weight === typed(seenKg) ? seenKg : parseWeightKg(weight, unit);
     // A missing sex is for the schema to refuse, in the form's order.
     const fields = { ...rest, sex: sex as DogFields['sex'], weightKg };
-    const saved = await (seen
-      ? editDog(journal, seen, fields, draft.key)
-      : addDog(journal, fields, draft.key));
-    if (saved.ok && isReweighed && weightKg)
-      await logWeight(journal, saved.value, today(), weightKg);
-    return saved;
+    return seen ? editDog(journal, seen, fields, draft.key) : addDog(journal, fields, draft.key);
   }
 
   function onSaved(id: string) {

@@ -31,7 +31,7 @@ export const en = {
   delete: 'Delete dog',
   deleteTitle: 'Delete {{name}}?',
   deleteMessage:
-    'This also deletes {{entries}}, {{walks}}, {{photos}} and all footprints, for good.',
+    'This also deletes {{entries}}, {{walks}}, {{photos}} and all footprints, for good. Everyone’s care records, weights and reminders for this dog go too.',
   deleteKept_one: '{{count}} moment with another dog or by another member stays.',
   deleteKept_other: '{{count}} moments with another dog or by another member stay.',
   entries_one: '{{count}} entry',
@@ -82,9 +82,10 @@ export const ko: typeof en = {
   'hint-private': '기록의 공개 범위와 상관없이 우리 가족만 볼 수 있어요.',
   delete: '강아지 삭제',
   deleteTitle: '{{name}}의 일기를 삭제할까요?',
-  deleteMessage: '{{entries}}, {{walks}}, {{photos}}과 모든 발자국도 영구히 삭제돼요.',
-  deleteKept_one: '다른 강아지와 함께한 기록 {{count}}개는 남아요.',
-  deleteKept_other: '다른 강아지와 함께한 기록 {{count}}개는 남아요.',
+  deleteMessage:
+    '{{entries}}, {{walks}}, {{photos}}과 모든 발자국도 영구히 삭제돼요. 가족 모두가 남긴 이 강아지의 돌봄 기록과 몸무게, 일정도 사라져요.',
+  deleteKept_one: '다른 강아지와 함께했거나 다른 구성원이 쓴 기록 {{count}}개는 남아요.',
+  deleteKept_other: '다른 강아지와 함께했거나 다른 구성원이 쓴 기록 {{count}}개는 남아요.',
   entries_one: '기록 {{count}}개',
   entries_other: '기록 {{count}}개',
   walks_one: '산책 {{count}}번',
