@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays, anniversaryOf } from '../local-date';
 import { isCountedElsewhere } from '../walks/same-walk';
-import { dueAfter, RepeatUnit } from './reminder';
+import { dueAfter, RepeatUnit, turnsToNotify } from './reminder';
 
 const check = (...parts) => fc.assert(fc.property(...parts), { seed: 7 });
 const day = fc.nat(4000).map((days) => addDays('2020-01-01', days));
@@ -27,6 +27,17 @@ test('the next due day is the first of the schedule after any day', () => {
     '2024-03-31',
   ]);
   expect(dueAfter({ ...monthly, every: null }, '2024-01-31')).toBeNull();
+});
+
+test("a daily reminder leaves room for a yearly one's notification", () => {
+  const reminder = (date, unit) => ({ date, dueOn: date, every: { count: 1, unit } });
+  const reminders = [reminder('2026-04-20', 'days'), reminder('2026-11-03', 'years')];
+  const turns = turnsToNotify(reminders, +new Date(2026, 4, 1, 10), 3);
+  expect(turns.map(({ at }) => new Date(at))).toEqual([
+    new Date(2026, 4, 2, 9),
+    new Date(2026, 4, 3, 9),
+    new Date(2026, 10, 3, 9),
+  ]);
 });
 
 test('of walks that are all said to be the same as another of them, exactly one counts', () => {

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { addDays, addMonths, daysBetween, LocalDate, monthsBetween } from '../local-date';
+import { addDays, addMonths, daysBetween, LocalDate, monthsBetween, noonOf } from '../local-date';
 import { requiredLine } from '../text';
 import { Id, wholeNumber } from '../values';
 import { momentFields } from './moment';
@@ -36,4 +36,29 @@ export function dueAfter({ date, every }: Schedule, day: LocalDate | null): Loca
       ? [daysBetween, addDays]
       : [monthsBetween, addMonths];
   return add(date, (Math.floor(between(date, day) / step) + 1) * step);
+}
+
+const NOTIFIED_HOUR = 9;
+
+/**
+ * When to notify, soonest first. Where there is not room for all, each reminder's next turn comes
+ * before another's later ones, so that a daily tablet never crowds out a yearly vaccine.
+ */
+export function turnsToNotify<Reminder extends Schedule & { dueOn: LocalDate | null }>(
+  reminders: Reminder[],
+  now: number,
+  room: number,
+): { reminder: Reminder; at: number }[] {
+  return reminders
+    .flatMap((reminder) => {
+      const times: number[] = [];
+      for (let day = reminder.dueOn; day && times.length < room; day = dueAfter(reminder, day)) {
+        const at = noonOf(day).setHours(NOTIFIED_HOUR);
+        if (at > now) times.push(at);
+      }
+      return times.map((at, turn) => ({ reminder, at, isLater: turn > 0 }));
+    })
+    .sort((a, b) => +a.isLater - +b.isLater || a.at - b.at)
+    .slice(0, room)
+    .sort((a, b) => a.at - b.at);
 }

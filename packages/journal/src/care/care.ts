@@ -1,4 +1,4 @@
-import { type LocalDate, localDateAt } from '@doglife/domain/local-date';
+import { isLocalDate, type LocalDate, localDateAt } from '@doglife/domain/local-date';
 import type { CareFields } from '@doglife/domain/records/care';
 import { fail, ok, type Result } from '@doglife/domain/result';
 import { isCountedElsewhere } from '@doglife/domain/walks/same-walk';
@@ -54,9 +54,15 @@ export function undoCare(journal: Journal, ids: string[]): Promise<void> {
   });
 }
 
-export async function correctCareTime(journal: Journal, care: Care, at: number): Promise<Saved> {
-  if (Number.isNaN(at)) return fail({ code: 'invalid-time' });
-  return at > journal.now()
-    ? fail({ code: 'future-time' })
-    : journal.write((tx) => editRecord<'care'>(tx, care, { at }));
+/** `time` is `HH:MM` on this device's clock. The day moves too, for a supper logged after midnight. */
+export async function correctCare(
+  journal: Journal,
+  care: Care,
+  { date, time }: { date: string; time: string },
+): Promise<Saved> {
+  if (!isLocalDate(date)) return fail({ code: 'invalid-date', field: 'date' });
+  const at = new Date(`${date}T${time}:00`).getTime();
+  if (Number.isNaN(at)) return fail({ code: 'invalid-time', field: 'at' });
+  if (at > journal.now()) return fail({ code: 'future-time', field: 'at' });
+  return journal.write((tx) => editRecord<'care'>(tx, care, { date, at }));
 }

@@ -1,5 +1,4 @@
 import { addDays } from '@doglife/domain/local-date';
-import { type Care, correctCareTime, undoCare } from '@doglife/journal/care/care';
 import type { Dog } from '@doglife/journal/dogs/dogs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,16 +6,14 @@ import { openMoment } from '@/features/entries/open-moment';
 import { useAuthorOf, useIsMine } from '@/features/household/use-households';
 import { useWalkFormat } from '@/features/walks/use-walk-format';
 import { useFormat } from '@/i18n/format';
-import { useJournal } from '@/session/journal-provider';
-import { useAction } from '@/session/use-action';
 import { useToday } from '@/i18n/today';
-import { Button, IconButton } from '@/ui/button';
-import { DateField } from '@/ui/date-field';
+import { IconButton } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Card, Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
+import { Correction } from './correction';
 import { useDay } from './today-strip';
 
 /** What was done on a day, and by whom. */
@@ -29,7 +26,9 @@ export function DayLog({ dog }: { dog: Dog }) {
     useAuthorOf(),
     useWalkFormat(),
   ];
-  const [date, setDate] = useState(today);
+  // Until another day is chosen, it follows today over midnight.
+  const [chosen, setDate] = useState(dog.diedOn);
+  const date = chosen ?? today;
   const [openId, setOpenId] = useState<string | null>(null);
   const day = useDay(dog.id, date);
   const records = day && [...day.care, ...day.walks].sort((a, b) => a.at - b.at);
@@ -87,36 +86,5 @@ export function DayLog({ dog }: { dog: Dog }) {
         })}
       </Column>
     </Card>
-  );
-}
-
-function Correction({ care, onDone }: { care: Care; onDone: () => void }) {
-  const { t } = useTranslation();
-  const [journal, action] = [useJournal(), useAction()];
-  const [time, setTime] = useState<string | null>(new Date(care.at).toTimeString().slice(0, 5));
-  const save = () => correctCareTime(journal, care, new Date(`${care.date}T${time}:00`).getTime());
-  return (
-    <Column gap="s" style={{ paddingVertical: SPACE.m }}>
-      <DateField
-        mode="time"
-        label={t('care.time')}
-        error={action.error}
-        value={time}
-        onChange={setTime}
-      />
-      <Row>
-        <Button
-          look="danger"
-          label={t('common.delete')}
-          style={{ flexGrow: 1 }}
-          onPress={() => action.run(() => undoCare(journal, [care.id]))}
-        />
-        <Button
-          label={t('common.save')}
-          style={{ flexGrow: 1 }}
-          onPress={() => action.run(save, onDone)}
-        />
-      </Row>
-    </Column>
   );
 }

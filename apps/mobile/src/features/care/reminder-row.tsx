@@ -1,6 +1,7 @@
 import { deleteOwn, markDone, type Reminder } from '@doglife/journal/care/reminders';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useDogNames } from '@/features/dogs/use-dogs';
 import { useAuthorOf, useIsMine } from '@/features/household/use-households';
 import { useFormat } from '@/i18n/format';
 import { useJournal } from '@/session/journal-provider';
@@ -23,10 +24,15 @@ export function ReminderRow({ reminder, editable }: { reminder: Reminder; editab
     useIsMine(),
     useAuthorOf(),
   ];
-  const { id, title, dueOn, lastDone } = reminder;
+  const { id, title, dogIds, dueOn, lastDone } = reminder;
+  const names = useDogNames()(dogIds);
   const isDue = !!dueOn && dueOn <= today;
-  const done = lastDone && (!dueOn || (!isDue && lastDone.date === today)) ? lastDone : null;
+  // A turn that was ticked off early stays in view, and can be undone, until its day has passed.
+  const isRecent = !!lastDone && (lastDone.date >= today || lastDone.dueOn >= today);
+  const done = !dueOn || isRecent ? lastDone : null;
   const details = [
+    // Done is for all of its dogs, whichever one's screen this is on.
+    dogIds.length > 1 && names,
     done &&
       [t('care.doneOn', { day: format.day(done.date) }), authorOf(done)].filter(Boolean).join(' '),
     dueOn && t(isDue ? 'care.due' : 'care.next', { day: format.day(dueOn) }),

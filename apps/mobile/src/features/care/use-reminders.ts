@@ -1,5 +1,4 @@
-import { noonOf } from '@doglife/domain/local-date';
-import { dueAfter } from '@doglife/domain/records/reminder';
+import { turnsToNotify } from '@doglife/domain/records/reminder';
 import { listReminders, REMINDER_TOPICS } from '@doglife/journal/care/reminders';
 import { createQueue } from '@doglife/journal/store/queue';
 import { useEffect } from 'react';
@@ -10,7 +9,6 @@ import { usePreferences } from '@/preferences/preferences';
 import { useJournalQuery } from '@/session/queries';
 import { useToday } from '@/i18n/today';
 
-const HOUR = 9;
 /** iOS keeps the 64 soonest. */
 const MAX_PLANNED = 60;
 
@@ -28,28 +26,14 @@ export function useReminderNotifications(): void {
   const isMuted = usePreferences(({ muted }) => muted.includes('reminders'));
   useEffect(() => {
     if (!reminders || !dogs) return;
-    const planned = (isMuted ? [] : reminders).flatMap((reminder) => {
-      const names = dogs
-        .flatMap(({ id, name }) => (reminder.dogIds.includes(id) ? name : []))
-        .join(', ');
-      const turns: Planned[] = [];
-      for (
-        let day = reminder.dueOn;
-        day && turns.length < MAX_PLANNED;
-        day = dueAfter(reminder, day)
-      ) {
-        const at = new Date(noonOf(day).setHours(HOUR));
-        if (+at > Date.now())
-          turns.push({
-            at,
-            title: reminder.title,
-            body: t('care.dueFor', { names }),
-            data: { dogId: reminder.dogIds[0] ?? '' },
-          });
-      }
-      return turns;
-    });
-    plan(planned.sort((a, b) => +a.at - +b.at).slice(0, MAX_PLANNED));
+    const turns = turnsToNotify(isMuted ? [] : reminders, Date.now(), MAX_PLANNED);
+    plan(
+      turns.map(({ reminder: { title, dogIds }, at }) => {
+        const names = dogs.flatMap(({ id, name }) => (dogIds.includes(id) ? name : [])).join(', ');
+        const data = { dogId: dogIds[0] ?? '' };
+        return { at: new Date(at), title, body: t('care.dueFor', { names }), data };
+      }),
+    );
   }, [reminders, dogs, isMuted, today, t]);
   // At sign-out.
   useEffect(() => () => plan([]), []);

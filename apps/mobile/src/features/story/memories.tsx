@@ -1,19 +1,24 @@
 import { anniversaryOf, dateParts } from '@doglife/domain/local-date';
 import type { Dog } from '@doglife/journal/dogs/dogs';
 import { listOnThisDay } from '@doglife/journal/timeline/search';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { openMoment } from '@/features/entries/open-moment';
 import { Photo } from '@/features/photos/photo';
 import { useJournalQuery } from '@/session/queries';
 import { useToday } from '@/i18n/today';
+import { Button } from '@/ui/button';
 import { Card, Column, Row } from '@/ui/layout';
 import { Banner } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
-/** Today's birthday or adoption day, and this day in earlier years. On most days it is nothing. */
+/**
+ * Today's birthday or adoption day, and this day in earlier years. For a dog who has died it also
+ * leads to her care and weights, since the Today strip no longer does.
+ */
 export function Memories({ dog }: { dog: Dog }) {
   const { t } = useTranslation();
   const today = useToday();
@@ -25,6 +30,14 @@ export function Memories({ dog }: { dog: Dog }) {
   );
   return (
     <>
+      {!!dog.diedOn && (
+        <Button
+          look="plain"
+          icon="weight"
+          label={t('care.past')}
+          onPress={() => router.push(`/dogs/${dog.id}/care`)}
+        />
+      )}
       {!!age && (
         <Banner
           icon="birthday"
