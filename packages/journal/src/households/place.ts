@@ -4,6 +4,7 @@ import { extendTrail } from '@doglife/domain/sync/trail';
 import { readAccount } from '../account';
 import type { Writer } from '../journal';
 import { rebuild } from '../records/rebuild';
+import { LIST } from '../store/database';
 import { enqueue } from '../sync/outbox';
 import { readShared } from '../sync/replay';
 
@@ -39,6 +40,15 @@ export async function placeFor(tx: Writer, dogIds: string[]): Promise<Placement 
       copyIds.push(await ensureCopy(tx, home, dogId, JSON.parse(lost.fields) as Fields));
   }
   return copyIds.length > 0 ? { householdId: home, dogIds: copyIds, isRescued: true } : null;
+}
+
+/** For a walk or draft that was begun before its dogs were taken away: the private copies of them. */
+export async function orCopiesOf(tx: Writer, dogIds: string[]): Promise<string[]> {
+  const lost = await tx.get(`SELECT 1 FROM lost_dogs WHERE id IN ${LIST}`, [
+    JSON.stringify(dogIds),
+  ]);
+  const placed = lost ? await placeFor(tx, dogIds) : null;
+  return placed?.isRescued ? placed.dogIds : dogIds;
 }
 
 async function ensureCopy(

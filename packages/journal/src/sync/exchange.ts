@@ -9,7 +9,9 @@ import {
 } from '@doglife/domain/sync/wire';
 import { storedAccount, unsentLeave, unsentNickname } from '../account';
 import { dogsWeighedIn, showNewestWeights } from '../care/weights';
-import { keepLostDogs, rehome, storeHouseholds } from '../households/rehome';
+import { keepLostDogs } from '../households/lost-dogs';
+import { storeHouseholds } from '../households/members';
+import { rehome } from '../households/rehome';
 import type { Journal, Writer } from '../journal';
 import { confirmUploads, sentUploadIds } from '../photos/uploads';
 import type { ApiResult } from '../ports';

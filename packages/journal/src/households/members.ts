@@ -1,0 +1,62 @@
+import { FORMER_MEMBER } from '@doglife/domain/records/rescue';
+import type { Household } from '@doglife/domain/sync/wire';
+import { storedHouseholds } from '../account';
+import type { Writer } from '../journal';
+import { LIST } from '../store/database';
+import { storedValue } from '../store/state';
+import { forget } from '../sync/forget';
+
+/** Set when membership may have changed: the households that this device still has to let go of. */
+export const storedLeftIds = storedValue<string[]>('left-households');
+
+export const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
+
+export async function storeHouseholds(
+  tx: Writer,
+  households: Household[],
+  wasRestored: boolean,
+): Promise<void> {
+  const before = await storedHouseholds.read(tx);
+  await storedHouseholds.write(tx, households);
+  if (!before) return;
+  await dropRejoined(tx, before, households);
+
+  const shape = (list: Household[]) =>
+    JSON.stringify(list.map(({ id, members }) => [id, idsOf(members)]));
+  if (!wasRestored && shape(before) === shape(households)) return;
+  const earlier = [...((await storedLeftIds.read(tx)) ?? []), ...idsOf(before)];
+  await storedLeftIds.write(
+    tx,
+    [...new Set(earlier)].filter((id) => !idsOf(households).includes(id)),
+  );
+}
+
+/** A restored server sends no tombstone for a former member's record that it never had. */
+export async function dropFormerMembers(tx: Writer): Promise<void> {
+  for (const { id, members } of (await storedHouseholds.read(tx)) ?? []) {
+    const stale = await tx.all<{ id: string }>(
+      `SELECT id FROM records
+       WHERE kind IN ('entry', 'walk') AND household_id = ? AND author_id NOT IN ${LIST}`,
+      [id, JSON.stringify([FORMER_MEMBER, ...idsOf(members)])],
+    );
+    await forget(tx, idsOf(stale));
+  }
+}
+
+/** The same for a member who has left and come back unseen. The pull brings all that they have now. */
+async function dropRejoined(tx: Writer, before: Household[], now: Household[]) {
+  for (const household of now) {
+    const earlier = before.find(({ id }) => id === household.id)?.members ?? [];
+    for (const { id, joinedAt } of household.members) {
+      const hasRejoined = earlier.some(
+        (member) => member.id === id && member.joinedAt !== joinedAt,
+      );
+      if (!hasRejoined || id === tx.userId) continue;
+      const stale = await tx.all<{ id: string }>(
+        'SELECT id FROM records WHERE household_id = ? AND author_id = ?',
+        [household.id, id],
+      );
+      await forget(tx, idsOf(stale));
+    }
+  }
+}
