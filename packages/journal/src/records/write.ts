@@ -1,4 +1,5 @@
 import type { Fields, FieldsOf, Kind } from '@doglife/domain/records/kinds';
+import { followsWriter } from '@doglife/domain/records/rescue';
 import {
   type FieldProblem,
   mayWrite,
@@ -8,6 +9,7 @@ import {
 import { fail, ok, type Result } from '@doglife/domain/result';
 import { applyEdit, editBetween } from '@doglife/domain/sync/merge';
 import { listHouseholds } from '../account';
+import { orCopiesOf } from '../households/place';
 import type { Writer } from '../journal';
 import { LIST, type Reader } from '../store/database';
 import { enqueue, purgeQueued } from '../sync/outbox';
@@ -32,6 +34,7 @@ export async function createRecord<K extends Kind>(
   const parsed = parseWritten(kind, written);
   if (!parsed.ok) return parsed;
   const fields: Fields = parsed.value;
+  if (followsWriter(kind, fields)) fields.dogIds = await orCopiesOf(tx, fields.dogIds ?? []);
   const household = options.householdId
     ? ok(options.householdId)
     : await householdOfDogs(tx, fields.dogIds ?? []);

@@ -3,6 +3,7 @@ import type { WalkFields } from '@doglife/domain/records/walk';
 import { fail, ok } from '@doglife/domain/result';
 import { measureWalk, type Track } from '@doglife/domain/walks/meter';
 import { type Span, trimTrack } from '@doglife/domain/walks/rules';
+import { orCopiesOf } from '../households/place';
 import type { Journal, Writer } from '../journal';
 import { type JournalRecord, selectRecords } from '../records/read';
 import { createRecord, deleteRecord, editRecord, type Saved } from '../records/write';
@@ -55,8 +56,10 @@ export async function createWalk(
   walk: NewWalk,
   track?: WalkTrack,
 ): Promise<Saved> {
+  const walkedIds: string[] = [];
+  for (const dogId of walk.dogIds) walkedIds.push(...(await orCopiesOf(tx, [dogId])));
   let first: Saved | undefined;
-  for (const dogIds of (await dogsByHousehold(tx, walk.dogIds)).values()) {
+  for (const dogIds of (await dogsByHousehold(tx, walkedIds)).values()) {
     const saved = await createRecord(tx, 'walk', { ...walk, dogIds, outingId, otherTexts: [] });
     if (!saved.ok) return saved;
     first ??= saved;
