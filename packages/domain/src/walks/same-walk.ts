@@ -3,15 +3,14 @@ import type { WalkFields } from '../records/walk';
 type Recorded = Pick<WalkFields, 'dogIds' | 'at' | 'endedAt'> & { authorId: string };
 type Counted = Pick<WalkFields, 'outingId' | 'sameAs'>;
 
-/** Two members with the same dog, for at least half of the longer recording. */
-export function looksLikeSameWalk(a: Recorded, b: Recorded): boolean {
-  const overlap = Math.min(a.endedAt, b.endedAt) - Math.max(a.at, b.at);
-  const longer = Math.max(a.endedAt - a.at, b.endedAt - b.at);
+/** Whether another member recorded the same dog for at least half of this walk. */
+export function looksLikeSameWalk(own: Recorded, other: Recorded): boolean {
+  const overlap = Math.min(own.endedAt, other.endedAt) - Math.max(own.at, other.at);
   return (
-    a.authorId !== b.authorId &&
-    a.dogIds.some((id) => b.dogIds.includes(id)) &&
+    own.authorId !== other.authorId &&
+    own.dogIds.some((id) => other.dogIds.includes(id)) &&
     overlap > 0 &&
-    overlap * 2 >= longer
+    overlap * 2 >= own.endedAt - own.at
   );
 }
 

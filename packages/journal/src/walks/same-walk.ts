@@ -1,8 +1,9 @@
 import { addDays, type LocalDate } from '@doglife/domain/local-date';
-import { looksLikeSameWalk } from '@doglife/domain/walks/same-walk';
+import { isCountedElsewhere, looksLikeSameWalk } from '@doglife/domain/walks/same-walk';
 import type { Journal } from '../journal';
 import { selectRecords } from '../records/read';
 import type { Saved } from '../records/write';
+import type { Reader } from '../store/database';
 import { editWalk, type Walk } from './walks';
 
 const OFFERED_DAYS = 7;
@@ -28,3 +29,11 @@ export async function findSameWalk(
 /** Both recordings stay, with their notes and routes. Naming its own outing says that it counts. */
 export const countAs = (journal: Journal, own: Walk, counted: Walk): Promise<Saved> =>
   editWalk(journal, own, { sameAs: counted.outingId });
+
+/** Whether another recording counts in its place, which ends if that one is deleted or leaves. */
+export async function isCountedOnce(db: Reader, walk: Walk): Promise<boolean> {
+  const ofDay = await selectRecords<'walk'>(db, "records r WHERE kind = 'walk' AND date = ?", [
+    walk.date,
+  ]);
+  return isCountedElsewhere(walk, ofDay);
+}

@@ -1,4 +1,4 @@
-import { countAs, findSameWalk } from '@doglife/journal/walks/same-walk';
+import { countAs, findSameWalk, isCountedOnce } from '@doglife/journal/walks/same-walk';
 import type { Walk } from '@doglife/journal/walks/walks';
 import { useTranslation } from 'react-i18next';
 import { useIsMine, useMemberName } from '@/features/household/use-households';
@@ -56,7 +56,10 @@ export function SameWalkOffer() {
 export function CountedOnce({ walk }: { walk: Walk }) {
   const { t } = useTranslation();
   const [journal, action, isMine] = [useJournal(), useAction(), useIsMine()];
-  if (!walk.sameAs || walk.sameAs === walk.outingId) return null;
+  const { data: isOnce } = useJournalQuery(['counted-once', walk.id, walk.sameAs], ['walk'], (db) =>
+    isCountedOnce(db, walk),
+  );
+  if (!isOnce) return null;
   const undo = {
     label: t('household.countBoth'),
     onPress: () => action.run(() => countAs(journal, walk, walk)),
