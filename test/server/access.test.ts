@@ -186,6 +186,7 @@ const TABLE = [
   own(getStorage),
   { endpoint: deleteAccount, input: () => ({ successors: 'none' }), allowed: [] },
   { endpoint: households.createInvitation, input: () => ({ id: homeId() }), allowed: ['owner'] },
+  { endpoint: households.withdrawInvitations, input: () => ({ id: homeId() }), allowed: ['owner'] },
   ...[households.previewInvitation, households.acceptInvitation].map((endpoint) => ({
     endpoint,
     input: () => ({ code: world.usedCode }),

@@ -24,6 +24,14 @@ export async function invite(services: Services, householdId: string): Promise<s
   return code;
 }
 
+export async function endOpenInvitations(db: Db, householdId: string): Promise<void> {
+  await db
+    .deleteFrom('invitations')
+    .where('household_id', '=', householdId)
+    .where('used_by', 'is', null)
+    .execute();
+}
+
 /** A block between the user and any member is answered like an invitation that has ended. */
 export async function readInvitation(db: Db, services: Services, userId: string, code: string) {
   const ended = new Refusal(404, 'no-invitation', 'This invitation has expired or was used.');

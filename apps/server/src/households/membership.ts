@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { photosOf } from '@doglife/domain/records/kinds';
 import { followsWriter, FORMER_MEMBER } from '@doglife/domain/records/rescue';
-
 import type { Db } from '../db/db';
+import { dropSides, sidesAcrossBlocks } from '../friends/sides';
 import type { Services } from '../services';
 import { type Commit, commitTo } from '../sync/commit';
 import { createHousehold, homesOfMembers, householdsOf } from './households';
 import { rescueRecords } from './rescue';
-import { dropSides, sidesAcrossBlocks } from '../friends/sides';
 
 export interface Membership {
   householdId: string;
@@ -17,6 +16,9 @@ export interface Membership {
 /** The household, if this user is in it. */
 export const householdOf = async (db: Db, { householdId, userId }: Membership) =>
   (await householdsOf(db, userId)).find(({ id }) => id === householdId);
+
+export const keeperIdOf = async (db: Db, membership: Membership) =>
+  (await householdOf(db, membership))?.keeperId;
 
 /** Tells the members' open apps. */
 export function announceMembership(
@@ -63,7 +65,7 @@ export async function endMembership(
   );
   if (!home) return;
   const hasEnded = await commitTo(services, userId, [householdId, home.homeId], async (commit) => {
-    const keeperId = (await householdOf(commit.tx, membership))?.keeperId;
+    const keeperId = await keeperIdOf(commit.tx, membership);
     if (!keeperId || keeperId === userId || ![keeperId, userId].includes(askerId)) return false;
     await dropMember(commit, membership);
     const rows = await commit.recordsBy(householdId, userId);
@@ -97,8 +99,7 @@ export async function handOver(
   const locked = [householdId, ...blocked.map((side) => side.household_id)];
   const isDone = await commitTo(services, keeperId, locked, async (commit) => {
     const { tx } = commit;
-    if (userId === keeperId || (await householdOf(tx, membership))?.keeperId !== keeperId)
-      return false;
+    if (userId === keeperId || (await keeperIdOf(tx, membership)) !== keeperId) return false;
     await tx
       .updateTable('households')
       .set({ keeper_id: userId })
@@ -121,8 +122,14 @@ export async function handOver(
         .set({ author_id: userId })
         .where('target_id', '=', dog.id)
         .execute();
+      // Only its owner can upload a photo, so one that has yet to arrive stays the old keeper's.
       for (const { id } of photosOf(dog.fields))
-        await tx.updateTable('photos').set({ owner_id: userId }).where('id', '=', id).execute();
+        await tx
+          .updateTable('photos')
+          .set({ owner_id: userId })
+          .where('id', '=', id)
+          .where('storage_key', 'is not', null)
+          .execute();
     }
     await dropSides(commit, blocked);
     commit.decide({ type: 'handed-over', ...membership, newHomeId });

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { derivedId } from '@doglife/domain/derived-id';
+import type { Fields } from '@doglife/domain/records/kinds';
+import { MAX_DOGS_PER_RECORD } from '@doglife/domain/records/moment';
 import { copyIdOf, FORMER_MEMBER, privateCopyOf } from '@doglife/domain/records/rescue';
 import { reconcile } from '@doglife/domain/sync/merge';
 import { extendTrail } from '@doglife/domain/sync/trail';
 import type { Mutation, Row } from '@doglife/domain/sync/wire';
 import type { Commit } from '../sync/commit';
-import type { Fields } from '@doglife/domain/records/kinds';
-import { MAX_DOGS_PER_RECORD } from '@doglife/domain/records/moment';
 
 /**
  * Moves a member's records to their own household, under private copies of the dogs. Both

@@ -4,21 +4,29 @@ import {
   handOverHousehold,
   previewInvitation,
   removeMember,
+  withdrawInvitations,
 } from '@doglife/domain/api/households';
 import { overLimit } from '../http/rate-limit';
 import { notFound, Refusal } from '../http/refusal';
 import { route } from '../http/route';
 import { selectDogs, storedDogOf } from '../neighbours/dogs';
-import { invite, join, readInvitation } from './invitations';
-import { endMembership, handOver, householdOf } from './membership';
+import { endOpenInvitations, invite, join, readInvitation } from './invitations';
+import { endMembership, handOver, keeperIdOf } from './membership';
 
 export const householdRoutes = [
   route(createInvitation, async ({ input: { id }, viewer, services }) => {
-    const household = await householdOf(services.db, { householdId: id, userId: viewer.id });
-    if (household?.keeperId !== viewer.id) return notFound();
+    const keeperId = await keeperIdOf(services.db, { householdId: id, userId: viewer.id });
+    if (keeperId !== viewer.id) return notFound();
     return (
       (await overLimit(services, 'invitations', viewer.id)) ?? { code: await invite(services, id) }
     );
+  }),
+
+  route(withdrawInvitations, async ({ input: { id }, viewer, services: { db } }) => {
+    const keeperId = await keeperIdOf(db, { householdId: id, userId: viewer.id });
+    if (keeperId !== viewer.id) return notFound();
+    await endOpenInvitations(db, id);
+    return {};
   }),
 
   route(previewInvitation, async ({ input: { code }, viewer, services }) => {
@@ -40,7 +48,7 @@ export const householdRoutes = [
   ),
 
   route(removeMember, async ({ input: { id: householdId, userId }, viewer, services }) => {
-    const keeperId = (await householdOf(services.db, { householdId, userId: viewer.id }))?.keeperId;
+    const keeperId = await keeperIdOf(services.db, { householdId, userId: viewer.id });
     if (userId !== viewer.id && keeperId !== viewer.id) return notFound();
     if (userId === keeperId)
       return new Refusal(409, 'keeper-stays', 'Hand the household over before you leave it.');

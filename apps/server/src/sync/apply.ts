@@ -1,5 +1,6 @@
 import { type Fields, type Kind, photosOf } from '@doglife/domain/records/kinds';
 import { PHOTOS_MAX } from '@doglife/domain/records/moment';
+import { FORMER_MEMBER } from '@doglife/domain/records/rescue';
 import { mayWrite, parseFields, parseWritten } from '@doglife/domain/records/rules';
 import { fail, ok, type Result } from '@doglife/domain/result';
 import { applyEdit, type Copy, type Edit, reconcile } from '@doglife/domain/sync/merge';
@@ -10,11 +11,10 @@ import {
   missedByWithdrawal,
 } from '@doglife/domain/sync/trail';
 import type { Household, Mutation, Refusal, Row } from '@doglife/domain/sync/wire';
+import { followRescue } from '../households/rescue';
 import { readPhotos } from '../photos/links';
 import type { Commit } from './commit';
-import { followRescue } from '../households/rescue';
 import { removeDog } from './remove-dog';
-import { FORMER_MEMBER } from '@doglife/domain/records/rescue';
 
 type Write = Exclude<Mutation, { op: 'delete' }>;
 

@@ -7,17 +7,10 @@ import type { Commit } from './commit';
 
 /** Records left with no dog are deleted, but for other members' own. The tombstone names who did it. */
 export async function removeDog(commit: Commit, dog: Row, writerId: string): Promise<void> {
-  const records = await commit.recordsOfDog(dog.id);
+  const rescued = worthRescuing(await commit.recordsOfDog(dog.id));
   for (const home of await homesOfMembers(commit.tx, [dog.householdId])) {
-    if (home.userId === writerId) continue;
-    await rescueRecords(
-      commit,
-      home,
-      records.filter(
-        ({ authorId, kind, fields }) =>
-          authorId === home.userId && fields?.dogIds?.length === 1 && followsWriter(kind, fields),
-      ),
-    );
+    const own = rescued.filter(({ authorId }) => authorId === home.userId);
+    if (home.userId !== writerId) await rescueRecords(commit, home, own);
   }
   commit.put({ ...dog, authorId: writerId, trail: '', fields: null });
   await dropSides(commit, await sidesOfDogs(commit.tx, [dog.id]));
@@ -29,4 +22,18 @@ export async function removeDog(commit: Commit, dog: Row, writerId: string): Pro
         : { ...record, trail: '', fields: null },
     );
   }
+}
+
+/** The entries and walks that have no other dog, and the marks of those walks. */
+function worthRescuing(records: Row[]): Row[] {
+  const isAlone = ({ fields }: Row) => fields?.dogIds?.length === 1;
+  const stayingIds = new Set(
+    records.flatMap((row) => (row.kind === 'walk' && !isAlone(row) ? row.fields?.outingId : [])),
+  );
+  return records
+    .filter(isAlone)
+    .filter(
+      ({ kind, fields }) =>
+        fields && followsWriter(kind, fields) && !stayingIds.has(fields.outingId),
+    );
 }

@@ -22,6 +22,15 @@ export const createInvitation = endpoint({
   output: v.object({ code: v.string() }),
 });
 
+export const withdrawInvitations = endpoint({
+  method: 'DELETE',
+  path: '/api/households/:id/invitations',
+  summary: 'End every invitation to a household that the caller keeps, unless it has been used',
+  access: 'signed-in',
+  input: v.object({ id: Id }),
+  output: Nothing,
+});
+
 export const previewInvitation = endpoint({
   method: 'POST',
   path: '/api/invitations/preview',
