@@ -129,6 +129,12 @@ function DogForm({ draft }: { draft: Draft<Values> }) {
         )}
       </Column>
       <PhotoButtons picker={picker} />
+      {!seen && (
+        <HouseholdField
+          value={values.householdId}
+          onChange={(householdId) => change({ householdId })}
+        />
+      )}
       <TextField
         label={t('dogs.name')}
         limit={DOG_NAME_MAX}
@@ -190,12 +196,6 @@ function DogForm({ draft }: { draft: Draft<Values> }) {
         value={weight}
         onChangeText={(weight) => change({ weight })}
       />
-      {!seen && (
-        <HouseholdField
-          value={values.householdId}
-          onChange={(householdId) => change({ householdId })}
-        />
-      )}
       <Choice
         label={t('dogs.visibility')}
         options={['public', 'friends', 'private'] as const}

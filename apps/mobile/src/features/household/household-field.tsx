@@ -1,9 +1,12 @@
 import { listKeptHouseholds, storedHouseholds } from '@doglife/journal/account';
 import { useTranslation } from 'react-i18next';
+import { useJournal } from '@/session/journal-provider';
 import { useJournalQuery } from '@/session/queries';
 import { Choice } from '@/ui/chip';
+import { Banner } from '@/ui/notice';
+import { useHouseholds, useMemberName } from './use-households';
 
-/** Where a new dog lives. Only someone who keeps several households is asked. */
+/** Where a new dog lives. Who keeps several households is asked, and a member of another's is told. */
 export function HouseholdField({
   value,
   onChange,
@@ -17,7 +20,14 @@ export function HouseholdField({
     [storedHouseholds.topic],
     listKeptHouseholds,
   );
-  if (kept.length < 2) return null;
+  const [{ userId }, nameOf] = [useJournal(), useMemberName()];
+  const joined = useHouseholds()?.find(({ keeperId }) => keeperId !== userId);
+  if (kept.length < 2)
+    return (
+      joined && (
+        <Banner icon="household" text={t('household.ownDog', { name: nameOf(joined.keeperId) })} />
+      )
+    );
   const namesOf = (option: string) =>
     kept
       .find(({ id }) => id === option)

@@ -1,31 +1,25 @@
-import { createInvitation, handOverHousehold, removeMember } from '@doglife/domain/api/households';
 import type { Household } from '@doglife/domain/sync/wire';
-import { callAndSync } from '@doglife/journal/sync/call-and-sync';
-import { createURL } from 'expo-linking';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDogs } from '@/features/dogs/use-dogs';
-import { useJournal } from '@/session/journal-provider';
-import { useAction } from '@/session/use-action';
-import { Button, IconButton } from '@/ui/button';
-import { Column } from '@/ui/layout';
-import { LinkCode } from '@/ui/link-code';
-import { ListRow } from '@/ui/list-row';
-import { ErrorBanner } from '@/ui/notice';
+import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
-import { Section } from '@/ui/section';
-import { Confirm, Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { useHouseholds, useMemberName } from './use-households';
+import { HouseholdCard } from './household-card';
+import { useHouseholds } from './use-households';
 
 export function HouseholdScreen() {
   const { t } = useTranslation();
+  const [households = [], dogs = []] = [useHouseholds(), useDogs()];
+  const dogNamesOf = ({ id }: Household) =>
+    dogs.flatMap((dog) => (dog.householdId === id ? dog.name : [])).join(', ');
+  // Everyone keeps a household, but an empty one beside the shared one only draws invitations to nothing.
+  const livedIn = households.filter((each) => each.members.length > 1 || dogNamesOf(each));
   return (
     <Screen title={t('household.title')}>
       <Text colour="inkSoft">{t('household.message')}</Text>
-      {useHouseholds()?.map((household) => (
-        <HouseholdCard key={household.id} household={household} />
+      {(livedIn.length > 0 ? livedIn : households).map((household) => (
+        <HouseholdCard key={household.id} household={household} dogNames={dogNamesOf(household)} />
       ))}
       <Button
         look="plain"
@@ -33,107 +27,5 @@ export function HouseholdScreen() {
         onPress={() => router.push('/household/join')}
       />
     </Screen>
-  );
-}
-
-type Step =
-  | { userId: string; act: 'choose' | 'remove' | 'leave' | 'handOver' }
-  | { code: string; act: 'invite' };
-
-function HouseholdCard({ household: { id, keeperId, members } }: { household: Household }) {
-  const { t } = useTranslation();
-  const [journal, action, nameOf] = [useJournal(), useAction(), useMemberName()];
-  const dogNames = useDogs()
-    ?.flatMap((dog) => (dog.householdId === id ? dog.name : []))
-    .join(', ');
-  const [step, setStep] = useState<Step | null>(null);
-  const isKeeper = keeperId === journal.userId;
-  const close = () => setStep(null);
-  const invite = () =>
-    action.run(
-      () => callAndSync(journal, createInvitation, { id }),
-      ({ code }) => setStep({ act: 'invite', code }),
-    );
-  return (
-    <Section
-      title={isKeeper ? t('household.yours') : t('household.of', { name: nameOf(keeperId) })}
-      message={dogNames}
-    >
-      <Column>
-        {members.map(({ id: userId }) => (
-          <ListRow
-            key={userId}
-            title={nameOf(userId)}
-            detail={[
-              t(userId === keeperId ? 'household.keeper' : 'household.member'),
-              userId === journal.userId && t('household.you'),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
-            trailing={
-              isKeeper &&
-              userId !== keeperId && (
-                <IconButton
-                  icon="more"
-                  label={t('household.manage', { name: nameOf(userId) })}
-                  onPress={() => setStep({ act: 'choose', userId })}
-                />
-              )
-            }
-          />
-        ))}
-      </Column>
-      <ErrorBanner text={action.error} />
-      {isKeeper ? (
-        <Button icon="invite" label={t('household.invite')} busy={action.isBusy} onPress={invite} />
-      ) : (
-        <Button
-          look="danger"
-          label={t('household.leave')}
-          busy={action.isBusy}
-          onPress={() => setStep({ act: 'leave', userId: journal.userId })}
-        />
-      )}
-      {step?.act === 'invite' && (
-        <Sheet title={t('household.invite')} onClose={close}>
-          <LinkCode
-            link={createURL('household/join', { queryParams: { code: step.code } })}
-            label={t('household.inviteQr')}
-            message={t('household.inviteMessage')}
-          />
-        </Sheet>
-      )}
-      {step?.act === 'choose' && (
-        <Sheet title={nameOf(step.userId)} onClose={close}>
-          <Button
-            look="secondary"
-            label={t('household.handOver')}
-            onPress={() => setStep({ ...step, act: 'handOver' })}
-          />
-          <Button
-            look="danger"
-            label={t('household.remove')}
-            onPress={() => setStep({ ...step, act: 'remove' })}
-          />
-        </Sheet>
-      )}
-      {step && step.act !== 'invite' && step.act !== 'choose' && (
-        <Confirm
-          destructive={step.act !== 'handOver'}
-          title={t(`household.${step.act}Title`, { name: nameOf(step.userId) })}
-          message={t(`household.${step.act}Message`, { name: nameOf(step.userId) })}
-          action={t(`household.${step.act}`)}
-          onClose={close}
-          onConfirm={() =>
-            action.run(() =>
-              callAndSync(journal, step.act === 'handOver' ? handOverHousehold : removeMember, {
-                id,
-                userId: step.userId,
-              }),
-            )
-          }
-        />
-      )}
-    </Section>
   );
 }

@@ -15,6 +15,8 @@ export const en = {
   inviteQr: 'Invitation code',
   inviteMessage:
     'For one person, for 7 days. They will see every entry, walk and care record that is not private, earlier ones too.',
+  withdraw: 'Withdraw all invitations',
+  withdrawn: 'No link that you have sent works any more.',
   joinTitle: 'Join a household',
   link: 'Invitation link',
   linkHint: 'Paste the link, or scan its code with the phone’s camera.',
@@ -45,6 +47,12 @@ export const en = {
   countBoth: 'Count both',
   countedOnce: 'Another member’s recording of this walk counts in its place.',
   livesWith: 'Lives with',
+  ownDog: 'This dog will not be in {{name}}’s household. Ask {{name}} to add a dog that you share.',
+  noLongerShared:
+    'You no longer share {{names}}. Any entries and walks of your own are kept, under a private copy.',
+  understood: 'OK',
+  walkLostDogs:
+    'This walk’s dog has left your journal. If that was someone else’s doing, Finish keeps the walk under a private copy. Or choose another dog.',
 };
 
 export const ko: typeof en = {
@@ -64,6 +72,8 @@ export const ko: typeof en = {
   inviteQr: '초대 코드',
   inviteMessage:
     '한 사람이 7일 안에 쓸 수 있어요. 비공개가 아닌 모든 기록과 산책, 돌봄 기록을 예전 것까지 보게 돼요.',
+  withdraw: '초대 모두 취소하기',
+  withdrawn: '지금까지 보낸 링크는 이제 쓸 수 없어요.',
   joinTitle: '가족에 참여하기',
   link: '초대 링크',
   linkHint: '링크를 붙여 넣거나 휴대폰 카메라로 코드를 찍어 주세요.',
@@ -93,4 +103,11 @@ export const ko: typeof en = {
   countBoth: '둘 다 세기',
   countedOnce: '다른 구성원이 기록한 같은 산책이 대신 집계돼요.',
   livesWith: '함께 사는 가족',
+  ownDog:
+    '이 강아지는 {{name}}님의 가족에 들어가지 않아요. 함께 키우는 강아지라면 {{name}}님에게 추가해 달라고 하세요.',
+  noLongerShared:
+    '이제 {{names}}의 기록을 함께 쓰지 않아요. 내가 남긴 기록과 산책은 비공개 사본에 그대로 있어요.',
+  understood: '확인',
+  walkLostDogs:
+    '함께 걷던 강아지가 일기에서 빠졌어요. 다른 사람이 한 일이라면 산책을 마칠 때 비공개 사본에 저장돼요. 다른 강아지를 골라도 돼요.',
 };
