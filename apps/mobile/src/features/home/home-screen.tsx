@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native';
 import { DogSwitcher } from '@/features/dogs/dog-picker';
 import { addDog, NoDogs } from '@/features/dogs/no-dogs';
 import { useDogs, useSelectedDog } from '@/features/dogs/use-dogs';
+import { LossNotice } from '@/features/household/loss-notice';
 import { SyncNotices } from '@/features/sync/sync-notices';
 import { useSession } from '@/session/session';
 import { IconButton } from '@/ui/button';
@@ -59,6 +60,7 @@ export function HomeScreen() {
       notice={
         <>
           <SyncNotices />
+          <LossNotice />
           <RestoreOffer />
         </>
       }

@@ -52,7 +52,7 @@ export function LiveWalkScreen({ walk }: { walk: Recording }) {
     });
   const finish = () =>
     action.run(
-      () => withRecorder((recorder) => recorder.finish(hasLostItsDogs ? otherDogIds : undefined)),
+      () => withRecorder((recorder) => recorder.finish(otherDogIds[0] ? otherDogIds : undefined)),
       (id) => router.push(`/walks/${id}/summary`),
     );
 
@@ -123,7 +123,7 @@ export function LiveWalkScreen({ walk }: { walk: Recording }) {
         <>
           <DogPicker
             dogIds={otherDogIds}
-            error={t('problems.dog-gone')}
+            error={t('household.walkLostDogs')}
             onChange={setOtherDogIds}
           />
           <DeleteButton
