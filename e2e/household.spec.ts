@@ -44,6 +44,11 @@ test('a partner joins by link, shares the day, counts a walk once, and keeps the
   await expect(mina.getByRole('img', { name: 'Invitation code' })).toBeVisible();
   await review(mina, 'invite');
   await tap(mina, 'Share the link');
+  const withdrawnLink = await mina.evaluate(() => navigator.clipboard.readText());
+  await tap(mina, 'Withdraw all invitations');
+  await expect(text(mina, 'No link that you have sent works any more.')).toBeVisible();
+  await tap(mina, 'Invite someone');
+  await tap(mina, 'Share the link');
   await joon.goto(await mina.evaluate(() => navigator.clipboard.readText()));
   await tap(mina, 'Close');
   await signIn(joon, server, newEmail());
@@ -59,6 +64,10 @@ test('a partner joins by link, shares the day, counts a walk once, and keeps the
   await tap(mina, 'Back');
   await tap(mina, 'Back');
 
+  await tap(joon, 'Add a dog');
+  await expect(text(joon, /^This dog will not be in Mina’s household/)).toBeVisible();
+  await review(joon, 'member-adds-dog');
+  await tap(joon, 'Cancel');
   await tap(joon, 'Meal: not yet today');
   await expect(button(mina, /^Meal: once today/)).toBeVisible();
   await Promise.all([mina, joon].map(addWalk));
@@ -84,6 +93,10 @@ test('a partner joins by link, shares the day, counts a walk once, and keeps the
   await expect(button(joon, 'Edit Bori')).toBeVisible();
   for (const words of ['She stole a sock', 'Written in the lift'])
     await expect(cards(joon).filter({ hasText: words })).toBeVisible();
+  await expect(text(joon, /^You no longer share Bori/)).toBeVisible();
+  await review(joon, 'removed');
+  await tap(joon, 'OK');
+  await expect(text(joon, /^You no longer share Bori/)).toBeHidden();
 
   // By pasting this time, and then Mina hands over and leaves.
   await tap(mina, 'Invite someone');
@@ -91,6 +104,9 @@ test('a partner joins by link, shares the day, counts a walk once, and keeps the
   await tap(joon, 'Settings');
   await tap(joon, 'Household');
   await tap(joon, 'Join a household');
+  await field(joon, 'Invitation link').fill(withdrawnLink);
+  await tap(joon, 'Continue');
+  await expect(text(joon, /^This is not an invitation/)).toBeVisible();
   await field(joon, 'Invitation link').fill(
     await mina.evaluate(() => navigator.clipboard.readText()),
   );
@@ -100,6 +116,8 @@ test('a partner joins by link, shares the day, counts a walk once, and keeps the
   await tap(mina, 'Options for Joon');
   await tap(mina, 'Make keeper');
   await tap(mina, 'Make keeper');
+  await expect(text(mina, 'Joon’s household')).toBeVisible();
+  await expect(text(mina, 'Your household')).toBeHidden();
   await tap(mina, 'Leave');
   await tap(mina, 'Leave');
   await expect(text(mina, 'Joon’s household')).toBeHidden();
@@ -119,17 +137,28 @@ test('care is logged with one tap and corrected, pounds read back, and a reminde
   await page.getByRole('checkbox', { name: 'All dogs' }).click();
   await tap(page, 'Meal: not yet today');
   await expect(text(page, /^Meal logged for (Choco, Bori|Bori, Choco)/)).toBeVisible();
-  await tap(page, 'Settings');
-  await choose(page, 'Pounds');
-  await tap(page, 'Back');
+  await tap(page, 'Meds: not yet today');
 
   await tap(page, 'Today’s care, weight and reminders');
   await open(page, /^Meal 10:00/);
   await page.getByLabel('Time', { exact: true }).fill('07:30');
   await tap(page, 'Save');
+  await expect(page.getByLabel('Time', { exact: true })).toBeHidden();
+  await open(page, /^Meds 10:00/);
+  await page.getByLabel('Time', { exact: true }).fill('23:30');
+  await page.getByLabel('Day', { exact: true }).fill('2026-05-05');
+  await review(page, 'correction');
+  await tap(page, 'Save');
+  await tap(page, 'Previous day');
+  await expect(page.getByRole('button', { name: /^Meds 11:30\sPM/ })).toBeVisible();
+
+  await tap(page, 'Add a weight');
+  await choose(page, 'Pounds');
+  await review(page, 'weight-form');
+  await tap(page, 'Cancel');
   for (const [weight, date] of [
     ['23,7', '2026-01-10'],
-    ['24.9 lbs', '2026-03-02'],
+    ['24 lbs 14 oz', '2026-03-02'],
     ['24.35', '2026-05-06'],
   ]) {
     await tap(page, 'Add a weight');
@@ -138,19 +167,38 @@ test('care is logged with one tap and corrected, pounds read back, and a reminde
     await tap(page, 'Save');
   }
   await expect(
-    page.getByRole('img', { name: 'Weight over time, between 23.7 lb and 24.9 lb' }),
+    page.getByRole('img', { name: 'Weight over time, between 23.7 lb and 24.875 lb' }),
   ).toBeVisible();
   await expect(text(page, '24.35 lb')).toBeVisible();
   await tap(page, 'Add a reminder');
   await field(page, 'What for').fill('Heartworm tablet');
   await choose(page, 'Months');
+  await page.getByRole('checkbox', { name: 'Choco' }).click();
   await review(page, 'reminder');
   await tap(page, 'Save');
-  await expect(text(page, 'Due: Today')).toBeVisible();
+  await expect(text(page, /^(Choco, Bori|Bori, Choco) · Due: Today/)).toBeVisible();
   await review(page, 'care');
   await tap(page, 'Back');
   await expect(button(page, /^Meal: once today, at 7:30/)).toBeVisible();
   await review(page, 'home-today');
   await tap(page, 'Done');
   await expect(text(page, /Next: Saturday, June 6/)).toBeVisible();
+
+  // Moved to a later day and ticked off by mistake, it can still be undone the day after.
+  await tap(page, 'Today’s care, weight and reminders');
+  await tap(page, 'Edit Heartworm tablet');
+  await field(page, 'What for').fill('Rabies');
+  await page.getByLabel('First due').fill('2026-11-03');
+  await choose(page, 'Years');
+  await tap(page, 'Save');
+  await tap(page, 'Done');
+  await expect(text(page, /Next: November 3, 2027/)).toBeVisible();
+  await page.clock.setFixedTime('2026-05-07T10:00+09:00');
+  await page.reload();
+  await tap(page, 'Undo Rabies');
+  await expect(text(page, /Next: Tuesday, November 3/)).toBeVisible();
+  await tap(page, 'Edit Rabies');
+  await tap(page, 'Delete reminder');
+  await tap(page, 'Delete');
+  await expect(text(page, /^For a vaccine/)).toBeVisible();
 });

@@ -18,10 +18,13 @@ import {
 import { expect, review, test } from './support/test';
 import { openTab } from './support/walking';
 
-const taken = async (DateTimeOriginal, colour) => ({
+const taken = async (time, colour, tag = 'DateTimeOriginal') => ({
   name: `${colour}.jpg`,
   mimeType: 'image/jpeg',
-  buffer: await picture({ colour }).withExif({ IFD2: { DateTimeOriginal } }).jpeg().toBuffer(),
+  buffer: await picture({ colour })
+    .withExif({ IFD2: { [tag]: time } })
+    .jpeg()
+    .toBuffer(),
 });
 
 test('years of photos are reviewed, resumed and found again, and a memorial keeps them', async ({
@@ -36,10 +39,13 @@ test('years of photos are reviewed, resumed and found again, and a memorial keep
   const files = [
     await taken('2024:03:14 23:00:00', 'tan'),
     await taken('2024:03:14 00:10:00', 'peru'),
-    await taken('2023:07:02 12:00:00', 'teal'),
+    await taken('2013:07:02 12:00:00', 'teal', 'DateTimeDigitized'),
     await photoFile('scan'),
   ];
   await tap(page, 'Import photos');
+  await pickFiles(page, 'Choose photos', files.slice(1));
+  await tap(page, 'Discard this import');
+  await tap(page, 'Discard');
   await pickFiles(page, 'Choose photos', files.slice(0, 2));
   await expect(button(page, 'Save 2 photos')).toBeVisible();
   await page.reload();
@@ -58,6 +64,12 @@ test('years of photos are reviewed, resumed and found again, and a memorial keep
   await review(page, 'import');
   await page.getByLabel('Date', { exact: true }).fill('2023-05-05');
   await tap(page, 'Date 1 photo');
+  await expect(text(page, 'When were these taken?')).toBeHidden();
+  await tap(page, 'Change the date, July 2, 2013');
+  await page.getByLabel('Date', { exact: true }).fill('2023-07-02');
+  await review(page, 'import-redate');
+  await tap(page, 'Date 1 photo');
+  await expect(text(page, 'July 2, 2023')).toBeVisible();
   await tap(page, 'Save 4 photos');
   await expect(text(page, 'On this day, 2 years ago')).toBeVisible();
   await expect(cards(page).first()).toContainText(/March 14, 2024.*On this device.*1 year/);
@@ -85,13 +97,20 @@ test('years of photos are reviewed, resumed and found again, and a memorial keep
   await tap(page, 'Back');
 
   await tap(page, 'Edit Bori');
+  await page.getByLabel('Adoption day (optional)').fill('2024-03-14');
+  await field(page, 'Weight in kg (optional)').fill('11,4');
   await tap(page, 'Bori has died');
   await page.getByLabel('The last day').fill('2026-01-20');
   await review(page, 'memorial-field');
   await tap(page, 'Save');
   await expect(text(page, /2 years 10 months\sIn loving memory/)).toBeVisible();
   await expect(button(page, 'Meal: not yet today')).toBeHidden();
+  await expect(text(page, 'Bori came home 2 years ago today.')).toBeVisible();
   await review(page, 'home-memorial');
+  await tap(page, 'Care and weights');
+  for (const words of ['Tuesday, January 20', '11.4 kg'])
+    await expect(text(page, words)).toBeVisible();
+  await tap(page, 'Back');
   await openTab(page, 'Walk');
   await expect(button(page, 'Start')).toBeDisabled();
 });

@@ -4,6 +4,7 @@ import {
   createInvitation,
   handOverHousehold,
   removeMember,
+  withdrawInvitations,
 } from '@doglife/domain/api/households';
 import { listHouseholds, readAccount } from '@doglife/journal/account';
 import { logCare, readDay } from '@doglife/journal/care/care';
@@ -12,13 +13,16 @@ import { deleteDog } from '@doglife/journal/dogs/delete-dog';
 import { editDog, listDogs } from '@doglife/journal/dogs/dogs';
 import { deleteEntry, editEntry } from '@doglife/journal/entries/entries';
 import { footprintTotal } from '@doglife/journal/footprints/footprints';
+import { untoldLosses } from '@doglife/journal/households/lost-dogs';
 import { getRecord } from '@doglife/journal/records/read';
 import { startAutoSync } from '@doglife/journal/sync/auto-sync';
 import { callAndSync } from '@doglife/journal/sync/call-and-sync';
 import { listFailedWrites } from '@doglife/journal/sync/failed-writes';
 import { listWeeks } from '@doglife/journal/walks/history';
-import { countAs, findSameWalk } from '@doglife/journal/walks/same-walk';
+import { openRecorder } from '@doglife/journal/walks/recorder';
+import { countAs, findSameWalk, isCountedOnce } from '@doglife/journal/walks/same-walk';
 import { readTrack, sweepTracks } from '@doglife/journal/walks/tracks';
+import { addWalk, deleteWalk } from '@doglife/journal/walks/walks';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { must } from '../../packages/journal/test/support/device';
 import {
@@ -82,6 +86,16 @@ test('an invitation works once, for a week, and not across a block', async () =>
   expect(await accept(other, await invite())).toBe('no-invitation');
 });
 
+test('an invitation that the keeper withdraws lets nobody in', async () => {
+  const [keeper, stranger] = [await phoneOf(server), await phoneOf(server)];
+  const id = keeper.account.householdId;
+  const invitation = must(await keeper.api.call(createInvitation, { id }));
+  must(await keeper.api.call(withdrawInvitations, { id }));
+  expect((await stranger.api.call(acceptInvitation, invitation)).problem.code).toBe(
+    'no-invitation',
+  );
+});
+
 test('members change only their own, and an open app hears of a household that it has just joined', async () => {
   const [keeper, member] = [await phoneOf(server), await phoneOf(server)];
   const dogId = await newDog(keeper);
@@ -137,6 +151,7 @@ test.each(Object.keys(ENDINGS))(
         name: 'Bori',
         visibility: 'private',
         copyOf: dogId,
+        photo: unsent,
         householdId: member.account.householdId,
       },
     ]);
@@ -149,6 +164,10 @@ test.each(Object.keys(ENDINGS))(
     expect(await footprintTotal(member, dogs[0].id)).toBe(5);
     for (const id of outingIds) expect(await readTrack(member, id)).not.toBeNull();
     expect(await listFailedWrites(member)).toEqual([]);
+    expect([await untoldLosses.read(member), await untoldLosses.read(keeper)]).toEqual([
+      ['Bori'],
+      null,
+    ]);
     expect((await textsOf(keeper)).filter((text) => text !== 'By the keeper')).toEqual([]);
 
     const fresh = await phoneOf(server, member.email);
@@ -162,6 +181,45 @@ test.each(Object.keys(ENDINGS))(
       ]).toEqual([true, false]);
   },
 );
+
+test.each(Object.keys(ENDINGS))(
+  'a member who %s in the middle of a walk and a draft can still save both',
+  async (ending) => {
+    const home = await household();
+    const { keeper, member, dogId } = home;
+    const recorder = await openRecorder(member, () => undefined);
+    await recorder.start([dogId]);
+    await recorder.mark('pee', dogId);
+    must(await ENDINGS[ending](home));
+    await syncInOrder(keeper, member);
+
+    await newEntry(member, dogId, 'Half written');
+    must(await recorder.finish());
+    await syncInOrder(member, keeper);
+    const dogs = await listDogs(member);
+    expect(dogs).toMatchObject([{ copyOf: dogId, visibility: 'private' }]);
+    for (const kind of ['entry', 'walk', 'care'])
+      expect(await recordsOf(member, kind)).toMatchObject([
+        { dogIds: [dogs[0].id], syncState: 'synced' },
+      ]);
+    expect(await textsOf(keeper)).not.toContain('Half written');
+  },
+);
+
+test('a deleted dog leaves no copy for the marks of a walk that stays with another dog', async () => {
+  const { keeper, member, dogId } = await household();
+  const cocoId = await newDog(keeper, 'Coco');
+  await syncInOrder(keeper, member);
+  const recorder = await openRecorder(member, () => undefined);
+  await recorder.start([dogId, cocoId]);
+  await recorder.mark('pee', dogId);
+  must(await recorder.finish());
+  await syncInOrder(member);
+  must(await deleteDog(keeper, dogId));
+  await syncInOrder(keeper, member);
+  expect(await listDogs(member)).toMatchObject([{ name: 'Coco' }]);
+  expect(await recordsOf(member, 'walk')).toMatchObject([{ dogIds: [cocoId] }]);
+});
 
 test("a removed member receives nothing more, and the dog's care stays at home", async () => {
   const { keeper, member, dogId, membership } = await household();
@@ -193,6 +251,44 @@ test('after handing over, the old keeper is a member with a new home, and may le
     member.userId,
     member.userId,
   ]);
+});
+
+test('a portrait that was still waiting to be sent at a hand-over arrives', async () => {
+  const { keeper, member, membership } = await household();
+  const photo = await newPhoto(keeper);
+  must(await editDog(keeper, (await listDogs(keeper))[0], { photo }));
+  must(await callAndSync(keeper, handOverHousehold, membership));
+  await syncInOrder(keeper, member);
+  expect((await member.api.downloadPhoto(photo.id, 'small')).ok).toBe(true);
+});
+
+test('who joined a walk for a part of it is asked, and counts again once the whole is deleted', async () => {
+  const { keeper, member, dogId } = await household();
+  const [date, at] = ['2026-05-02', new Date(2026, 4, 2, 9).getTime()];
+  const hour = { at, endedAt: at + 3_600_000, activeSeconds: 3600, sniffSeconds: 0 };
+  must(
+    await addWalk(keeper, {
+      ...hour,
+      dogIds: [dogId],
+      date,
+      distanceM: 4000,
+      text: '',
+      photos: [],
+    }),
+  );
+  await newWalk(member, dogId, at + 600_000);
+  await syncInOrder(keeper, member, keeper);
+  expect(await findSameWalk(keeper, date)).toBeNull();
+  const { own, other } = await findSameWalk(member, date);
+  must(await countAs(member, own, other));
+  const state = async () => [
+    await isCountedOnce(member, await getRecord(member, 'walk', own.id)),
+    (await listWeeks(member, date, 1))[0].distanceM,
+  ];
+  expect(await state()).toEqual([true, 4000]);
+  must(await deleteWalk(keeper, other.outingId));
+  await syncInOrder(keeper, member);
+  expect(await state()).toEqual([false, own.distanceM]);
 });
 
 test('the same walk counts once, also when both members say so at once', async () => {

@@ -1,12 +1,17 @@
 import { deleteAccount } from '@doglife/domain/api/account';
 import { handOverHousehold } from '@doglife/domain/api/households';
+import { reportPresence, searchNeighbourhood } from '@doglife/domain/api/neighbours';
+import { localDateAt } from '@doglife/domain/local-date';
+import { logCare, readDay } from '@doglife/journal/care/care';
 import { listReminders, markDone, saveReminder } from '@doglife/journal/care/reminders';
 import { deleteWeight, listWeights, logWeight } from '@doglife/journal/care/weights';
 import { editDog, listDogs } from '@doglife/journal/dogs/dogs';
 import { callAndSync } from '@doglife/journal/sync/call-and-sync';
+import { openRecorder } from '@doglife/journal/walks/recorder';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { must } from '../../packages/journal/test/support/device';
-import { joinHousehold, newDog, phoneOf, syncInOrder } from '../support/journals';
+import { ownerOn, restore, save } from '../backup/owner';
+import { joinHousehold, newDog, phoneOf, recordsOf, syncInOrder } from '../support/journals';
 import { startServer } from '../support/server';
 
 let server;
@@ -85,4 +90,52 @@ test("an old weight added on the keeper's other device does not replace the prof
   await syncInOrder(keeper, tablet, keeper);
   expect(await listWeights(keeper, dogId)).toMatchObject([{ weightKg: 12 }, { weightKg: 2 }]);
   expect(await profileKg(keeper)).toBe(12);
+});
+
+test("a mark on a member's walk counts in the keeper's day", async () => {
+  const { keeper, partner, dogId } = await household();
+  const recorder = await openRecorder(partner, () => undefined);
+  await recorder.start([dogId]);
+  await recorder.mark('poop', dogId);
+  must(await recorder.finish());
+  await syncInOrder(partner, keeper);
+  const [{ date }] = await recordsOf(keeper, 'walk');
+  expect(await readDay(keeper, dogId, date)).toMatchObject({
+    care: [{ type: 'poop', authorId: partner.userId }],
+    walks: [{ authorId: partner.userId }],
+  });
+});
+
+test('a dog who has died leaves the neighbourhood', async () => {
+  const { keeper, dogId } = await household();
+  const [cell, neighbour] = ['wydm9q', await server.signIn()];
+  const seen = async () => must(await neighbour.api.call(searchNeighbourhood, { cell }));
+  must(await keeper.api.call(reportPresence, { cell, join: true }));
+  expect((await seen()).dogs).toMatchObject([{ id: dogId }]);
+  must(await editDog(keeper, (await listDogs(keeper))[0], { diedOn: '2026-06-01' }));
+  await syncInOrder(keeper);
+  expect(await seen()).toEqual({ cells: [], dogs: [] });
+});
+
+test('care, weights, reminders and ticks that never reached the server come back from iCloud', async () => {
+  const { phone, dogId, install } = await ownerOn(server);
+  const [at, every] = [Date.UTC(2026, 4, 1), { count: 1, unit: 'years' }];
+  must(await logCare(phone, 'medicine', [dogId], at));
+  must(await logWeight(phone, dogId, '2026-05-01', 4.5));
+  must(
+    await saveReminder(phone, null, {
+      dogIds: [dogId],
+      date: '2090-01-06',
+      title: 'Rabies',
+      every,
+    }),
+  );
+  must(await markDone(phone, await reminderOf(phone)));
+  await save(phone);
+
+  const next = await install();
+  must(await restore(next));
+  expect((await readDay(next, dogId, localDateAt(at))).care).toMatchObject([{ type: 'medicine' }]);
+  expect(await listWeights(next, dogId)).toMatchObject([{ weightKg: 4.5 }]);
+  expect(await listReminders(next)).toMatchObject([{ title: 'Rabies', dueOn: '2091-01-06' }]);
 });

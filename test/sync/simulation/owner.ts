@@ -59,12 +59,9 @@ export function ownerActions({ random, ledger, photo, membership }) {
     if (!saved.ok) return;
     const [before, after] = [contentOf(seen), contentOf(wanted)];
     ledger.gaveUp(before.filter((item) => !after.includes(item)));
-    ledger.wrote(
-      device,
-      saved.value,
-      wanted,
-      after.filter((item) => !before.includes(item)),
-    );
+    const added = after.filter((item) => !before.includes(item));
+    ledger.wrote(device, saved.value, wanted, added);
+    membership?.wrote(journal.userId, added);
     if (saved.value !== seen.id) ledger.moved(device, stored, saved.value, wanted);
   }
 

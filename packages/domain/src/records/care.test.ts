@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays, anniversaryOf } from '../local-date';
 import { isCountedElsewhere } from '../walks/same-walk';
+import { impossibleDateOf } from './dog';
 import { dueAfter, RepeatUnit, turnsToNotify } from './reminder';
 
 const check = (...parts) => fc.assert(fc.property(...parts), { seed: 7 });
@@ -60,4 +61,14 @@ test('a birthday comes once a year, also for a dog born on 29 February', () => {
     expect(days.map((each) => anniversaryOf(born, each)).filter(Boolean)).toEqual([3]);
   });
   expect(anniversaryOf('2024-02-29', '2025-02-28')).toBe(1);
+});
+
+test("a profile's dates lie between her birth and today", () => {
+  const dog = { birthDate: '2020-03-14', adoptedOn: '2020-06-01', diedOn: null };
+  const changes = [{}, { adoptedOn: '2020-03-13' }, { diedOn: '2026-05-02' }];
+  expect(changes.map((change) => impossibleDateOf({ ...dog, ...change }, '2026-05-01'))).toEqual([
+    null,
+    { code: 'before-birth', field: 'adoptedOn' },
+    { code: 'future-date', field: 'diedOn' },
+  ]);
 });
