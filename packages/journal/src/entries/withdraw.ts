@@ -1,3 +1,4 @@
+import { derivedId } from '@doglife/domain/derived-id';
 import type { EntryFields } from '@doglife/domain/records/entry';
 import { type Fields, photosOf } from '@doglife/domain/records/kinds';
 import { parseFields } from '@doglife/domain/records/rules';
@@ -87,13 +88,14 @@ export async function settleWithdrawals(journal: Journal): Promise<ApiResult<{ a
   );
   let again = false;
   for (const { id, privateId, refusal, done, ...stored } of withdrawals) {
-    const [row] = await serverRowsOf(journal, [id]);
-    if (done || (refusal && !row?.fields)) {
-      await journal.write(async (tx) => {
-        await tx.run('DELETE FROM withdrawals WHERE record_id = ?', [id]);
-        await purgeQueued(tx, [id]);
-      });
-    } else if (refusal === 'changed' && row) {
+    const [original] = await serverRowsOf(journal, [id]);
+    const isOver = done || (refusal && !original?.fields);
+    // Meanwhile the server may have moved the changed entry to its writer's own household.
+    const [row] = isOver
+      ? await serverRowsOf(journal, [derivedId(journal.userId, id)])
+      : [original];
+    if (isOver && !row?.fields) await journal.write((tx) => dropWithdrawal(tx, id));
+    else if ((isOver || refusal === 'changed') && row) {
       const known = JSON.parse(stored.known) as Known;
       const fetched = await ensureWholePhotos(
         journal,
@@ -101,11 +103,20 @@ export async function settleWithdrawals(journal: Journal): Promise<ApiResult<{ a
       );
       // A photo that the other device is still sending brings its own sync when it lands.
       if (!fetched.ok && fetched.problem.kind !== 'refused') return fetched;
-      if (fetched.ok) await journal.write((tx) => takeIn(tx, row, privateId, known));
+      if (fetched.ok)
+        await journal.write(async (tx) => {
+          await dropWithdrawal(tx, id);
+          await takeIn(tx, row, privateId, known);
+        });
       again ||= fetched.ok;
     }
   }
   return ok({ again });
+}
+
+async function dropWithdrawal(tx: Writer, id: string) {
+  await tx.run('DELETE FROM withdrawals WHERE record_id = ?', [id]);
+  await purgeQueued(tx, [id]);
 }
 
 async function takeIn(tx: Writer, row: Row, privateId: string, known: Known) {
