@@ -206,6 +206,28 @@ test.each(Object.keys(ENDINGS))(
   },
 );
 
+test.each(Object.keys(ENDINGS))(
+  'an entry made private leaves the server, also if it was edited elsewhere and its writer %s',
+  async (ending) => {
+    const home = await household();
+    const { keeper, member, dogId } = home;
+    const tablet = await phoneOf(server, member.email);
+    const id = await newEntry(member, dogId, `First, ${ending}`);
+    await syncInOrder(member, tablet);
+    const edit = async (device, wanted) =>
+      must(await editEntry(device, await getRecord(device, 'entry', id), wanted));
+    await edit(tablet, { text: `Second, ${ending}` });
+    await edit(member, { visibility: 'private' });
+    await syncInOrder(tablet);
+    must(await ENDINGS[ending](home));
+    await syncInOrder(keeper, member);
+    expect(await recordsOf(member, 'entry')).toMatchObject([
+      { visibility: 'private', text: `First, ${ending}`, otherTexts: [`Second, ${ending}`] },
+    ]);
+    expect(JSON.stringify(await server.dump())).not.toContain(ending);
+  },
+);
+
 test('a deleted dog leaves no copy for the marks of a walk that stays with another dog', async () => {
   const { keeper, member, dogId } = await household();
   const cocoId = await newDog(keeper, 'Coco');

@@ -59,9 +59,15 @@ async function leave(tx: Writer, householdIds: string[]) {
   await movePrivate(tx, idsOf(unshared), 'or-strand');
 }
 
-/** A restored server may have rescued what the user had deleted. */
+/**
+ * A restored server may have rescued what the user had deleted. An entry that is being made private
+ * is left to its withdrawal, which first takes in what another device wrote.
+ */
 async function deleteAgain(tx: Writer, deletedIds: string[]) {
-  const movedIds = deletedIds.map((id) => derivedId(tx.userId, id));
+  const withdrawnIds = idsOf(await tx.all('SELECT record_id AS id FROM withdrawals'));
+  const movedIds = deletedIds
+    .filter((id) => !withdrawnIds.includes(id))
+    .map((id) => derivedId(tx.userId, id));
   const revived = (await rowsOf(tx, movedIds)).filter(({ fields }) => fields);
   await enqueue(
     tx,
