@@ -112,6 +112,7 @@ test('a partner joins by link, shares the day, counts a walk once, and keeps the
   );
   await tap(joon, 'Continue');
   await tap(joon, 'Join');
+  await expect(joon.getByRole('radio', { name: 'Bori (your copy)' })).toBeVisible();
   await tap(mina, 'Close');
   await tap(mina, 'Options for Joon');
   await tap(mina, 'Make keeper');

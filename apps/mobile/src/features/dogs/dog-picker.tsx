@@ -15,7 +15,11 @@ function DogChip({
   role: 'radio' | 'checkbox';
   onPress: () => void;
 }) {
-  return <Chip label={dog.name} leading={<DogAvatar photo={dog.photo} size={32} />} {...props} />;
+  const { t } = useTranslation();
+  // Whoever joins a household again has both the dog and their own copy of her.
+  const isTwin = useDogs()?.some(({ id }) => id === dog.copyOf);
+  const label = isTwin ? t('household.ownCopy', { name: dog.name }) : dog.name;
+  return <Chip label={label} leading={<DogAvatar photo={dog.photo} size={32} />} {...props} />;
 }
 
 /** Chooses the dog that Home shows. */

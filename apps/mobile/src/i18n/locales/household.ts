@@ -51,6 +51,7 @@ export const en = {
   noLongerShared:
     'You no longer share {{names}}. Any entries and walks of your own are kept, under a private copy.',
   understood: 'OK',
+  ownCopy: '{{name}} (your copy)',
   walkLostDogs:
     'This walk’s dog has left your journal. If that was someone else’s doing, Finish keeps the walk under a private copy. Or choose another dog.',
 };
@@ -108,6 +109,7 @@ export const ko: typeof en = {
   noLongerShared:
     '이제 {{names}}의 기록을 함께 쓰지 않아요. 내가 남긴 기록과 산책은 비공개 사본에 그대로 있어요.',
   understood: '확인',
+  ownCopy: '{{name}} (내 사본)',
   walkLostDogs:
     '함께 걷던 강아지가 일기에서 빠졌어요. 다른 사람이 한 일이라면 산책을 마칠 때 비공개 사본에 저장돼요. 다른 강아지를 골라도 돼요.',
 };
