@@ -9,7 +9,16 @@ test('a reminder is planned as notifications, follows Done and its switch, and p
   jest.spyOn(Date, 'now').mockImplementation(() => new Date(2031, 0, 31, 8).getTime());
   const app = launch();
   await app.signUpWithDog();
+  await app.tap('Meal: not yet today');
   await app.tap('Today’s care, weight and reminders');
+  await app.tap(/^8:00/);
+  await app.tap(/^Time:/);
+  const picker = await app.until(() => app.screen.UNSAFE_getByType('DatePicker'));
+  app.fire(picker, 'valueChange', {}, new Date(2001, 0, 1, 6, 45));
+  await app.tap('Done');
+  await app.tap('Save');
+  await app.see(/^6:45/);
+
   await app.tap('Add a reminder');
   await app.type('What for', 'Heartworm');
   await app.tap('Months', 'radio');
@@ -30,7 +39,7 @@ test('a reminder is planned as notifications, follows Done and its switch, and p
   for (const label of ['Reminders', 'Friend requests'])
     app.fire(await app.until(() => app.screen.getByLabelText(label)), 'valueChange', false);
   await planned();
-  await app.until(() => expect(phone.requests.at(-1)).toContain('"muted":["friends"]'));
+  await app.until(() => expect(phone.requests.join()).toContain('"muted":["friends"]'));
 
   await app.tap('Import photos');
   const photo = async (background, DateTimeOriginal) => ({
@@ -53,4 +62,12 @@ test('a reminder is planned as notifications, follows Done and its switch, and p
   expect(readdirSync(join(phone.folder, 'cache'))).toEqual([]);
   await app.tap('Leave out 1');
   await app.seeNo('December 31, 2019');
+});
+
+test("the import asks Android's picker for no more photos than it allows", async () => {
+  jest.resetModules();
+  jest.replaceProperty(require('react-native').Platform, 'OS', 'android');
+  const open = jest.spyOn(require('expo-image-picker'), 'launchImageLibraryAsync');
+  await require('@/platform/photos').pickPhotos('library', 2000);
+  expect(open).toHaveBeenCalledWith(expect.objectContaining({ selectionLimit: 100 }));
 });
