@@ -228,6 +228,26 @@ test.each(Object.keys(ENDINGS))(
   },
 );
 
+test("a removed member's other device revives nothing deleted or made private, and keeps its own words", async () => {
+  const { keeper, member, dogId, membership } = await household();
+  const tablet = await phoneOf(server, member.email);
+  const entries = [];
+  for (const text of ['Regretted', 'Confidential', 'Rewritten'])
+    entries.push(await getRecord(member, 'entry', await newEntry(member, dogId, text)));
+  const [regretted, confidential, rewritten] = entries;
+  await syncInOrder(member, tablet);
+
+  for (const { id } of [regretted, rewritten]) must(await deleteEntry(member, id));
+  must(await editEntry(member, confidential, { visibility: 'private' }));
+  must(await editEntry(tablet, rewritten, { text: 'On the train' }));
+  await syncInOrder(member);
+  must(await keeper.api.call(removeMember, membership));
+  await syncInOrder(tablet, member);
+  expect([await textsOf(member), await textsOf(tablet)]).toEqual([['Confidential'], []]);
+  expect(await listFailedWrites(tablet)).toMatchObject([{ reason: 'gone', text: 'On the train' }]);
+  expect(JSON.stringify(await server.dump())).not.toMatch(/Regretted|Confidential/);
+});
+
 test('a deleted dog leaves no copy for the marks of a walk that stays with another dog', async () => {
   const { keeper, member, dogId } = await household();
   const cocoId = await newDog(keeper, 'Coco');

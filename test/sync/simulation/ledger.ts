@@ -17,6 +17,11 @@ export function createLedger() {
   const doomedIds = new Set();
   const deletedDogIds = new Set();
 
+  /** Nor may it come back under the id that a rescue would give it. */
+  function bury({ id, authorId }) {
+    for (const each of withRescues(authorId, id)) deletedIds.add(each);
+  }
+
   function put(device, id, { visibility, dogIds }, items) {
     entry(id).items.push(...items);
     entry(id).userId = device.journal.userId;
@@ -34,7 +39,7 @@ export function createLedger() {
       put(device, id, fields, items);
     },
     moved(device, from, id, fields) {
-      deletedIds.add(from.id);
+      bury(from);
       put(device, id, { ...fields, dogIds: [...fields.dogIds, ...from.dogIds] }, [
         ...contentOf(from),
         ...contentOf(fields),
@@ -42,7 +47,7 @@ export function createLedger() {
     },
     gaveUp: (items) => items.forEach((item) => givenUp.add(item)),
     deletedEntry(deleted) {
-      deletedIds.add(deleted.id);
+      bury(deleted);
       doomedIds.add(deleted.id);
       this.gaveUp(contentOf(deleted));
     },

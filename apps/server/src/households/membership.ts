@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { photosOf } from '@doglife/domain/records/kinds';
-import { followsWriter, FORMER_MEMBER } from '@doglife/domain/records/rescue';
+import { FORMER_MEMBER } from '@doglife/domain/records/rescue';
+import type { Row } from '@doglife/domain/sync/wire';
 import type { Db } from '../db/db';
 import { dropSides, sidesAcrossBlocks } from '../friends/sides';
 import type { Services } from '../services';
 import { type Commit, commitTo } from '../sync/commit';
 import { createHousehold, homesOfMembers, householdsOf } from './households';
-import { rescueRecords } from './rescue';
+import { moveOut } from './rescue';
 
 export interface Membership {
   householdId: string;
@@ -69,22 +70,20 @@ export async function endMembership(
     if (!keeperId || keeperId === userId || ![keeperId, userId].includes(askerId)) return false;
     await dropMember(commit, membership);
     const rows = await commit.recordsBy(householdId, userId);
-    const leaving = new Set(
-      records === 'rescue'
-        ? rows.filter(({ kind, fields }) => fields && followsWriter(kind, fields))
-        : [],
-    );
-    await rescueRecords(commit, home, [...leaving]);
-    for (const row of rows) {
-      // A tick holds no words, and without it a dose that was given would be due again.
-      if (records === 'erase' && !(row.kind === 'done' && row.fields))
-        commit.put({ ...row, authorId: FORMER_MEMBER, trail: '', fields: null });
-      else if (row.fields && !leaving.has(row)) commit.put({ ...row, authorId: FORMER_MEMBER });
-    }
+    if (records === 'erase') eraseRecords(commit, rows);
+    else await moveOut(commit, home, rows);
     commit.decide({ type: 'removed', ...membership });
     return true;
   });
   if (hasEnded) announceMembership(services, membership);
+}
+
+function eraseRecords(commit: Commit, rows: Row[]) {
+  for (const row of rows) {
+    // A tick holds no words, and without it a dose that was given would be due again.
+    const erased = row.kind === 'done' && row.fields ? row : { ...row, trail: '', fields: null };
+    commit.put({ ...erased, authorId: FORMER_MEMBER });
+  }
 }
 
 /** The dogs' profiles and their photos pass to the new keeper. The old one gets a new home. */

@@ -2,11 +2,31 @@ import { randomUUID } from 'node:crypto';
 import { derivedId } from '@doglife/domain/derived-id';
 import type { Fields } from '@doglife/domain/records/kinds';
 import { MAX_DOGS_PER_RECORD } from '@doglife/domain/records/moment';
-import { copyIdOf, FORMER_MEMBER, privateCopyOf } from '@doglife/domain/records/rescue';
+import {
+  copyIdOf,
+  followsWriter,
+  FORMER_MEMBER,
+  privateCopyOf,
+} from '@doglife/domain/records/rescue';
 import { reconcile } from '@doglife/domain/sync/merge';
 import { extendTrail } from '@doglife/domain/sync/trail';
 import type { Mutation, Row } from '@doglife/domain/sync/wire';
 import type { Commit } from '../sync/commit';
+
+/** A member, and the household that is their own. */
+interface Home {
+  userId: string;
+  homeId: string;
+}
+
+/** Sorts all that a departing member wrote into what goes with them and what stays with the dogs. */
+export async function moveOut(commit: Commit, home: Home, rows: Row[]): Promise<void> {
+  const follows = ({ kind, fields }: Row) => !!fields && followsWriter(kind, fields);
+  await rescueRecords(commit, home, rows.filter(follows));
+  await rescueTombstones(commit, home, rows);
+  for (const row of rows)
+    if (row.fields && !follows(row)) commit.put({ ...row, authorId: FORMER_MEMBER });
+}
 
 /**
  * Moves a member's records to their own household, under private copies of the dogs. Both
@@ -14,7 +34,7 @@ import type { Commit } from '../sync/commit';
  */
 export async function rescueRecords(
   commit: Commit,
-  { userId, homeId }: { userId: string; homeId: string },
+  { userId, homeId }: Home,
   rows: Row[],
 ): Promise<void> {
   const own = { householdId: homeId, authorId: userId };
@@ -48,6 +68,22 @@ export async function rescueRecords(
       });
     commit.put({ ...row, authorId: FORMER_MEMBER, trail: '', fields: null });
   }
+}
+
+/**
+ * A member's deletions go with them too. Otherwise a device of theirs that missed one would take the
+ * record for something that the server had lost, and send it again.
+ */
+async function rescueTombstones(
+  commit: Commit,
+  { userId, homeId }: Home,
+  rows: Row[],
+): Promise<void> {
+  const moved = rows
+    .filter(({ kind, fields }) => !fields && ['entry', 'walk', 'care'].includes(kind))
+    .map((row) => ({ ...row, id: derivedId(userId, row.id), householdId: homeId }));
+  await commit.load(moved.map(({ id }) => id));
+  for (const tombstone of moved) if (!commit.get(tombstone.id)) commit.put(tombstone);
 }
 
 const copyIdIn = (commit: Commit, householdId: string, userId: string, dogId: string) =>

@@ -1,6 +1,7 @@
 import { derivedId } from '@doglife/domain/derived-id';
 import type { Kind } from '@doglife/domain/records/kinds';
-import { followsWriter } from '@doglife/domain/records/rescue';
+import { followsWriter, FORMER_MEMBER } from '@doglife/domain/records/rescue';
+import { missedByWithdrawal } from '@doglife/domain/sync/trail';
 import type { Row } from '@doglife/domain/sync/wire';
 import type { Writer } from '../journal';
 import { privateRecordsOf, revise, storePrivateRecords } from '../records/private-records';
@@ -8,8 +9,10 @@ import { rebuild } from '../records/rebuild';
 import { takeIn } from '../records/take-in';
 import { LIST } from '../store/database';
 import { forget } from '../sync/forget';
-import { enqueue, selectQueued } from '../sync/outbox';
+import { holdsStory, keepForReview } from '../sync/missed-words';
+import { enqueue, type Queued, queuedFor, selectQueued } from '../sync/outbox';
 import { readShared } from '../sync/replay';
+import { storeServerRows } from '../sync/server-rows';
 import { loseDogs } from './lost-dogs';
 import { dropFormerMembers, idsOf, storedLeftIds } from './members';
 import { placeFor } from './place';
@@ -50,13 +53,31 @@ async function leave(tx: Writer, householdIds: string[]) {
     [list],
   );
   const rows = await rowsOf(tx, idsOf(shared));
+  const unsent = await queuedFor(tx, idsOf(shared));
   await loseDogs(tx, rows);
   await forget(tx, idsOf(shared));
 
   const own = rows.filter(({ authorId, kind }) => authorId === tx.userId && kind !== 'dog');
   await takeIn(tx, own.filter(isPortable).map(portable));
+  await keepUnmoved(tx, own.filter(isPortable), unsent);
   await deleteAgain(tx, idsOf(own.filter(({ fields }) => !fields)));
   await movePrivate(tx, idsOf(unshared), 'or-strand');
+}
+
+/** Words that only this device has, of a record that was deleted or made private elsewhere. */
+async function keepUnmoved(tx: Writer, rows: Row[], unsent: Queued[]) {
+  const writtenIds = new Set(
+    unsent.flatMap(({ mutation }) => (holdsStory(mutation) ? mutation.recordId : [])),
+  );
+  const byMovedId = new Map(rows.map((row) => [derivedId(tx.userId, row.id), row]));
+  const movedRows = await readShared(tx, [...byMovedId.keys()]);
+  for (const [movedId, row] of byMovedId) {
+    const moved = movedRows.get(movedId);
+    const hasNews = writtenIds.has(row.id) || (moved && missedByWithdrawal(moved, row.trail));
+    if (moved?.fields || !hasNews) continue;
+    await storeServerRows(tx, [{ ...row, authorId: FORMER_MEMBER, trail: '', fields: null }]);
+    await keepForReview(tx, row);
+  }
 }
 
 /**

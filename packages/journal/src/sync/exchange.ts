@@ -1,5 +1,4 @@
 import { sync } from '@doglife/domain/api/sync';
-import { hasStory } from '@doglife/domain/records/rules';
 import { ok } from '@doglife/domain/result';
 import {
   MAX_MUTATIONS_PER_SYNC,
@@ -17,7 +16,7 @@ import { confirmUploads, sentUploadIds } from '../photos/uploads';
 import type { ApiResult } from '../ports';
 import { rebuild } from '../records/rebuild';
 import { LIST, type Reader } from '../store/database';
-import { keepMissedWords } from './missed-words';
+import { holdsStory, keepMissedWords } from './missed-words';
 import { offerAgain } from './offer-again';
 import { selectQueued } from './outbox';
 import { pullProgress, storedCursors } from './progress';
@@ -122,11 +121,7 @@ async function storeOutcomes(tx: Writer, sent: Mutation[], { outcomes }: SyncRes
 async function dropMootWrites(tx: Writer) {
   const moot = (await selectQueued(tx, "refusal IN ('gone', 'dog-gone')"))
     .map(({ mutation }) => mutation)
-    .filter(
-      (mutation) =>
-        mutation.op === 'delete' ||
-        !hasStory(mutation.op === 'edit' ? mutation.changes : mutation.fields),
-    );
+    .filter((mutation) => !holdsStory(mutation));
   if (moot.length === 0) return;
   await tx.run(`DELETE FROM outbox WHERE id IN ${LIST}`, [
     JSON.stringify(moot.map(({ id }) => id)),

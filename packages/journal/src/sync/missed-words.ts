@@ -1,5 +1,7 @@
+import type { Kind } from '@doglife/domain/records/kinds';
+import { hasStory } from '@doglife/domain/records/rules';
 import { missedByWithdrawal } from '@doglife/domain/sync/trail';
-import type { SyncResponse } from '@doglife/domain/sync/wire';
+import type { Mutation, Row, SyncResponse } from '@doglife/domain/sync/wire';
 import type { Writer } from '../journal';
 import { enqueue, queuedFor } from './outbox';
 import { serverRowsOf } from './server-rows';
@@ -21,14 +23,19 @@ export async function keepMissedWords(tx: Writer, { rows, outcomes }: SyncRespon
     const isOwnDoing = await tx.get('SELECT 1 FROM withdrawals WHERE record_id = ?', [
       tombstone.id,
     ]);
-    if (isOwnDoing || !row?.fields || !missedByWithdrawal(tombstone, row.trail)) continue;
-    const { id: recordId, householdId, fields, trail } = row;
-    const id = tx.newId();
-    await enqueue(
-      tx,
-      [{ id, op: 'offer', householdId, kind: 'entry', recordId, fields, trail }],
-      'front',
-    );
-    await tx.run("UPDATE outbox SET refusal = 'gone' WHERE id = ?", [id]);
+    if (!isOwnDoing && row && missedByWithdrawal(tombstone, row.trail))
+      await keepForReview(tx, row);
   }
 }
+
+/** Keeps this device's copy of a record that is gone as a failed write, which is never sent. */
+export async function keepForReview(tx: Writer, row: Row): Promise<void> {
+  const { id: recordId, householdId, fields, trail } = row;
+  if (!fields) return;
+  const [id, kind] = [tx.newId(), row.kind as Kind];
+  await enqueue(tx, [{ id, op: 'offer', householdId, kind, recordId, fields, trail }], 'front');
+  await tx.run("UPDATE outbox SET refusal = 'gone' WHERE id = ?", [id]);
+}
+
+export const holdsStory = (mutation: Mutation): boolean =>
+  mutation.op !== 'delete' && hasStory(mutation.op === 'edit' ? mutation.changes : mutation.fields);
