@@ -16,7 +16,6 @@ import { Column } from '@/ui/layout';
 import { LinkCode } from '@/ui/link-code';
 import { ListRow } from '@/ui/list-row';
 import { Banner, ErrorBanner } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Confirm, Sheet } from '@/ui/sheet';
 import { useMemberName } from './use-households';
