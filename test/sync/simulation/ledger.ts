@@ -48,7 +48,7 @@ export function createLedger() {
     gaveUp: (items) => items.forEach((item) => givenUp.add(item)),
     deletedEntry(deleted) {
       bury(deleted);
-      doomedIds.add(deleted.id);
+      for (const id of withRescues(deleted.authorId, deleted.id)) doomedIds.add(id);
       this.gaveUp(contentOf(deleted));
     },
     deletedDog(userId, id, entriesInView) {
