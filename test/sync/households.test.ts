@@ -13,7 +13,7 @@ import { deleteDog } from '@doglife/journal/dogs/delete-dog';
 import { editDog, listDogs } from '@doglife/journal/dogs/dogs';
 import { deleteEntry, editEntry } from '@doglife/journal/entries/entries';
 import { footprintTotal } from '@doglife/journal/footprints/footprints';
-import { untoldLosses } from '@doglife/journal/households/lost-dogs';
+import { listUntoldLosses } from '@doglife/journal/households/lost-dogs';
 import { getRecord } from '@doglife/journal/records/read';
 import { startAutoSync } from '@doglife/journal/sync/auto-sync';
 import { callAndSync } from '@doglife/journal/sync/call-and-sync';
@@ -164,9 +164,9 @@ test.each(Object.keys(ENDINGS))(
     expect(await footprintTotal(member, dogs[0].id)).toBe(5);
     for (const id of outingIds) expect(await readTrack(member, id)).not.toBeNull();
     expect(await listFailedWrites(member)).toEqual([]);
-    expect([await untoldLosses.read(member), await untoldLosses.read(keeper)]).toEqual([
+    expect([await listUntoldLosses(member), await listUntoldLosses(keeper)]).toEqual([
       ['Bori'],
-      null,
+      [],
     ]);
     expect((await textsOf(keeper)).filter((text) => text !== 'By the keeper')).toEqual([]);
 
@@ -275,6 +275,15 @@ test("a removed member receives nothing more, and the dog's care stays at home",
     false,
   );
   expect(await recordsOf(keeper, 'care')).toMatchObject([{ type: 'medicine', authorId: '' }]);
+});
+
+test('a member who joins again has the shared dog before their copy, and is told of no loss', async () => {
+  const { keeper, member, dogId, membership } = await household();
+  await newEntry(member, dogId, 'Mine');
+  must(await callAndSync(member, removeMember, membership));
+  await joinHousehold(keeper, member);
+  expect(await listDogs(member)).toMatchObject([{ id: dogId }, { copyOf: dogId }]);
+  expect(await listUntoldLosses(member)).toEqual([]);
 });
 
 test('after handing over, the old keeper is a member with a new home, and may leave', async () => {

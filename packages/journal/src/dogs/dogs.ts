@@ -20,7 +20,7 @@ export type NewDog = Pick<DogFields, 'name' | 'breed' | 'sex'> &
 export async function listDogs(db: Reader): Promise<Dog[]> {
   const dogs = await selectRecords<'dog'>(
     db,
-    `records r WHERE kind = 'dog' ORDER BY fields ->> 'createdAt', id`,
+    `records r WHERE kind = 'dog' ORDER BY fields ->> 'createdAt', fields ->> 'copyOf' NOT NULL, id`,
   );
   for (const copy of dogs.filter(({ copyOf, photo }) => copyOf && !photo))
     copy.photo = (await listAlbum(db, copy.id, null, 1)).moments[0]?.photos[0] ?? null;

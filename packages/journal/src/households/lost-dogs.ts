@@ -1,23 +1,37 @@
 import type { Row } from '@doglife/domain/sync/wire';
 import type { Journal, Writer } from '../journal';
+import { LIST, type Reader } from '../store/database';
 import { storedValue } from '../store/state';
 import { readShared } from '../sync/replay';
 import { idsOf } from './members';
 import { noteLostDog } from './place';
 
-/** The names of the dogs that are no longer shared with the user, until they have been told. */
-export const untoldLosses = storedValue<string[]>('untold-losses');
+/** The dogs that were taken away, until the user has been told. */
+const untoldIds = storedValue<string[]>('untold-losses');
+
+export const LOSS_TOPICS = [untoldIds.topic, 'dog'];
+
+/** Their names, but for those that the user shares again by now. */
+export async function listUntoldLosses(db: Reader): Promise<string[]> {
+  const ids = await untoldIds.read(db);
+  if (!ids) return [];
+  const dogs = await db.all<{ name: string }>(
+    `SELECT fields ->> 'name' AS name FROM lost_dogs
+     WHERE id IN ${LIST} AND NOT EXISTS (SELECT 1 FROM records r WHERE r.id = lost_dogs.id)`,
+    [JSON.stringify(ids)],
+  );
+  return dogs.map(({ name }) => name);
+}
 
 export const acknowledgeLosses = (journal: Journal): Promise<void> =>
-  journal.write((tx) => untoldLosses.write(tx, null));
+  journal.write((tx) => untoldIds.write(tx, null));
 
 /** Keeps the profiles of the dogs among these rows, which are about to leave this device. */
 export async function loseDogs(tx: Writer, rows: Iterable<Row>): Promise<void> {
-  const names = new Set(await untoldLosses.read(tx));
   for (const { id, kind, fields } of rows) {
     if (kind !== 'dog' || !fields) continue;
     await noteLostDog(tx, id, fields);
-    await untoldLosses.write(tx, [...names.add(fields.name as string)]);
+    await untoldIds.write(tx, [...((await untoldIds.read(tx)) ?? []), id]);
   }
 }
 

@@ -1,14 +1,14 @@
 import { Kind } from '@doglife/domain/records/kinds';
+import { FORMER_MEMBER } from '@doglife/domain/records/rescue';
 import { mayWrite } from '@doglife/domain/records/rules';
 import type { Mutation } from '@doglife/domain/sync/wire';
 import * as v from 'valibot';
 import { listHouseholds } from '../account';
 import type { Writer } from '../journal';
+import { rebuild } from '../records/rebuild';
 import { enqueue } from './outbox';
 import { storedCursors } from './progress';
 import { selectServerRows } from './server-rows';
-import { rebuild } from '../records/rebuild';
-import { FORMER_MEMBER } from '@doglife/domain/records/rescue';
 
 const BATCH = 500;
 

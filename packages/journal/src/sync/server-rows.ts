@@ -1,8 +1,8 @@
 import type { Fields } from '@doglife/domain/records/kinds';
+import { FORMER_MEMBER } from '@doglife/domain/records/rescue';
 import type { Row } from '@doglife/domain/sync/wire';
 import type { SqlValue } from '../ports';
 import { LIST, type Reader, type Transaction } from '../store/database';
-import { FORMER_MEMBER } from '@doglife/domain/records/rescue';
 
 export async function selectServerRows(
   db: Reader,

@@ -1,4 +1,8 @@
-import { acknowledgeLosses, untoldLosses } from '@doglife/journal/households/lost-dogs';
+import {
+  acknowledgeLosses,
+  listUntoldLosses,
+  LOSS_TOPICS,
+} from '@doglife/journal/households/lost-dogs';
 import { useTranslation } from 'react-i18next';
 import { useJournal } from '@/session/journal-provider';
 import { useJournalQuery } from '@/session/queries';
@@ -9,10 +13,8 @@ import { Banner } from '@/ui/notice';
 export function LossNotice() {
   const { t } = useTranslation();
   const [journal, action] = [useJournal(), useAction()];
-  const { data: names } = useJournalQuery(['untold-losses'], [untoldLosses.topic], (db) =>
-    untoldLosses.read(db),
-  );
-  if (!names) return null;
+  const { data: names } = useJournalQuery(['untold-losses'], LOSS_TOPICS, listUntoldLosses);
+  if (!names?.length) return null;
   return (
     <Banner
       icon="household"
