@@ -2,7 +2,14 @@ import { addMonths, dateParts, type LocalDate } from '@doglife/domain/local-date
 import { foldWords } from '@doglife/domain/text';
 import { selectRecords } from '../records/read';
 import { LIST, type Reader } from '../store/database';
-import { END_OF_TIME, type Moment, type MomentPage, pageOf, type Place } from './timeline';
+import {
+  END_OF_TIME,
+  type Moment,
+  type MomentPage,
+  PAGE_MOMENTS,
+  pageOf,
+  type Place,
+} from './timeline';
 
 const MAX_WORDS = 10;
 
@@ -11,7 +18,7 @@ export async function searchMoments(
   db: Reader,
   query: string,
   before?: Place | null,
-  limit = 20,
+  limit = PAGE_MOMENTS,
 ): Promise<MomentPage> {
   const words = foldWords(query).split(' ').slice(0, MAX_WORDS);
   const { date, at, id } = before ?? END_OF_TIME;

@@ -16,6 +16,9 @@ export interface MomentPage {
   next: Place | null;
 }
 
+/** A screen full of the shortest rows. */
+export const PAGE_MOMENTS = 15;
+
 export const MOMENT_TOPICS = ['entry', 'walk'];
 
 export const END_OF_TIME: Place = { date: '9999-12-31', at: 0, id: '' };
@@ -24,7 +27,7 @@ export function listTimeline(
   db: Reader,
   dogId: string,
   before?: Place | null,
-  limit = 20,
+  limit = PAGE_MOMENTS,
 ): Promise<MomentPage> {
   return listMoments(db, 'timeline', "d.kind IN ('entry', 'walk')", dogId, before, limit);
 }

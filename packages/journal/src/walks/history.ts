@@ -2,10 +2,12 @@ import { addDays, type LocalDate } from '@doglife/domain/local-date';
 import { weeklyTotals, weekOf } from '@doglife/domain/walks/rules';
 import { selectRecords } from '../records/read';
 import type { Reader } from '../store/database';
-import { END_OF_TIME, pageOf, type Place } from '../timeline/timeline';
+import { END_OF_TIME, PAGE_MOMENTS, pageOf, type Place } from '../timeline/timeline';
+
+export const WEEKS = 6;
 
 /** Every dog's walks, newest first. One that spans two households is listed once. */
-export async function listWalks(db: Reader, before?: Place | null, limit = 20) {
+export async function listWalks(db: Reader, before?: Place | null, limit = PAGE_MOMENTS) {
   const { date, at, id } = before ?? END_OF_TIME;
   const found = await selectRecords<'walk'>(
     db,
@@ -21,7 +23,7 @@ export async function listWalks(db: Reader, before?: Place | null, limit = 20) {
 }
 
 /** The last weeks' totals, oldest first, ending with the week of `today`. */
-export async function listWeeks(db: Reader, today: LocalDate, count = 8) {
+export async function listWeeks(db: Reader, today: LocalDate, count = WEEKS) {
   const weeks = Array.from({ length: count }, (_, index) =>
     addDays(weekOf(today), (index + 1 - count) * 7),
   );

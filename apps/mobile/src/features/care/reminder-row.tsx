@@ -14,7 +14,13 @@ import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
-export function ReminderRow({ reminder, editable }: { reminder: Reminder; editable?: boolean }) {
+interface Props {
+  reminder: Reminder;
+  editable?: boolean;
+  isOfOtherDog?: boolean;
+}
+
+export function ReminderRow({ reminder, editable, isOfOtherDog }: Props) {
   const { t } = useTranslation();
   const [journal, action, format, today, isMine, authorOf] = [
     useJournal(),
@@ -32,7 +38,7 @@ export function ReminderRow({ reminder, editable }: { reminder: Reminder; editab
   const done = !dueOn || isRecent ? lastDone : null;
   const details = [
     // Done is for all of its dogs, whichever one's screen this is on.
-    dogIds.length > 1 && names,
+    (dogIds.length > 1 || isOfOtherDog) && names,
     done &&
       [t('care.doneOn', { day: format.day(done.date) }), authorOf(done)].filter(Boolean).join(' '),
     dueOn && t(isDue ? 'care.due' : 'care.next', { day: format.day(dueOn) }),

@@ -5,19 +5,18 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLivingDogs } from '@/features/dogs/use-dogs';
-import { useFormat } from '@/i18n/format';
 import { usePreferences } from '@/preferences/preferences';
 import { useJournal } from '@/session/journal-provider';
 import { useJournalQuery } from '@/session/queries';
 import { useAction } from '@/session/use-action';
 import { useToday } from '@/i18n/today';
 import { Chip } from '@/ui/chip';
-import { Icon, type IconName } from '@/ui/icon';
+import { Icon } from '@/ui/icon';
 import { Card, Column, Row } from '@/ui/layout';
 import { Banner, ErrorBanner } from '@/ui/notice';
 import { Text } from '@/ui/text';
-import { makeStyles } from '@/ui/theme';
-import { RADIUS, SPACE } from '@/ui/tokens';
+import { Tally } from './tally';
+import { SPACE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { ReminderRow } from './reminder-row';
 import { useReminders } from './use-reminders';
@@ -30,16 +29,20 @@ export const useDay = (dogId: string, date: string) =>
 /** Answers "has she been fed and walked?", and logs with one tap. */
 export function TodayStrip({ dog }: { dog: Dog }) {
   const { t } = useTranslation();
-  const [journal, action, today, dogs = []] = [
-    useJournal(),
-    useAction(),
-    useToday(),
-    useLivingDogs(),
-  ];
+  const journal = useJournal();
+  const action = useAction();
+  const today = useToday();
+  const living = useLivingDogs() ?? [];
+  // A sitter's breakfast at home must not mark a client's dog as fed.
+  const dogs = living.filter(
+    ({ id, householdId, copyOf }) => id === dog.id || (householdId === dog.householdId && !copyOf),
+  );
   const day = useDay(dog.id, today);
+  // Every dog's, so that none is missed behind a chip.
   const due = useReminders()?.filter(
     ({ dogIds, dueOn, lastDone }) =>
-      dogIds.includes(dog.id) && ((dueOn && dueOn <= today) || lastDone?.date === today),
+      living.some(({ id }) => dogIds.includes(id)) &&
+      ((dueOn && dueOn <= today) || lastDone?.date === today),
   );
   const isForAll = usePreferences(({ caresForAll }) => caresForAll) && dogs.length > 1;
   const [last, setLast] = useState<{ text: string; ids: string[] } | null>(null);
@@ -119,67 +122,14 @@ export function TodayStrip({ dog }: { dog: Dog }) {
       {!!due?.length && (
         <Column style={{ paddingHorizontal: SPACE.s }}>
           {due.map((reminder) => (
-            <ReminderRow key={reminder.id} reminder={reminder} />
+            <ReminderRow
+              key={reminder.id}
+              reminder={reminder}
+              isOfOtherDog={!reminder.dogIds.includes(dog.id)}
+            />
           ))}
         </Column>
       )}
     </Card>
   );
 }
-
-function Tally({
-  icon,
-  name,
-  records = [],
-  onPress,
-}: {
-  icon: IconName;
-  name: string;
-  records?: { at: number }[];
-  onPress: () => void;
-}) {
-  const { t } = useTranslation();
-  const [styles, format] = [useStyles(), useFormat()];
-  const last = records.at(-1);
-  const colour = last ? 'accent' : 'inkSoft';
-  const label = last
-    ? t('care.tally', { what: name, count: records.length, time: format.time(last.at) })
-    : t('care.notYet', { what: name });
-  return (
-    <Touchable label={label} style={[styles.tally, last && styles.done]} onPress={onPress}>
-      <Row style={{ gap: 2 }}>
-        <Icon name={icon} colour={colour} />
-        {records.length > 1 && (
-          <Text variant="small" colour={colour} maxFontSizeMultiplier={1.2}>
-            {records.length}
-          </Text>
-        )}
-      </Row>
-      {[name, last ? format.time(last.at) : '–'].map((line, index) => (
-        <Text
-          key={index}
-          variant="small"
-          colour={colour}
-          centred
-          maxFontSizeMultiplier={1.2}
-          style={index > 0 && styles.time}
-        >
-          {line}
-        </Text>
-      ))}
-    </Touchable>
-  );
-}
-
-const useStyles = makeStyles(({ wash, accentWash }) => ({
-  tally: {
-    flex: 1,
-    alignItems: 'center',
-    gap: 2,
-    paddingVertical: SPACE.s,
-    borderRadius: RADIUS.field,
-    backgroundColor: wash,
-  },
-  done: { backgroundColor: accentWash },
-  time: { fontSize: 11, fontWeight: '400' },
-}));

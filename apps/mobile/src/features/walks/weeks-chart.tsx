@@ -1,4 +1,4 @@
-import { listWeeks } from '@doglife/journal/walks/history';
+import { listWeeks, WEEKS } from '@doglife/journal/walks/history';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +11,6 @@ import { useColours } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { useWalkFormat } from './use-walk-format';
 
-const WEEKS = 6;
 const BAR_HEIGHT = 72;
 
 /** The distance of the last weeks. A tap on one shows its totals. */
