@@ -22,6 +22,14 @@ test('limits count what people see', () => {
   expect(codeOf(Nickname, '🐶')).toBe('too-short');
 });
 
+test.each(['\u0301\u0316', '\u0301\u0000\u0316', '\u0301\uff9e'])(
+  'a pile of the accents %j is refused, also within the limit',
+  (accents) => {
+    expect(codeOf(limitedText(5000), `a${accents.repeat(15)}`)).toBeUndefined();
+    expect(codeOf(limitedText(5000), `a${accents.repeat(16)}`)).toBe('too-long');
+  },
+);
+
 test.each(['', '  ', '\u200b', '\u3164\u3164', '\u2800', '\ufe0f', '\u0000'])(
   '%j is no name',
   (name) => {

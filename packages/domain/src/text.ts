@@ -6,6 +6,8 @@ const MAX_UNITS_PER_CHARACTER = 16;
 
 /** Control characters and half surrogate pairs: no keyboard makes them, and PostgreSQL refuses some. */
 const UNSTORABLE = /(?![\t\n])[\p{Cc}\p{Cs}]/gu;
+/** More accents on a letter than Unicode deems safe. Composing them takes their number squared. */
+const PILED_MARKS = /[\p{M}\uff9e\uff9f]{31}/u;
 const VISIBLE = /[^\s\p{Cf}\p{Cc}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
 
 /** Text as it is stored: composed, trimmed, with plain line ends. */
@@ -40,6 +42,7 @@ export const foldWords = (text: string): string => foldForSearch(text).replace(/
 export const limitedText = (maxCharacters: number) =>
   v.pipe(
     v.string(),
+    v.check((text) => !PILED_MARKS.test(text.replace(UNSTORABLE, '')), 'too-long'),
     v.transform(tidyText),
     v.check(
       (text) =>
