@@ -6,6 +6,7 @@ import { accessTokenOf } from '../auth/credentials';
 import { signedOut, type Viewer, viewerOf } from '../auth/sign-ins';
 import type { Services } from '../services';
 import { notFound, Refusal } from './refusal';
+import { takingTurns } from './turns';
 import type { HttpBindings } from '@hono/node-server';
 
 const DEFAULT_BODY_BYTES = 100_000;
@@ -31,15 +32,22 @@ export function route<E extends Endpoint>(
   handle: (call: Call<E>) => Promise<OutputOf<E> | Refusal | Response>,
 ): Route {
   const maxSize = endpoint.maxBodyBytes ?? DEFAULT_BODY_BYTES;
+  const inTurn = takingTurns();
 
   async function answer(c: Context<Env, string>, services: Services) {
+    // Hono answers HEAD by dropping the body of a GET, which would leave a stream open for good.
+    if (endpoint.produces && c.req.method === 'HEAD') return notFound();
     const viewer = endpoint.access === 'anyone' ? null : await authenticate(c, services);
     if (viewer instanceof Refusal) return viewer;
     if (endpoint.access === 'moderator' && viewer?.role !== 'moderator') return notFound();
-    if (Number(c.req.header('content-length')) > maxSize) return tooLarge(maxSize);
-    const input = await readInput(c, endpoint, maxSize);
-    if (input instanceof Refusal) return input;
-    return handle({ input, viewer: viewer as Call<E>['viewer'], services, c });
+    const size = Number(c.req.header('content-length') ?? maxSize);
+    if (size > maxSize) return tooLarge(maxSize);
+    const work = async () => {
+      const input = await readInput(c, endpoint, maxSize);
+      if (input instanceof Refusal) return input;
+      return handle({ input, viewer: viewer as Call<E>['viewer'], services, c });
+    };
+    return endpoint.filePart || size > DEFAULT_BODY_BYTES ? inTurn(viewer?.id ?? '', work) : work();
   }
 
   return {
