@@ -24,28 +24,35 @@ export function s3Store(bucketUrl: string, config: Config): FileStore {
   });
 
   /** Null where the bucket answers that it has no such file. */
-  async function call(method: string, path: string, body?: Uint8Array<ArrayBuffer>) {
-    const response = await client.fetch(bucketUrl.replace(/\/+$/, '') + path, {
-      method,
-      body,
-      signal: AbortSignal.timeout(TIMEOUT_MS),
-    });
-    const bytes = new Uint8Array(await response.arrayBuffer());
-    if (response.ok) return bytes;
-    const code = /<Code>(\w+)</.exec(new TextDecoder().decode(bytes))?.[1];
-    if (code === 'NoSuchKey') return null;
+  async function call(path: string, init: RequestInit): Promise<Response | null> {
+    const response = await client.fetch(bucketUrl.replace(/\/+$/, '') + path, init);
+    if (response.ok) return response;
+    const code = /<Code>(\w+)</.exec(await response.text())?.[1];
+    if (code === 'NoSuchKey' && init.method !== 'PUT') return null;
     throw Object.assign(new Error(`S3 answered ${response.status} ${code ?? ''}`), { code });
   }
 
+  async function bytesOf(path: string, init?: RequestInit) {
+    const response = await call(path, { ...init, signal: AbortSignal.timeout(TIMEOUT_MS) });
+    return response && new Uint8Array(await response.arrayBuffer());
+  }
+
   return {
-    put: async (name, bytes) => void (await call('PUT', `/${name}`, bytes)),
-    get: (name) => call('GET', `/${name}`),
-    remove: async (name) => void (await call('DELETE', `/${name}`)),
+    put: async (name, body) => void (await bytesOf(`/${name}`, { method: 'PUT', body })),
+    get: (name) => bytesOf(`/${name}`),
+    async stream(name) {
+      // Only the answer's head is timed, since its body goes at the reader's pace.
+      const late = new AbortController();
+      const timer = setTimeout(() => late.abort(), TIMEOUT_MS);
+      const answer = call(`/${name}`, { signal: late.signal }).finally(() => clearTimeout(timer));
+      return (await answer)?.body ?? null;
+    },
+    remove: async (name) => void (await bytesOf(`/${name}`, { method: 'DELETE' })),
     async list(folder) {
       const names: string[] = [];
       const query = new URLSearchParams({ 'list-type': '2', prefix: `${folder}/`, delimiter: '/' });
       for (;;) {
-        const answer = new TextDecoder().decode((await call('GET', `?${query}`)) ?? undefined);
+        const answer = new TextDecoder().decode((await bytesOf(`?${query}`)) ?? undefined);
         const page = v.parse(Listing, xml.parse(answer)).ListBucketResult;
         names.push(...page.Contents.map(({ Key }) => Key));
         if (!page.NextContinuationToken) return names.sort();
