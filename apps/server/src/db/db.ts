@@ -1,16 +1,16 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
+import type { AlertTables } from '../alerts/tables';
 import type { AuthTables } from '../auth/tables';
+import type { BackupTables } from '../backup/tables';
+import type { CommunityTables } from '../community/tables';
+import type { FriendTables } from '../friends/tables';
 import type { HouseholdTables } from '../households/tables';
+import type { LimitTables } from '../http/rate-limit';
+import type { ModerationTables } from '../moderation/tables';
+import type { NeighbourTables } from '../neighbours/tables';
 import type { PhotoTables } from '../photos/tables';
 import type { SyncTables } from '../sync/tables';
-import type { AlertTables } from '../alerts/tables';
-import type { FriendTables } from '../friends/tables';
-import type { NeighbourTables } from '../neighbours/tables';
-import type { CommunityTables } from '../community/tables';
-import type { ModerationTables } from '../moderation/tables';
-import type { BackupTables } from '../backup/tables';
-import type { LimitTables } from '../http/rate-limit';
 
 /** In both databases booleans are 0 or 1, times are milliseconds, and JSON is text. */
 export type Tables = AccountTables &

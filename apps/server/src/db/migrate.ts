@@ -1,25 +1,22 @@
 import { type Migration, Migrator, sql } from 'kysely';
 import { ACCOUNT_TABLES } from '../accounts/tables';
+import { ALERT_TABLES } from '../alerts/tables';
 import { AUTH_TABLES } from '../auth/tables';
+import { BACKUP_TABLES } from '../backup/tables';
+import { COMMUNITY_TABLES } from '../community/tables';
+import { FRIEND_TABLES } from '../friends/tables';
 import { HOUSEHOLD_TABLES } from '../households/tables';
+import { LIMIT_TABLES } from '../http/rate-limit';
+import { MODERATION_TABLES } from '../moderation/tables';
+import { NEIGHBOUR_TABLES } from '../neighbours/tables';
 import { PHOTO_TABLES } from '../photos/tables';
 import { SYNC_TABLES } from '../sync/tables';
 import type { Db, Tables } from './db';
-import { BACKUP_TABLES } from '../backup/tables';
-import { LIMIT_TABLES } from '../http/rate-limit';
-import { ALERT_TABLES } from '../alerts/tables';
-import { FRIEND_TABLES } from '../friends/tables';
-import { NEIGHBOUR_TABLES } from '../neighbours/tables';
-import { COMMUNITY_TABLES } from '../community/tables';
-import { MODERATION_TABLES } from '../moderation/tables';
 
-/** Runs statements in SQL that both databases read alike, all or none. */
+/** Runs statements in SQL that both databases read alike. */
 const migration = (statements: string[]): Migration => ({
-  async up(db) {
-    const run = async (tx: typeof db) => {
-      for (const statement of statements) await sql.raw(statement).execute(tx);
-    };
-    await (db.isTransaction ? run(db) : db.transaction().execute(run));
+  async up(tx) {
+    for (const statement of statements) await sql.raw(statement).execute(tx);
   },
 });
 
@@ -54,6 +51,5 @@ export async function migrate(db: Db): Promise<void> {
     provider: { getMigrations: () => Promise.resolve(Object.fromEntries(migrations)) },
   });
   const { error } = await migrator.migrateToLatest();
-  if (error)
-    throw new Error('The database could not be opened and brought up to date.', { cause: error });
+  if (error) throw error as Error;
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import type { OpenChannel } from '../wakeups';
+import { connectionTo } from './dialect';
 
 const RECONNECT_MS = 500;
 /** A notification holds under 8,000 bytes. */
@@ -18,11 +19,7 @@ export const postgresChannel =
     let isClosed = false;
 
     async function connect() {
-      const next = new pg.Client({
-        connectionString,
-        connectionTimeoutMillis: 10_000,
-        keepAlive: true,
-      });
+      const next = new pg.Client(connectionTo(connectionString));
       // A connection that fails also ends, which is handled below.
       next.on('error', () => undefined);
       next.on('notification', ({ payload = '' }) => {
