@@ -4,6 +4,7 @@ import { signOut } from '@doglife/domain/api/auth';
 import { callServer } from '@doglife/journal/api/client';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { must } from '../../packages/journal/test/support/device';
+import { members } from '../support/community';
 import { change, ownerWithDog, syncAs } from '../support/requests';
 import { pushService, startServer } from '../support/server';
 import { act } from '../support/social';
@@ -103,4 +104,18 @@ test('a long queue goes out at most 100 to a request', async () => {
     .execute();
   await after(1);
   expect([b.received().length, pushService.requestSizes.slice(-2)]).toEqual([150, [100, 50]]);
+});
+
+test('a token that changes while alerts are raised fails no request', async () => {
+  const [author, ...others] = await members(server, 4);
+  const postId = await author.post();
+  const register = () =>
+    author.ask(registerPushToken, { token: `ExpoPushToken[${randomUUID()}]`, language: 'en' });
+  const calls = [register, register, ...others.map((other) => () => other.comment(postId))];
+  await Promise.all(
+    calls.map(async (call) => {
+      for (let n = call === register ? 40 : 12; n > 0; n--) await call();
+    }),
+  );
+  expect([await rowsIn('push_tokens'), await rowsIn('alerts')]).toEqual([1, 36]);
 });

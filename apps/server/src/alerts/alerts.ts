@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { type Alert, type AlertTarget, MAX_ALERTS } from '@doglife/domain/api/alerts';
 import type { Viewer } from '../auth/sign-ins';
+import { selectSeen } from '../community/read';
 import type { Db } from '../db/db';
+import { keeping } from '../db/dialect';
 import { cardOf, readDogs, type StoredDog } from '../neighbours/dogs';
 import { maySeeCard, sightOf } from '../neighbours/sight';
 import type { Services } from '../services';
-import { selectSeen } from '../community/read';
 import type { AlertTables } from './tables';
 
 type Words = Record<'en' | 'ko', string>;
@@ -26,6 +27,7 @@ async function raise(tx: Db, alert: NewAlert, words: Words, data: AlertTarget) {
     .innerJoin('push_tokens', 'push_tokens.sign_in_id', 'sign_ins.id')
     .select(['token', 'language', 'muted'])
     .where('user_id', '=', alert.user_id)
+    .modifyEnd(keeping(tx, 'push_tokens'))
     .execute();
   for (const { token, language, muted } of devices) {
     if (muted.includes(alert.type === 'comment' ? 'comments' : 'friends')) continue;
