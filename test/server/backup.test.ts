@@ -1,17 +1,20 @@
-import { appendFileSync, rmSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { appendFileSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { deleteAccount } from '@doglife/domain/api/account';
 import { signOut } from '@doglife/domain/api/auth';
-import { deleteContribution, listPosts } from '@doglife/domain/api/community';
+import { deleteContribution, getPost, listPosts } from '@doglife/domain/api/community';
 import { blockOwner, listBlocks, unblockOwner } from '@doglife/domain/api/friends';
 import { acceptInvitation, createInvitation, removeMember } from '@doglife/domain/api/households';
-import { decideCase, reportContent } from '@doglife/domain/api/moderation';
+import { decideCase, listCases, reportContent } from '@doglife/domain/api/moderation';
 import { getDogCard, listDogEntries, reportPresence } from '@doglife/domain/api/neighbours';
 import { sync } from '@doglife/domain/api/sync';
 import { listHouseholds } from '@doglife/journal/account';
-import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { setSuspended } from '../../apps/server/src/accounts/standing';
 import { backUp } from '../../apps/server/src/backup/back-up';
 import { restore } from '../../apps/server/src/backup/restore';
+import { setRole } from '../../apps/server/src/moderation/role';
 import { must } from '../../packages/journal/test/support/device';
 import { members, moderator } from '../support/community';
 import { filesIn } from '../support/files-in';
@@ -25,9 +28,9 @@ import {
   syncInOrder,
   textsOf,
 } from '../support/journals';
-import { startServer } from '../support/server';
-import { setSuspended } from '../../apps/server/src/accounts/standing';
+import { preparedPhoto } from '../support/pictures';
 import { change, syncAs } from '../support/requests';
+import { startServer } from '../support/server';
 import { act, befriend, setVisibility, withPhoto } from '../support/social';
 
 let server;
@@ -207,5 +210,78 @@ test('a damaged or unfinished backup is named, and changes nothing', async () =>
     );
     expect((await restore(empty.services, folder, { privacyLog: false })).problem).toContain(name);
     expect(await empty.dump()).toEqual(before);
+    expect(filesIn(empty.dataDir).filter((path) => path.endsWith('.jpg'))).toEqual([]);
   }
+});
+
+test('a restore keeps the moderator role as it was last set', async () => {
+  const [former, [next]] = [await moderator(server), await members(server, 1)];
+  const folder = await backedUp();
+  await setRole(server.services, former.account.id, 'owner');
+  await setRole(server.services, next.account.id, 'moderator');
+
+  must(await putBack(folder));
+  expect((await former.api.call(listCases, {})).problem.code).toBe('not-found');
+  expect(await next.ask(listCases)).toEqual({ cases: [] });
+});
+
+test('a photo that was taken out of a post stays out after a restore', async () => {
+  const [writer, reader] = await members(server, 2);
+  const [kept, removed] = [1, 2].map(() => ({ id: randomUUID(), width: 8, height: 6 }));
+  const id = await writer.post({ photos: [kept, removed] });
+  const file = new Blob([(await preparedPhoto()).files.full]);
+  for (const photo of [kept, removed]) must(await writer.api.uploadPhoto(photo.id, file));
+  const folder = await backedUp();
+  await writer.post({ id, photos: [kept] });
+
+  must(await putBack(folder));
+  for (const post of [await reader.ask(getPost, { id }), ...(await reader.ask(listPosts)).items])
+    expect(post.photos).toEqual([kept]);
+  expect((await reader.api.downloadPhoto(removed.id, 'small')).problem.code).toBe('not-found');
+  expect(filesIn(join(server.dataDir, 'photos'))).toHaveLength(3);
+});
+
+test('a backup fails for photos that it cannot find, but not for one deleted meanwhile', async () => {
+  const [owner] = await members(server, 1);
+  const pictured = () => withPhoto(owner, (photo) => owner.entry({ photos: [photo] }));
+  const deleted = await pictured();
+  vi.spyOn(server.services.files, 'get').mockImplementationOnce(() =>
+    syncAs(owner, [change(deleted, { op: 'delete' })]).then(() => null),
+  );
+  await backedUp();
+
+  await pictured();
+  rmSync(join(server.dataDir, 'photos'), { recursive: true });
+  const folder = scratchFolder();
+  expect((await backUp(server.services, folder)).problem).toMatch(/lacks 1 photos.*S3_URL/);
+  expect(must(await putBack(folder))[0]).toContain('3 records and 0 photos');
+});
+
+test('a restore stops before it would forget a decision, or could not read one', async () => {
+  const [gone] = await members(server, 1);
+  const folder = await backedUp();
+  const put = vi.spyOn(server.services.files, 'put').mockRejectedValue(new Error('No space.'));
+  await gone.ask(deleteAccount, { successors: {} });
+  await expect(putBack(folder)).rejects.toThrow('No space.');
+  put.mockRestore();
+
+  writeFileSync(join(server.dataDir, 'privacy-log/9-cut.json'), '{"type":');
+  expect((await putBack(folder)).problem).toContain('privacy-log/9-cut.json is damaged');
+  expect(await server.dump()).toMatchObject({ users: [], undone_decisions: [] });
+});
+
+test("a backup with a newer version's table is refused", async () => {
+  const folder = await backedUp();
+  const path = join(folder, 'manifest.json');
+  writeFileSync(join(folder, 'stars.jsonl'), '');
+  writeFileSync(path, readFileSync(path, 'utf8').replace('"likes"', '"stars"'));
+  expect((await putBack(folder)).problem).toContain('newer version');
+});
+
+test('long text in any script comes back as it was', async () => {
+  const [writer] = await members(server, 1);
+  const body = '보리\u2028🐶\u2029"\\\n.'.repeat(500);
+  const ids = await Promise.all(Array.from({ length: 12 }, () => writer.post({ body })));
+  must(await putBack(await backedUp()));
+  for (const id of ids) expect((await writer.ask(getPost, { id })).body).toBe(body);
 });

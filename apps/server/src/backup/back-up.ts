@@ -1,25 +1,24 @@
-import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
-import { PhotoSize } from '@doglife/domain/photo';
 import { fail, ok, type Result } from '@doglife/domain/result';
-import type { Tables } from '../db/db';
+import type { Db, Tables } from '../db/db';
 import { readSnapshot } from '../db/dialect';
 import { TABLE_NAMES } from '../db/migrate';
 import { folderStore } from '../files/folder-store';
-import { photoFileName } from '../photos/files';
+import type { FileStore } from '../files/store';
+import { photoFileNames } from '../photos/files';
 import type { Services } from '../services';
 import {
   BACKUP_VERSION,
   inGroups,
+  type ListedFile,
   MANIFEST,
   type Manifest,
   PHOTO_LIST,
   readRows,
   sha256Of,
-  tablePath,
+  writeRows,
 } from './format';
-import { deciding, PRIVACY_LOG } from './privacy-log';
+import { deciding, flushDecisions, PRIVACY_LOG } from './privacy-log';
 
 /** Where someone was is not to be kept for as long as a backup is, and a used code must stay used. */
 const LEFT_OUT: (keyof Tables)[] = [
@@ -42,6 +41,8 @@ export async function backUp(
   const { db, files, signer, now } = services;
   const target = folderStore(folder);
   await deciding(services, (_, decide) => decide({ type: 'backed-up' }));
+  // Unlike a request, a backup cannot go on without the log.
+  await flushDecisions(services);
   const manifest: Manifest = {
     format: 'doglife-server-backup',
     version: BACKUP_VERSION,
@@ -58,44 +59,46 @@ export async function backUp(
     }
   });
 
-  let [copied, vanished] = [0, 0];
-  async function copyPhoto(key: string | null) {
-    const listed = [];
-    for (const size of key ? PhotoSize.options : []) {
-      const name = photoFileName(key ?? '', size);
-      const bytes = await files.get(name);
-      if (!bytes) return (vanished++, []);
-      await target.put(name, bytes);
-      listed.push({ name, sha256: sha256Of(bytes) });
-    }
-    if (key) copied++;
-    return listed;
+  let [copied, missing] = [0, 0];
+  async function copyPhoto({ id, storage_key: key }: Tables['photos']): Promise<ListedFile[]> {
+    if (!key) return [];
+    const listed = await copyFiles(files, target, key);
+    if (listed) copied++;
+    else if (await isStillStored(db, id, key)) missing++;
+    return listed ?? [];
   }
   async function* copyPhotos() {
     for await (const photos of inGroups(readRows<Tables['photos']>(folder, 'photos'), 8))
-      yield* (await Promise.all(photos.map((photo) => copyPhoto(photo.storage_key)))).flat();
+      yield* (await Promise.all(photos.map(copyPhoto))).flat();
   }
   manifest.tables[PHOTO_LIST] = await writeRows(folder, PHOTO_LIST, copyPhotos());
   await target.put(MANIFEST, new TextEncoder().encode(JSON.stringify(manifest, null, 2)));
-  return ok([
-    `Backed up ${manifest.tables.users?.rows} accounts, ${manifest.tables.records?.rows} records and ${copied} photos to ${folder}.`,
-    ...(vanished > 0
-      ? [`${vanished} photos were deleted meanwhile, or their files are missing.`]
-      : []),
-  ]);
+
+  const done = `Backed up ${manifest.tables.users?.rows} accounts, ${manifest.tables.records?.rows} records and ${copied} photos to ${folder}.`;
+  return missing === 0
+    ? ok([done])
+    : fail(
+        `${done}\nIt lacks ${missing} photos, whose files were not found. Check that S3_URL and DOGLIFE_DATA_DIR are the server's.`,
+      );
 }
 
-async function writeRows(folder: string, table: string, rows: AsyncIterable<object>) {
-  const hash = createHash('sha256');
-  let count = 0;
-  async function* lines() {
-    for await (const group of inGroups(rows, 500)) {
-      const text = group.map((row) => `${JSON.stringify(row)}\n`).join('');
-      count += group.length;
-      hash.update(text);
-      yield text;
-    }
+/** Null if a size is absent. */
+async function copyFiles(from: FileStore, to: FileStore, key: string) {
+  const listed: ListedFile[] = [];
+  for (const name of photoFileNames(key)) {
+    const bytes = await from.get(name);
+    if (!bytes) return null;
+    await to.put(name, bytes);
+    listed.push({ name, sha256: sha256Of(bytes) });
   }
-  await writeFile(tablePath(folder, table), lines(), { flush: true });
-  return { rows: count, sha256: hash.digest('hex') };
+  return listed;
 }
+
+/** A photo that its owner deleted during the backup is no loss. */
+const isStillStored = (db: Db, id: string, key: string) =>
+  db
+    .selectFrom('photos')
+    .select('id')
+    .where('id', '=', id)
+    .where('storage_key', '=', key)
+    .executeTakeFirst();

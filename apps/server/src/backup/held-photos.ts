@@ -1,6 +1,5 @@
-import { PhotoSize } from '@doglife/domain/photo';
 import type { Db, Tables } from '../db/db';
-import { discardPhotoFiles, photoFileName } from '../photos/files';
+import { discardPhotoFiles, photoFileNames } from '../photos/files';
 import { dropUnnamedPhotos } from '../photos/links';
 import type { Services } from '../services';
 
@@ -22,9 +21,7 @@ export async function holdPhotos(
       .select('id')
       .where('id', '=', photo.owner_id)
       .executeTakeFirst();
-    const sizes = await Promise.all(
-      PhotoSize.options.map((size) => files.get(photoFileName(key, size))),
-    );
+    const sizes = await Promise.all(photoFileNames(key).map((name) => files.get(name)));
     const held =
       owner &&
       sizes.every(Boolean) &&

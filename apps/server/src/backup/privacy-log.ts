@@ -1,20 +1,23 @@
 import { randomUUID } from 'node:crypto';
+import type { Account } from '@doglife/domain/account';
 import type { Target } from '@doglife/domain/api/moderation';
-import type { Services } from '../services';
 import type { Visibility } from '@doglife/domain/visibility';
 import type { Db } from '../db/db';
+import type { Services } from '../services';
 
 export const PRIVACY_LOG = 'privacy-log';
 
 /** What a restore must not undo. None holds anything that a user wrote. */
 export type Decision =
   | { type: 'account-deleted' | 'suspended' | 'unsuspended' | 'left-neighbourhood'; userId: string }
+  | { type: 'role-set'; userId: string; role: Account['role'] }
   | { type: 'signed-out'; signInId: string }
   | { type: 'blocked' | 'unblocked'; userId: string; blockedId: string }
   | { type: 'unfriended'; dogId: string; otherDogId: string }
   | { type: 'narrowed'; householdId: string; visibilities: Record<string, Visibility> }
   | { type: 'hidden'; target: Target }
   | { type: 'contribution-deleted'; userId: string; id: string }
+  | { type: 'photos-removed'; id: string; photoIds: string[] }
   | { type: 'joined'; householdId: string; userId: string; at: number }
   | { type: 'removed'; householdId: string; userId: string }
   | { type: 'handed-over'; householdId: string; userId: string; newHomeId: string }
@@ -43,7 +46,11 @@ export async function deciding<Value>(
     }
     return value;
   });
-  if (decisions.length > 0) await flushDecisions(services);
+  // While the file store is away, they wait in the database for a sweep.
+  if (decisions.length > 0)
+    await flushDecisions(services).catch(() =>
+      services.log.warn('the privacy log was not written'),
+    );
   return value;
 }
 
@@ -52,17 +59,11 @@ let lastTime = 0;
 const nextTime = (now: number) =>
   String((lastTime = Math.max(now, lastTime + 1))).padStart(14, '0');
 
-/** They wait in the database while the file store is away. */
-export async function flushDecisions({ db, files, log }: Services): Promise<void> {
-  for (const { name, decision } of await db
-    .selectFrom('unlogged_decisions')
-    .selectAll()
-    .execute()) {
-    try {
-      await files.put(name, new TextEncoder().encode(decision));
-    } catch {
-      return log.warn('the privacy log was not written');
-    }
+/** Oldest first, so that the log never holds a decision without those before it. */
+export async function flushDecisions({ db, files }: Services): Promise<void> {
+  const waiting = await db.selectFrom('unlogged_decisions').selectAll().orderBy('name').execute();
+  for (const { name, decision } of waiting) {
+    await files.put(name, new TextEncoder().encode(decision));
     await db.deleteFrom('unlogged_decisions').where('name', '=', name).execute();
   }
 }

@@ -1,39 +1,21 @@
 import { eraseAccount } from '../accounts/delete-account';
 import { setSuspended } from '../accounts/standing';
 import { dropSignIn } from '../auth/sign-ins';
+import { removePhotos } from '../community/photos';
 import { removeContribution } from '../community/remove';
-import type { Db } from '../db/db';
-import type { FileStore } from '../files/store';
 import { blockUser, unblock } from '../friends/block';
+import { dropSides, readSide } from '../friends/sides';
 import { homesOfMembers } from '../households/households';
 import { addMember, endMembership, handOver, householdOf } from '../households/membership';
 import { hideAgain } from '../moderation/cases';
+import { setRole } from '../moderation/role';
 import { leaveNeighbourhood } from '../neighbours/presence';
 import type { Services } from '../services';
-import { type Decision, PRIVACY_LOG } from './privacy-log';
-import { dropSides, readSide } from '../friends/sides';
 import { commitTo } from '../sync/commit';
 import { narrowedTo } from '../sync/narrowing';
+import type { Decision } from './privacy-log';
 
-/** Queues the logged decisions that a backup does not hold, in the transaction that restores it. */
-export async function noteUndoneDecisions(
-  tx: Db,
-  files: FileStore,
-  heldNames: string[],
-): Promise<void> {
-  const held = new Set(heldNames);
-  for (const name of await files.list(PRIVACY_LOG)) {
-    const bytes = held.has(name) ? null : await files.get(name);
-    if (bytes)
-      await tx
-        .insertInto('undone_decisions')
-        .values({ name, decision: new TextDecoder().decode(bytes) })
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-  }
-}
-
-/** Returns how many there were. */
+/** Makes the decisions that a restore undid again. Returns how many there were. */
 export async function replayDecisions(services: Services): Promise<number> {
   const { db } = services;
   const undone = await db.selectFrom('undone_decisions').selectAll().orderBy('name').execute();
@@ -57,6 +39,8 @@ async function decideAgain(services: Services, decision: Decision): Promise<unkn
     case 'suspended':
     case 'unsuspended':
       return setSuspended(services, decision.userId, decision.type === 'suspended');
+    case 'role-set':
+      return setRole(services, decision.userId, decision.role);
     case 'left-neighbourhood':
       return leaveNeighbourhood(services, decision.userId);
     case 'signed-out':
@@ -89,6 +73,8 @@ async function decideAgain(services: Services, decision: Decision): Promise<unkn
       return hideAgain(services, decision.target);
     case 'contribution-deleted':
       return removeContribution(services, decision.userId, decision.id);
+    case 'photos-removed':
+      return removePhotos(services, decision.id, decision.photoIds);
     case 'joined':
       return (
         (await homesOfMembers(db, [decision.householdId])).length > 0 && addMember(db, decision)

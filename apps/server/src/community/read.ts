@@ -1,8 +1,8 @@
 import type { Byline } from '@doglife/domain/api/community';
+import { type Expression, sql } from 'kysely';
 import type { Viewer } from '../auth/sign-ins';
 import type { Db } from '../db/db';
 import type { ContributionRow } from './tables';
-import { type Expression, sql } from 'kysely';
 
 export type Seen = ContributionRow & { nickname: string | null };
 
@@ -90,3 +90,12 @@ export function shownAs<Fields>(row: Seen, viewer: Viewer): Byline & Fields {
     isHidden: row.state === 'hidden',
   };
 }
+
+export const selectOwnReview = (db: Db, viewer: Viewer, placeId: string) =>
+  db
+    .selectFrom('contributions')
+    .selectAll()
+    .where('author_id', '=', viewer.id)
+    .where('parent_id', '=', placeId)
+    .where('kind', '=', 'review')
+    .where('state', '!=', 'deleted');

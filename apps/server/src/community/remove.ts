@@ -4,15 +4,12 @@ import { deciding } from '../backup/privacy-log';
 import type { Db } from '../db/db';
 import { notFound, type Refusal } from '../http/refusal';
 import { sweepPhotoFiles } from '../photos/files';
-import { relinkPhotos } from '../photos/links';
 import type { Services } from '../services';
+import { changeLike } from './likes';
+import { linkPhotos } from './photos';
+import { lockRow, setState } from './rows';
 import type { ContributionRow } from './tables';
 import { reindexTitle } from './titles';
-import { HOLDER_PREFIX, lockRow, setState } from './write';
-import { changeLike } from './likes';
-
-const releasePhotos = (tx: Db, id: string, now: number) =>
-  relinkPhotos(tx, [{ id: HOLDER_PREFIX + id, fields: null }], '', now);
 
 /** A post takes its comments and likes along. */
 async function wipe(tx: Db, row: ContributionRow) {
@@ -55,7 +52,7 @@ export async function removeContribution(
   const hasUnusedFiles = await deciding(services, async (tx, decide) => {
     await wipe(tx, row);
     decide({ type: 'contribution-deleted', userId, id });
-    return releasePhotos(tx, id, now());
+    return linkPhotos(tx, id, null, userId, now());
   });
   if (hasUnusedFiles) await sweepPhotoFiles(services);
   return null;
@@ -78,7 +75,7 @@ export async function eraseContributions({ db, now }: Services, userId: string):
         .set({ author_id: FORMER_MEMBER, fields: JSON.stringify(fields) })
         .where('id', '=', row.id)
         .execute();
-      await releasePhotos(tx, row.id, now());
+      await linkPhotos(tx, row.id, null, userId, now());
     });
   }
   for (const { post_id } of await db

@@ -15,14 +15,15 @@ import type { Viewer } from '../auth/sign-ins';
 import { blockUser } from '../friends/block';
 import { notFound } from '../http/refusal';
 import { JSON_TYPE, route } from '../http/route';
-import { readPage, readSeen, type Seen, selectSeen, shownAs } from './read';
-import { readFeed } from './feed';
-import { lockRow, saveContribution } from './write';
-import { changeLike } from './likes';
-import { removeContribution } from './remove';
 import { cardOf, readDog } from '../neighbours/dogs';
 import { reachOf, sightOf } from '../neighbours/sight';
 import type { Services } from '../services';
+import { readFeed } from './feed';
+import { changeLike } from './likes';
+import { readPage, readSeen, type Seen, selectSeen, shownAs } from './read';
+import { removeContribution } from './remove';
+import { lockRow } from './rows';
+import { saveContribution } from './write';
 
 function postOf(row: Seen, viewer: Viewer): Post {
   const { dogId: _, ...post } = shownAs<StoredPost>(row, viewer);

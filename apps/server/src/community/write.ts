@@ -1,99 +1,21 @@
-import type { Fields } from '@doglife/domain/records/kinds';
-import { photosOf } from '@doglife/domain/records/kinds';
-import { foldForSearch } from '@doglife/domain/text';
+import { type Fields, photosOf } from '@doglife/domain/records/kinds';
+import { lockUser } from '../accounts/lock-user';
 import { raiseCommentAlert } from '../alerts/alerts';
 import type { Viewer } from '../auth/sign-ins';
+import { deciding } from '../backup/privacy-log';
 import type { Db } from '../db/db';
 import { overLimit } from '../http/rate-limit';
 import { notFound, Refusal } from '../http/refusal';
 import { flagListedWords } from '../moderation/word-list';
-import { readPhotos, relinkPhotos } from '../photos/links';
-import type { Services } from '../services';
-import { hasParentRow, readSeen } from './read';
-import type { ContributionRow } from './tables';
-import { reindexTitle } from './titles';
 import { sweepPhotoFiles } from '../photos/files';
-import type { PostFields } from '@doglife/domain/api/community';
-import { excerptOf } from './feed';
+import { readPhotos } from '../photos/links';
+import type { Services } from '../services';
+import { linkPhotos } from './photos';
+import { hasParentRow, readSeen, selectOwnReview } from './read';
+import { type Contribution, lockRow, recount, rowOf } from './rows';
+import { reindexTitle } from './titles';
 
-export interface Contribution extends Pick<ContributionRow, 'id' | 'kind'> {
-  parentId: string;
-  fields: Fields & { title?: string; rating?: number; lat?: number; lng?: number };
-}
-
-/** Among the holders of photos. Apart from records' ids, which a caller could otherwise take over. */
-export const HOLDER_PREFIX = 'contribution:';
-
-export function rowOf(
-  { id, kind, parentId, fields }: Contribution,
-  authorId: string | null,
-  now: number,
-): ContributionRow {
-  return {
-    id,
-    kind,
-    parent_id: parentId,
-    author_id: authorId,
-    state: 'shown',
-    fields: JSON.stringify(fields),
-    excerpt: kind === 'post' ? excerptOf(fields as PostFields) : null,
-    created_at: now,
-    sort_key: String(now).padStart(14, '0') + id.replaceAll('-', ''),
-    child_count: 0,
-    rating_sum: 0,
-    like_count: 0,
-    rating: fields.rating ?? null,
-    folded_title: fields.title === undefined ? null : foldForSearch(fields.title),
-    lat: fields.lat ?? null,
-    lng: fields.lng ?? null,
-    external_id: null,
-  };
-}
-
-/** A post or place is always locked before its comments or reviews, so that counts stay exact. */
-export function lockRow(tx: Db, id: string): Promise<ContributionRow | undefined> {
-  return tx
-    .updateTable('contributions')
-    .set((row) => ({ state: row.ref('state') }))
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirst();
-}
-
-async function recount(tx: Db, child: ContributionRow) {
-  if (!hasParentRow(child)) return;
-  const { count, sum } = await tx
-    .selectFrom('contributions')
-    .select((eb) => [
-      eb.fn.countAll<number>().as('count'),
-      eb.fn.sum<number | null>('rating').as('sum'),
-    ])
-    .where('parent_id', '=', child.parent_id)
-    .where('kind', '=', child.kind)
-    .where('state', '=', 'shown')
-    .executeTakeFirstOrThrow();
-  await tx
-    .updateTable('contributions')
-    .set({ child_count: count, rating_sum: sum ?? 0 })
-    .where('id', '=', child.parent_id)
-    .execute();
-}
-
-/** Hides or restores. What is deleted stays so. */
-export async function setState(
-  tx: Db,
-  row: ContributionRow,
-  state: ContributionRow['state'],
-): Promise<void> {
-  if (hasParentRow(row)) await lockRow(tx, row.parent_id);
-  await tx
-    .updateTable('contributions')
-    .set({ state })
-    .where('id', '=', row.id)
-    .where('state', '!=', 'deleted')
-    .execute();
-  await recount(tx, row);
-}
+const photoIdsOf = (fields: Fields) => photosOf(fields).map(({ id }) => id);
 
 /** Creates it, or replaces the viewer's own. Either is safe to repeat. */
 export async function saveContribution(services: Services, viewer: Viewer, given: Contribution) {
@@ -102,32 +24,22 @@ export async function saveContribution(services: Services, viewer: Viewer, given
   const limited = await overLimit(services, 'contributions', viewer.id);
   if (limited) return limited;
 
-  const photoIds = photosOf(given.fields).map(({ id }) => id);
-  const saved = await db.transaction().execute(async (tx) => {
-    // The update locks the user, so nothing lands after the deletion of their account.
-    const user = await tx
-      .updateTable('users')
-      .set((row) => ({ role: row.ref('role') }))
-      .where('id', '=', viewer.id)
-      .where('suspended', '=', 0)
-      .returning('accepted_rules')
-      .executeTakeFirst();
-    if (!user?.accepted_rules)
+  const photoIds = photoIdsOf(given.fields);
+  const saved = await deciding(services, async (tx, decide) => {
+    // Locked, so that nothing lands after the deletion of the account.
+    const user = await lockUser(tx, viewer.id);
+    if (!user?.accepted_rules || user.suspended)
       return new Refusal(403, 'rules-not-accepted', 'Accept the community rules first.');
     const photos = await readPhotos(tx, photoIds);
     if ([...photos.values()].some(({ ownerId }) => ownerId !== viewer.id))
       return new Refusal(403, 'photo-not-yours', 'A photo belongs to another account.');
     const row = await upsert(tx, viewer, given, now());
     if (!row) return notFound();
-    const hasUnusedFiles = await relinkPhotos(
-      tx,
-      [{ id: HOLDER_PREFIX + row.id, fields: given.fields }],
-      viewer.id,
-      now(),
-    );
+    const removedIds = row.oldPhotoIds.filter((id) => !photoIds.includes(id));
+    if (removedIds.length > 0) decide({ type: 'photos-removed', id: row.id, photoIds: removedIds });
     return {
       id: row.id,
-      hasUnusedFiles,
+      hasUnusedFiles: await linkPhotos(tx, row.id, given.fields, viewer.id, now()),
       missingPhotoIds: photoIds.filter((id) => !photos.get(id)?.isStored),
       told: row.told,
     };
@@ -146,7 +58,7 @@ async function upsert(
   viewer: Viewer,
   given: Contribution,
   now: number,
-): Promise<{ id: string; told?: string } | null> {
+): Promise<{ id: string; told?: string; oldPhotoIds: string[] } | null> {
   const parent = hasParentRow(given) ? await lockRow(tx, given.parentId) : undefined;
   if (
     hasParentRow(given) &&
@@ -196,14 +108,6 @@ async function upsert(
       nickname: viewer.nickname ?? '',
       at: now,
     });
-  return { id: row.id, told: told ?? undefined };
+  const oldPhotoIds = photoIdsOf(JSON.parse(before?.fields ?? '{}') as Fields);
+  return { id: row.id, told: told ?? undefined, oldPhotoIds };
 }
-
-export const selectOwnReview = (db: Db, viewer: Viewer, placeId: string) =>
-  db
-    .selectFrom('contributions')
-    .selectAll()
-    .where('author_id', '=', viewer.id)
-    .where('parent_id', '=', placeId)
-    .where('kind', '=', 'review')
-    .where('state', '!=', 'deleted');

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Viewer } from '../auth/sign-ins';
-
+import { deciding } from '../backup/privacy-log';
 import type { Services } from '../services';
 import { commitTo } from '../sync/commit';
 import { dropSides } from './sides';
 import type { FriendTables } from './tables';
-import { deciding } from '../backup/privacy-log';
 
-/** Blocks an owner, listed by the name that the viewer knew, and ends every friendship and request between the two owners' dogs. */
+/** Ends every friendship and request between the two. `label` is what the viewer knew them as. */
 export async function blockUser(
   services: Services,
   viewer: Pick<Viewer, 'id'>,

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { FriendshipFields } from '@doglife/domain/records/friendship';
 import type { Db } from '../db/db';
 import type { StoredDog } from '../neighbours/dogs';
+import { sightOf } from '../neighbours/sight';
 import type { Commit } from '../sync/commit';
 import type { SideRow } from './tables';
-import { sightOf } from '../neighbours/sight';
 
 export function readSide(db: Db, dogId: string, otherDogId: string): Promise<SideRow | undefined> {
   return db

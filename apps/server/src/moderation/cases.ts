@@ -5,24 +5,27 @@ import {
   REPORTS_TO_HIDE,
   type Target,
 } from '@doglife/domain/api/moderation';
+import { sql } from 'kysely';
 import { setSuspended } from '../accounts/standing';
-import { setState } from '../community/write';
+import { deciding } from '../backup/privacy-log';
+import { setState } from '../community/rows';
 import type { Db } from '../db/db';
 import type { Services } from '../services';
 import { type Content, readContent } from './content';
 import type { CaseRow } from './tables';
-import { deciding } from '../backup/privacy-log';
 
 const MAX_CASES = 100;
 
-const updateCase = (tx: Db, { type, id }: Target) =>
-  tx.updateTable('cases').where('target_id', '=', id).where('type', '=', type);
-const openReports = (db: Db, { type, id }: Target) =>
+const isAbout = ({ type, id }: Target) => sql<boolean>`target_id = ${id} AND type = ${type}`;
+
+const readCase = (db: Db, target: Target) =>
+  db.selectFrom('cases').selectAll().where(isAbout(target)).executeTakeFirst();
+const updateCase = (tx: Db, target: Target) => tx.updateTable('cases').where(isAbout(target));
+const openReports = (db: Db, target: Target) =>
   db
     .selectFrom('reports')
     .select(['reason', 'reporter_id'])
-    .where('target_id', '=', id)
-    .where('type', '=', type)
+    .where(isAbout(target))
     .where('is_open', '=', 1)
     .execute();
 
@@ -59,7 +62,7 @@ export async function fileReport(
   reason: Reason,
 ): Promise<void> {
   const { now } = services;
-  await deciding(services, async (tx, log) => {
+  await deciding(services, async (tx, decide) => {
     const { cleared, is_open: wasOpen } = await lockCase(tx, target, content, now());
     const isCleared = cleared === content.hash;
     const filed = await tx
@@ -83,7 +86,7 @@ export async function fileReport(
     const reporters = (await openReports(tx, target)).filter((report) => report.reporter_id);
     if (reporters.length < REPORTS_TO_HIDE || isCleared) return;
     await setHidden(tx, target, content, true);
-    log({ type: 'hidden', target });
+    decide({ type: 'hidden', target });
   });
 }
 
@@ -99,36 +102,25 @@ export async function hideAgain({ db, now }: Services, target: Target): Promise<
 }
 
 /** False if the target was never reported: moderators act on nothing else. */
-export async function decide(
+export async function judge(
   services: Services,
   target: Target,
   decision: Decision,
 ): Promise<boolean> {
   const { db, now } = services;
-  const found = await db
-    .selectFrom('cases')
-    .select('author_id')
-    .where('target_id', '=', target.id)
-    .where('type', '=', target.type)
-    .executeTakeFirst();
-  const content = found && (await readContent(db, target));
+  const content = (await readCase(db, target)) && (await readContent(db, target));
   if (!content) return false;
   if (decision === 'suspend' || decision === 'unsuspend') {
     if (content.authorId) await setSuspended(services, content.authorId, decision === 'suspend');
     return true;
   }
-  await deciding(services, async (tx, log) => {
+  await deciding(services, async (tx, decide) => {
     await updateCase(tx, target)
       .set({ is_open: 0, cleared: decision === 'restore' ? content.hash : '', changed_at: now() })
       .execute();
-    await tx
-      .updateTable('reports')
-      .set({ is_open: 0 })
-      .where('target_id', '=', target.id)
-      .where('type', '=', target.type)
-      .execute();
+    await tx.updateTable('reports').set({ is_open: 0 }).where(isAbout(target)).execute();
     await setHidden(tx, target, content, decision === 'hide');
-    if (decision === 'hide') log({ type: 'hidden', target });
+    if (decision === 'hide') decide({ type: 'hidden', target });
   });
   return true;
 }
@@ -171,11 +163,6 @@ export async function readCases(db: Db): Promise<Case[]> {
 
 /** Whether a moderator is being shown this, and so may see its photos. */
 export async function isUnderReview(db: Db, target: Target): Promise<boolean> {
-  const found = await db
-    .selectFrom('cases')
-    .select(['is_open', 'is_hidden'])
-    .where('target_id', '=', target.id)
-    .where('type', '=', target.type)
-    .executeTakeFirst();
+  const found = await readCase(db, target);
   return !!found && found.is_open + found.is_hidden > 0 && !!(await readContent(db, target));
 }

@@ -7,7 +7,7 @@ import { readSeen } from '../community/read';
 import type { ContributionRow } from '../community/tables';
 import type { Db } from '../db/db';
 import { readDogs } from '../neighbours/dogs';
-import { maySeeCard, maySeeEntry, sightOf } from '../neighbours/sight';
+import { maySeeRecord } from '../neighbours/sight';
 
 /** What others were shown of something, whatever its type. */
 export interface Content {
@@ -67,14 +67,10 @@ export async function mayReport(
 ): Promise<boolean> {
   if (authorId === viewer.id) return false;
   if (contribution) return !!(await readSeen(db, viewer, id));
-  const [sight, dogs] = [
-    await sightOf(db, viewer.id),
-    [...(await readDogs(db, fields.dogIds ?? [id])).values()],
-  ];
-  if (type === 'dog') return dogs.some((dog) => maySeeCard(sight, dog, hasHello));
-  return maySeeEntry(
-    sight,
-    { authorId: authorId ?? '', visibility: fields.visibility, isHidden: false },
-    dogs,
+  return maySeeRecord(
+    db,
+    viewer.id,
+    { id, kind: type, authorId, fields, isHidden: false },
+    hasHello,
   );
 }

@@ -4,12 +4,12 @@ import {
   listHiddenRecords,
   reportContent,
 } from '@doglife/domain/api/moderation';
+import { isHelloFor } from '../friends/hello';
 import { overLimit } from '../http/rate-limit';
 import { notFound } from '../http/refusal';
 import { route } from '../http/route';
-import { decide, fileReport, readCases } from './cases';
+import { fileReport, judge, readCases } from './cases';
 import { mayReport, readContent } from './content';
-import { isHelloFor } from '../friends/hello';
 
 export const moderationRoutes = [
   route(reportContent, async ({ input: { reason, hello, ...target }, viewer, services }) => {
@@ -36,6 +36,6 @@ export const moderationRoutes = [
   route(listCases, async ({ services }) => ({ cases: await readCases(services.db) })),
 
   route(decideCase, async ({ input: { decision, ...target }, services }) =>
-    (await decide(services, target, decision)) ? {} : notFound(),
+    (await judge(services, target, decision)) ? {} : notFound(),
   ),
 ];

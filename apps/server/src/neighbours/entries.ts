@@ -1,11 +1,11 @@
 import type { EntryPage, SharedEntry } from '@doglife/domain/api/neighbours';
 import type { EntryFields } from '@doglife/domain/records/entry';
 import { sql } from 'kysely';
+import { prepared } from '../db/prepared';
 import type { Services } from '../services';
 import { FIRST_IN_PULL } from '../sync/pull-order';
 import { cardOf, readDogs, type StoredDog } from './dogs';
 import { maySeeEntry, reachOf, type Sight } from './sight';
-import { prepared } from '../db/prepared';
 
 const PAGE = 20;
 

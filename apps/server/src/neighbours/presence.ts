@@ -1,6 +1,6 @@
 import { PRESENCE_DAYS } from '@doglife/domain/api/neighbours';
-import type { Services } from '../services';
 import { deciding } from '../backup/privacy-log';
+import type { Services } from '../services';
 
 export const dayOf = (instant: number): number => Math.floor(instant / 86_400_000);
 

@@ -4,6 +4,8 @@ import {
   reportPresence,
   searchNeighbourhood,
 } from '@doglife/domain/api/neighbours';
+import type { Viewer } from '../auth/sign-ins';
+import type { Db } from '../db/db';
 import { isHelloFor } from '../friends/hello';
 import { notFound } from '../http/refusal';
 import { route } from '../http/route';
@@ -12,8 +14,6 @@ import { listSharedEntries } from './entries';
 import { notePresence } from './presence';
 import { findNeighbours } from './search';
 import { maySeeCard, sightOf, STRANGER } from './sight';
-import type { Viewer } from '../auth/sign-ins';
-import type { Db } from '../db/db';
 
 /** Seeing as a stranger drops the viewer's ties, but is no way around a block. */
 async function sightFor(db: Db, viewer: Viewer, asStranger = false) {

@@ -6,6 +6,7 @@ import {
   type searchNeighbourhood,
 } from '@doglife/domain/api/neighbours';
 import { cellsAround } from '@doglife/domain/geo/cell';
+import { lockUser } from '../accounts/lock-user';
 import type { Viewer } from '../auth/sign-ins';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
@@ -69,11 +70,7 @@ function isWithinDailyCap(
   };
   return db.transaction().execute(async (tx) => {
     // Locked, so that searches sent together are counted one by one.
-    await tx
-      .updateTable('users')
-      .set((row) => ({ role: row.ref('role') }))
-      .where('id', '=', viewer.id)
-      .execute();
+    await lockUser(tx, viewer.id);
     const today = await tx
       .selectFrom('searched_cells')
       .select('cell_hash')

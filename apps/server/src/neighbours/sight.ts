@@ -1,5 +1,6 @@
+import type { Fields } from '@doglife/domain/records/kinds';
 import type { Db } from '../db/db';
-import type { StoredDog } from './dogs';
+import { readDogs, type StoredDog } from './dogs';
 
 /** A viewer's ties to other owners and dogs, read afresh for each request. */
 export interface Sight {
@@ -71,4 +72,19 @@ export function maySeeEntry(
   const reaches = dogs.map((dog) => reachOf(sight, dog));
   if (entry.visibility === 'public') return reaches.some(Boolean);
   return entry.visibility === 'friends' && reaches.includes('friends');
+}
+
+/** For one dog or entry on its own. */
+export async function maySeeRecord(
+  db: Db,
+  viewerId: string,
+  record: { id: string; kind: string; authorId: string | null; fields: Fields; isHidden: boolean },
+  hasHello: boolean,
+): Promise<boolean> {
+  const { dogIds = [record.id], visibility } = record.fields;
+  const sight = await sightOf(db, viewerId);
+  const dogs = [...(await readDogs(db, dogIds)).values()];
+  return record.kind === 'dog'
+    ? dogs.some((dog) => maySeeCard(sight, dog, hasHello))
+    : maySeeEntry(sight, { ...record, authorId: record.authorId ?? '', visibility }, dogs);
 }

@@ -1,12 +1,11 @@
 import type { Fields } from '@doglife/domain/records/kinds';
 import type { Viewer } from '../auth/sign-ins';
+import { HOLDER_PREFIX } from '../community/photos';
 import { readSeen } from '../community/read';
-import { HOLDER_PREFIX } from '../community/write';
 import { isHelloFor } from '../friends/hello';
-import type { Services } from '../services';
 import { isUnderReview } from '../moderation/cases';
-import { readDogs } from '../neighbours/dogs';
-import { maySeeCard, maySeeEntry, sightOf } from '../neighbours/sight';
+import { maySeeRecord } from '../neighbours/sight';
+import type { Services } from '../services';
 
 /** Where a photo's files are, if something that names it is something this viewer may see right now. */
 export async function visiblePhotoKey(
@@ -56,18 +55,14 @@ export async function visiblePhotoKey(
           .executeTakeFirst());
       if (row && (await isUnderReview(db, { type: row.kind, id: contributionId }))) return key;
     } else if (kind === 'dog' || kind === 'entry') {
-      const { dogIds = [id], visibility } = JSON.parse(fields ?? '{}') as Fields;
-      const [sight, dogs] = [
-        await sightOf(db, viewer.id),
-        [...(await readDogs(db, dogIds)).values()],
-      ];
-      const entry = { authorId: authorId ?? '', visibility, isHidden: is_hidden === 1 };
-      if (
-        kind === 'dog'
-          ? dogs.some((dog) => maySeeCard(sight, dog, isHelloFor(services, dog.id, hello)))
-          : maySeeEntry(sight, entry, dogs)
-      )
-        return key;
+      const record = {
+        id,
+        kind,
+        authorId,
+        fields: JSON.parse(fields ?? '{}') as Fields,
+        isHidden: is_hidden === 1,
+      };
+      if (await maySeeRecord(db, viewer.id, record, isHelloFor(services, id, hello))) return key;
       if (isModerator && (await isUnderReview(db, { type: kind, id }))) return key;
     }
   }

@@ -7,6 +7,9 @@ export type PhotoFiles = Record<PhotoSize, Uint8Array<ArrayBuffer>>;
 export const photoFileName = (key: string, size: PhotoSize): string =>
   `photos/${key.slice(0, 2)}/${key}.${size}.jpg`;
 
+export const photoFileNames = (key: string): string[] =>
+  PhotoSize.options.map((size) => photoFileName(key, size));
+
 /** Notes files to remove, in the transaction that stops naming them, so that no crash forgets them. */
 export async function discardPhotoFiles(tx: Db, keys: string[], dueAt: number): Promise<void> {
   for (const part of inParts(keys)) {
@@ -30,9 +33,7 @@ export async function sweepPhotoFiles({ db, files, log, now }: Services): Promis
     const keys = due.map((row) => row.storage_key);
     if (keys.length === 0) return;
     const removals = await Promise.allSettled(
-      keys.flatMap((key) =>
-        PhotoSize.options.map((size) => files.remove(photoFileName(key, size))),
-      ),
+      keys.flatMap(photoFileNames).map((name) => files.remove(name)),
     );
     if (removals.some(({ status }) => status === 'rejected'))
       return log.warn('photo files were not removed');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isSamePlace, type PlaceFields, SAME_PLACE_M } from '@doglife/domain/places/place';
 import { STARTER_PLACES } from '@doglife/domain/places/starter';
-import { rowOf } from '../community/write';
+import { rowOf } from '../community/rows';
 import { type Db, inParts } from '../db/db';
 import { isNear } from './near';
 

@@ -11,13 +11,20 @@ import { boundsOf } from '@doglife/domain/geo/cell';
 import { distanceM } from '@doglife/domain/geo/position';
 import type { PlaceFields } from '@doglife/domain/places/place';
 import { STARTER_PLACES } from '@doglife/domain/places/starter';
+import { FORMER_MEMBER } from '@doglife/domain/records/rescue';
 import type { Viewer } from '../auth/sign-ins';
-import { readPage, readSeen, type Seen, selectSeen, shownAs } from '../community/read';
-import { saveContribution, selectOwnReview } from '../community/write';
+import {
+  readPage,
+  readSeen,
+  type Seen,
+  selectOwnReview,
+  selectSeen,
+  shownAs,
+} from '../community/read';
+import { saveContribution } from '../community/write';
 import { notFound } from '../http/refusal';
 import { route } from '../http/route';
 import { isNear } from './near';
-import { FORMER_MEMBER } from '@doglife/domain/records/rescue';
 
 /** About twice what central Seoul has within 10 km. */
 const MAX_PLACES = 3000;
