@@ -1,14 +1,16 @@
 import PQueue from 'p-queue';
-import { workPushQueue } from './alerts/push';
-import { eraseOldPresence } from './neighbours/presence';
-import type { Services } from './services';
 import { finishErasures } from './accounts/delete-account';
+import { workPushQueue } from './alerts/push';
 import { eraseOldCodes } from './auth/codes';
+import { releaseHeldPhotos } from './backup/held-photos';
 import { flushDecisions } from './backup/privacy-log';
+import { forgetDeletedRows } from './db/dialect';
 import { eraseOldInvitations } from './households/invitations';
 import { eraseOldLimits } from './http/rate-limit';
+import { traceOf } from './log';
+import { eraseOldPresence } from './neighbours/presence';
 import { sweepPhotoFiles } from './photos/files';
-import { releaseHeldPhotos } from './backup/held-photos';
+import type { Services } from './services';
 
 const SWEEP_MS = 600_000;
 const AFTER_FAILURE_MS = 60_000;
@@ -23,28 +25,34 @@ const SWEEPS = [
   finishErasures,
   releaseHeldPhotos,
   sweepPhotoFiles,
+  ({ db }: Services) => forgetDeletedRows(db),
 ];
 
 /** The work that no request waits for. It runs at start, when woken, when due, and every ten minutes. */
 export function startChores(services: Services) {
   const queue = new PQueue({ concurrency: 1 });
   let timer: NodeJS.Timeout | undefined;
-  let sweptAt = -Infinity;
+  const { log, now } = services;
+  let sweepAt = now();
+
+  /** Returns when the chore is next due. One that fails holds up no other. */
+  async function attempt(chore: (services: Services) => Promise<number | void>) {
+    try {
+      return (await chore(services)) ?? now() + SWEEP_MS;
+    } catch (error) {
+      log.error(traceOf(error), 'background work failed');
+      return now() + AFTER_FAILURE_MS;
+    }
+  }
 
   async function work() {
-    let waitMs = AFTER_FAILURE_MS;
-    try {
-      if (services.now() - sweptAt >= SWEEP_MS) {
-        for (const sweep of SWEEPS) await sweep(services);
-        sweptAt = services.now();
-      }
-      waitMs =
-        Math.min(sweptAt + SWEEP_MS, (await workPushQueue(services)) ?? Infinity) - services.now();
-    } catch (error) {
-      services.log.error({ name: (error as Error).name }, 'background work failed');
+    if (now() >= sweepAt) {
+      sweepAt = Infinity;
+      for (const sweep of SWEEPS) sweepAt = Math.min(sweepAt, await attempt(sweep));
     }
+    const dueAt = Math.min(sweepAt, await attempt(workPushQueue));
     clearTimeout(timer);
-    timer = setTimeout(wake, waitMs).unref();
+    timer = setTimeout(wake, Math.max(0, dueAt - now())).unref();
   }
 
   function wake() {

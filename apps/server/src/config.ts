@@ -1,11 +1,21 @@
+import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { fail, ok, type Result } from '@doglife/domain/result';
-import * as v from 'valibot';
-import { existsSync, readFileSync } from 'node:fs';
 import { foldForSearch } from '@doglife/domain/text';
+import * as v from 'valibot';
+
+export const MIN_SECRET_LENGTH = 32;
+
+const matching = (pattern: RegExp, remedy: string) =>
+  v.optional(v.pipe(v.string(), v.regex(pattern, remedy)));
 
 const address = (pattern: RegExp, remedy: string) =>
-  v.optional(v.pipe(v.string(), v.regex(pattern, remedy)));
+  v.optional(
+    v.pipe(
+      v.string(),
+      v.check((url) => pattern.test(url) && URL.canParse(url), remedy),
+    ),
+  );
 
 const count = (fallback: number, max: number) => {
   const remedy = `Set it to a whole number from 0 to ${max}.`;
@@ -27,11 +37,17 @@ const Settings = v.object({
   DOGLIFE_WEB_DIR: v.optional(v.string()),
   DOGLIFE_TILE_URL: v.pipe(
     v.optional(v.string(), 'https://tile.openstreetmap.org/{z}/{x}/{y}.png'),
-    v.regex(/^(off$|https?:.*\{z\})/, 'Set it to "off", or an address with {z}, {x} and {y}.'),
+    v.regex(
+      /^(off|https?:\/\/(?=.*\{z\})(?=.*\{x\})(?=.*\{-?y\})[!-~]+)$/,
+      'Set it to "off", or an address with {z}, {x} and {y}.',
+    ),
   ),
   DOGLIFE_TILE_CREDIT: v.optional(v.string(), '© OpenStreetMap contributors'),
   DOGLIFE_SECRET: v.optional(
-    v.pipe(v.string(), v.minLength(32, 'Use 32 random characters or more.')),
+    v.pipe(
+      v.string(),
+      v.minLength(MIN_SECRET_LENGTH, `Use ${MIN_SECRET_LENGTH} random characters or more.`),
+    ),
   ),
   DOGLIFE_CODES_PER_CLIENT_HOUR: count(100, 1_000_000),
   DOGLIFE_QUOTA_MB: count(50_000, 100_000_000),
@@ -52,7 +68,7 @@ const Settings = v.object({
   DOGLIFE_WORD_LIST: v.pipe(
     v.optional(v.string(), ''),
     v.check(
-      (path) => !path || existsSync(path),
+      (path) => !path || !!statSync(path, { throwIfNoEntry: false })?.isFile(),
       'Name a text file with a word or phrase on each line.',
     ),
     v.transform((path) =>
@@ -63,9 +79,12 @@ const Settings = v.object({
     ),
   ),
   EXPO_ACCESS_TOKEN: v.optional(v.string()),
-  DATABASE_URL: address(/^postgres(ql)?:\/\//, 'Write it as postgres://USER:PASSWORD@HOST/NAME.'),
-  SMTP_URL: address(/^smtps?:\/\//, 'Write it as smtps://USER:PASSWORD@HOST:465.'),
-  MAIL_FROM: address(/@/, 'Write it as "Dog Life <hello@example.com>".'),
+  DATABASE_URL: matching(/^postgres(ql)?:\/\//, 'Write it as postgres://USER:PASSWORD@HOST/NAME.'),
+  SMTP_URL: address(
+    /^smtps?:\/\//,
+    'Write it as smtps://USER:PASSWORD@HOST:465, with the user and password percent-encoded.',
+  ),
+  MAIL_FROM: matching(/@/, 'Write it as "Dog Life <hello@example.com>".'),
 });
 
 /** Settings that another one needs. */
@@ -76,8 +95,13 @@ const NEEDS = [
     'S3_ACCESS_KEY_ID',
     'Set the key that may read, write, list and delete in the bucket.',
   ],
+  ['S3_ACCESS_KEY_ID', 'S3_URL', 'Name the bucket that S3_ACCESS_KEY_ID is for.'],
   ['S3_URL', 'S3_SECRET_ACCESS_KEY', "Set that key's secret."],
-  ['S3_URL', 'DOGLIFE_SECRET', 'Give every process the same 32 random characters or more.'],
+  [
+    'S3_URL',
+    'DOGLIFE_SECRET',
+    `Give every process the same ${MIN_SECRET_LENGTH} random characters or more.`,
+  ],
 ] as const;
 
 export type Config = v.InferOutput<typeof Settings>;
@@ -95,4 +119,20 @@ export function readConfig(env: Record<string, string | undefined>): Result<Conf
     ),
   ];
   return parsed.success && problems.length === 0 ? ok(parsed.output) : fail(problems.join('\n'));
+}
+
+export const settingError = (setting: keyof Config, remedy: string, cause?: unknown) =>
+  new Error(`${setting}: ${remedy}`, { cause });
+
+/** Names the setting behind a failure. */
+export async function blaming<Value>(
+  setting: keyof Config,
+  remedy: string,
+  work: () => Value | Promise<Value>,
+): Promise<Value> {
+  try {
+    return await work();
+  } catch (cause) {
+    throw settingError(setting, remedy, cause);
+  }
 }

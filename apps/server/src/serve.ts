@@ -3,31 +3,36 @@ import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { replayDecisions } from './backup/replay';
+import { checkMail, checkStore } from './check-services';
 import { startChores } from './chores';
-import type { Config } from './config';
+import { type Config, settingError } from './config';
 import { createApp } from './http/app';
 import { securityHeaders } from './http/headers';
 import { createObserver } from './http/observe';
 import { closeServices, openServices, type Surroundings } from './services';
 
 /** How long requests under way may take to finish. Container runtimes kill after 10 s. */
-const CLOSE_GRACE_MS = 8000;
+export const CLOSE_GRACE_MS = 8000;
 /** Longer than load balancers keep an idle connection, or one would be closed under a request. */
 const KEEP_ALIVE_MS = 65_000;
+/** Frees what a vanished phone holds, such as a turn to upload. Event streams beat more often. */
+const SILENCE_MS = 45_000;
 
-async function listen(server: Server, setting: keyof Config, port: number, host: string) {
-  await once(server.listen(port, host), 'listening').catch((cause: NodeJS.ErrnoException) => {
-    const remedy =
-      cause.code === 'EADDRINUSE'
-        ? 'It is in use. Stop what uses it, or choose another.'
-        : 'Choose a port, and a HOST of this machine, that this user may listen on.';
-    throw new Error(`${setting}: ${remedy}`, { cause });
-  });
+async function listen(server: Server, config: Config, prefix: '' | 'DOGLIFE_METRICS_') {
+  const [port, host] = [`${prefix}PORT`, `${prefix}HOST`] as const;
+  await once(server.listen(config[port], config[host]), 'listening').catch(
+    (cause: NodeJS.ErrnoException) => {
+      throw cause.code === 'EADDRINUSE' || cause.code === 'EACCES'
+        ? settingError(port, 'Choose one that is free, and that this user may listen on.', cause)
+        : settingError(host, 'Name an address of this machine, or 0.0.0.0 for all.', cause);
+    },
+  );
 }
 
 /** `ownsProcess` lets the HTTP library swap the global Request and Response for its faster ones. */
 export async function serve(config: Config, surroundings: Surroundings, ownsProcess = false) {
   const services = await openServices(config, surroundings);
+  await Promise.all([checkStore(services), checkMail(services)]);
   await replayDecisions(services);
   const observer = createObserver(services);
   const app = createApp(services, observer);
@@ -36,16 +41,10 @@ export async function serve(config: Config, surroundings: Surroundings, ownsProc
   const server = createServer(
     { keepAliveTimeout: KEEP_ALIVE_MS },
     (request, response) => void answer(request, response.setHeaders(headers)),
-  );
-  await listen(server, 'PORT', config.PORT, config.HOST);
+  ).setTimeout(SILENCE_MS);
+  await listen(server, config, '');
   const metrics = config.DOGLIFE_METRICS_PORT ? observer.metricsServer() : null;
-  if (metrics)
-    await listen(
-      metrics,
-      'DOGLIFE_METRICS_PORT',
-      config.DOGLIFE_METRICS_PORT,
-      config.DOGLIFE_METRICS_HOST,
-    );
+  if (metrics) await listen(metrics, config, 'DOGLIFE_METRICS_');
 
   const chores = startChores(services);
   const { address, port } = server.address() as AddressInfo;

@@ -1,6 +1,6 @@
 import { refreshSession, requestCode, signOut, verifyCode } from '@doglife/domain/api/auth';
-import { clientAddress } from '../http/client-address';
 import { accountOf, findOrCreateUser } from '../accounts/accounts';
+import { clientAddress } from '../http/client-address';
 import { overLimit } from '../http/rate-limit';
 import { Refusal } from '../http/refusal';
 import { route } from '../http/route';

@@ -1,19 +1,19 @@
 import { appSettings, health, openApi, readiness } from '@doglife/domain/api/server';
 import { sql } from 'kysely';
+import { accountRoutes } from '../accounts/routes';
+import { alertRoutes } from '../alerts/routes';
 import { authRoutes } from '../auth/routes';
+import { communityRoutes } from '../community/routes';
+import { friendRoutes } from '../friends/routes';
+import { householdRoutes } from '../households/routes';
+import { moderationRoutes } from '../moderation/routes';
+import { neighbourRoutes } from '../neighbours/routes';
 import { photoRoutes } from '../photos/routes';
+import { placeRoutes } from '../places/routes';
 import { syncRoutes } from '../sync/routes';
 import { describeApi } from './openapi';
-import { type Route, route } from './route';
-import { alertRoutes } from '../alerts/routes';
-import { friendRoutes } from '../friends/routes';
-import { neighbourRoutes } from '../neighbours/routes';
-import { communityRoutes } from '../community/routes';
-import { moderationRoutes } from '../moderation/routes';
-import { placeRoutes } from '../places/routes';
-import { accountRoutes } from '../accounts/routes';
-import { householdRoutes } from '../households/routes';
 import { Refusal } from './refusal';
+import { type Route, route } from './route';
 
 let document: ReturnType<typeof describeApi> | undefined;
 

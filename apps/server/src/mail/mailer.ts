@@ -15,6 +15,8 @@ const MESSAGES = {
 
 export interface Mailer {
   sendCode(email: string, code: string, language: keyof typeof MESSAGES): Promise<void>;
+  /** Connects and signs in, and sends nothing. */
+  verify(): Promise<unknown>;
 }
 
 /** With no SMTP server, the code goes to the terminal and nowhere else. */
@@ -39,5 +41,6 @@ export function createMailer(
         ...MESSAGES[language](code),
       });
     },
+    verify: async () => transport?.verify(),
   };
 }
