@@ -2,6 +2,7 @@ import { Hono } from 'hono';
 import { routePath } from 'hono/route';
 import type { Observer } from './observe';
 import { isDiskFull } from '../db/dialect';
+import { traceOf } from '../log';
 import type { Services } from '../services';
 import { notFound, Refusal } from './refusal';
 import { ROUTES } from './routes';
@@ -20,10 +21,7 @@ export function createApp(services: Services, observer: Observer): Hono {
   app.notFound((c) => notFound().answer(c));
 
   app.onError((error, c) => {
-    // Not the message or the details, where a database quotes the values it was given.
-    const { name, stack = '', code } = error as Error & { code?: string };
-    const at = stack.split('\n').filter((line) => /^\s+at /.test(line));
-    services.log.error({ route: routePath(c), name, code, at }, 'request failed');
+    services.log.error({ route: routePath(c), ...traceOf(error) }, 'request failed');
     const refusal = isDiskFull(error)
       ? new Refusal(507, 'server-full', 'The server has no space left. Nothing was saved.')
       : new Refusal(500, 'server-error', 'Something went wrong on the server. Try again later.');
