@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { replayDecisions } from './backup/replay';
 import { checkMail, checkStore } from './check-services';
@@ -17,6 +17,12 @@ export const CLOSE_GRACE_MS = 8000;
 const KEEP_ALIVE_MS = 65_000;
 /** Frees what a vanished phone holds, such as a turn to upload. Event streams beat more often. */
 const SILENCE_MS = 45_000;
+
+/** An upload that waits for its turn is silent only because it is not being read. */
+function endSilence(socket: Socket) {
+  if (socket.isPaused() && socket.writableLength === 0) socket.setTimeout(SILENCE_MS);
+  else socket.destroy();
+}
 
 async function listen(server: Server, config: Config, prefix: '' | 'DOGLIFE_METRICS_') {
   const [port, host] = [`${prefix}PORT`, `${prefix}HOST`] as const;
@@ -41,7 +47,7 @@ export async function serve(config: Config, surroundings: Surroundings, ownsProc
   const server = createServer(
     { keepAliveTimeout: KEEP_ALIVE_MS },
     (request, response) => void answer(request, response.setHeaders(headers)),
-  ).setTimeout(SILENCE_MS);
+  ).setTimeout(SILENCE_MS, endSilence);
   await listen(server, config, '');
   const metrics = config.DOGLIFE_METRICS_PORT ? observer.metricsServer() : null;
   if (metrics) await listen(metrics, config, 'DOGLIFE_METRICS_');
