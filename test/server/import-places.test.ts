@@ -2,6 +2,8 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { importPlaces } from '../../apps/server/src/places/import';
+import { addPlaces } from '../../apps/server/src/places/load';
+import { placeInput } from '../support/community';
 import { startServer } from '../support/server';
 
 let server;
@@ -118,4 +120,17 @@ test.each([
   ['Row 2', 'name,lat,lng\n"Maru,1,2'],
 ])('a file that cannot be read says: %s', async (words, content) => {
   expect(await load(content)).toEqual({ said: expect.stringContaining(words), places: [] });
+});
+
+test('a long import leaves the database to the server between its parts', async () => {
+  const places = Array.from({ length: 501 }, (_, n) => ({
+    externalId: null,
+    fields: placeInput({ lat: -40 - n / 100 }),
+  }));
+  const steps = [];
+  await addPlaces(server.services.db, places, 1, (done) => {
+    steps.push(done);
+    setTimeout(() => steps.push('a waiting writer looks'), 100);
+  });
+  expect(steps).toEqual([500, 'a waiting writer looks', 501]);
 });

@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { isSamePlace, type PlaceFields, SAME_PLACE_M } from '@doglife/domain/places/place';
 import { STARTER_PLACES } from '@doglife/domain/places/starter';
 import { rowOf } from '../community/rows';
 import { type Db, inParts } from '../db/db';
 import { isNear } from './near';
+
+/** A server that waits for SQLite's lock looks every 100 ms, and would seldom find it free. */
+const PAUSE_MS = 120;
 
 export interface ListedPlace {
   externalId: string | null;
@@ -33,6 +37,7 @@ export async function addPlaces(
 ): Promise<number> {
   let [added, done] = [0, 0];
   for (const part of inParts(places)) {
+    if (done > 0) await sleep(PAUSE_MS);
     await db.transaction().execute(async (tx) => {
       for (const place of part) {
         const near = await tx

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import type { ListedPlace } from './load';
 import { LATITUDE, type Listing, LONGITUDE, plainName } from './read-file';
 
-export type Skip =
+type Skip =
   | 'refuses dogs'
   | 'takes only cats'
   | 'is no destination'
