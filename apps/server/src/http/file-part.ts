@@ -13,8 +13,10 @@ export async function readFilePart(
   let length = 0;
   async function* body() {
     // The connection must outlive a refusal, or the client would never read it.
-    const incoming = (c.env as HttpBindings).incoming.iterator({ destroyOnReturn: false });
-    for await (const chunk of incoming as AsyncIterable<Buffer>) {
+    const incoming = (c.env as HttpBindings | undefined)?.incoming.iterator({
+      destroyOnReturn: false,
+    });
+    for await (const chunk of (incoming ?? c.req.raw.body ?? []) as AsyncIterable<Uint8Array>) {
       if ((length += chunk.length) > maxBodyBytes) throw new RangeError();
       yield chunk;
     }
@@ -24,7 +26,8 @@ export async function readFilePart(
   try {
     const form = new Busboy({
       headers: { 'content-type': c.req.header('content-type') ?? '' },
-      limits: { parts: 1, fields: 0 },
+      limits: { parts: 1 },
+      isPartAFile: () => true,
     });
     const giveUp = () => form.destroy();
     form.on('partsLimit', giveUp).on('file', (name, file) => {
