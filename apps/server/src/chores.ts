@@ -1,4 +1,4 @@
-import PQueue from 'p-queue';
+import pLimit from 'p-limit';
 import { finishErasures } from './accounts/delete-account';
 import { workPushQueue } from './alerts/push';
 import { eraseOldCodes } from './auth/codes';
@@ -30,7 +30,7 @@ const SWEEPS = [
 
 /** The work that no request waits for. It runs at start, when woken, when due, and every ten minutes. */
 export function startChores(services: Services) {
-  const queue = new PQueue({ concurrency: 1 });
+  const inTurn = pLimit(1);
   let timer: NodeJS.Timeout | undefined;
   const { log, now } = services;
   let sweepAt = now();
@@ -56,17 +56,17 @@ export function startChores(services: Services) {
   }
 
   function wake() {
-    if (queue.size === 0) void queue.add(work);
+    if (inTurn.pendingCount === 0) void inTurn(work);
   }
 
   const stopListening = services.wakeups.on('push', wake);
   wake();
   return {
     /** Does what is due now, and resolves when it is done. */
-    run: () => queue.add(work),
+    run: () => inTurn(work),
     async stop() {
       stopListening();
-      await queue.onIdle();
+      await inTurn(() => undefined);
       clearTimeout(timer);
     },
   };

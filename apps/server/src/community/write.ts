@@ -19,7 +19,7 @@ const photoIdsOf = (fields: Fields) => photosOf(fields).map(({ id }) => id);
 
 /** Creates it, or replaces the viewer's own. Either is safe to repeat. */
 export async function saveContribution(services: Services, viewer: Viewer, given: Contribution) {
-  const { db, now, wakeups } = services;
+  const { now, wakeups } = services;
 
   const limited = await overLimit(services, 'contributions', viewer.id);
   if (limited) return limited;

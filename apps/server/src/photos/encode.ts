@@ -1,5 +1,5 @@
 import { MAX_UPLOAD_PIXELS, PHOTO_SIZES, type PhotoSize } from '@doglife/domain/photo';
-import PQueue from 'p-queue';
+import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 import { Refusal } from '../http/refusal';
 import type { PhotoFiles } from './files';
@@ -12,7 +12,7 @@ sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsFo
 sharp.cache(false);
 
 /** A decoded photo takes up to 200 MB, so only a few are worked on at once. */
-const queue = new PQueue({ concurrency: 2 });
+const inTurn = pLimit(2);
 
 const fitted = (image: Sharp, size: PhotoSize) =>
   image.resize({ ...PHOTO_SIZES[size], fit: 'inside', withoutEnlargement: true });
@@ -28,7 +28,7 @@ export async function encodePhoto(upload: Buffer): Promise<PhotoFiles | Refusal>
         `The photo is over ${MAX_UPLOAD_PIXELS / 1e6} megapixels.`,
       );
     }
-    return await queue.add(() => encodeSizes(upload));
+    return await inTurn(encodeSizes, upload);
   } catch {
     return new Refusal(415, 'not-a-photo', 'The file is not a whole JPEG, PNG or WebP picture.');
   }
