@@ -14,16 +14,26 @@ export async function startCluster(count, settings, smtp) {
     });
   const processes = await Promise.all(Array.from({ length: count }, start));
   let turn = 0;
-  const remote = {
-    url: '',
-    fetch: (path, init) => fetch(processes[turn++ % count].url + path, init),
-  };
+  const [uploaded, forgotten] = [[], []];
+  async function forward(path, init) {
+    const acknowledged = new Set(uploaded);
+    const response = await fetch(processes[turn++ % count].url + path, init);
+    if (!response.ok) return response;
+    if (init?.method === 'PUT' && path.startsWith('/api/photos/')) uploaded.push(path.slice(-36));
+    if (path === '/api/sync') {
+      const { restored, missingPhotoIds } = await response.clone().json();
+      forgotten.push(...restored, ...missingPhotoIds.filter((id) => acknowledged.has(id)));
+    }
+    return response;
+  }
+  const remote = { url: '', fetch: forward };
   const close = () => Promise.all(processes.map((each) => each.close()));
   onTestFinished(close);
   return {
     processes,
     remote,
-    close,
+    /** Households and photos that were asked for again after they had been acknowledged. */
+    forgotten,
     signIn: (email = `${randomUUID()}@example.com`) => signInAt(remote, email, smtp.codeFor),
     async killAndRestart(index) {
       await processes[index].close('SIGKILL');

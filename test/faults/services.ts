@@ -1,28 +1,34 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { writeFileSync } from 'node:fs';
+import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { AwsClient } from 'aws4fetch';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished } from 'vitest';
 import { freePort } from '../../scripts/free-port.mjs';
+import { startPostgres } from '../../scripts/postgres.mjs';
 import { scratchFolder } from '../support/folders';
 
 /** SeaweedFS on loopback, with keys that it checks. `weed` must be on the PATH. */
-export async function startS3() {
+async function startS3() {
   const folder = scratchFolder();
   const keys = { accessKeyId: 'doglife', secretAccessKey: 'a-secret-for-the-test' };
-  const credentials = [{ accessKey: keys.accessKeyId, secretKey: keys.secretAccessKey }];
-  writeFileSync(
-    join(folder, 's3.json'),
-    JSON.stringify({
-      identities: [{ name: 'doglife', credentials, actions: ['Admin', 'Read', 'Write', 'List'] }],
+  const identities = Object.entries({ doglife: ['Admin'], reader: ['Read', 'List'] }).map(
+    ([name, actions]) => ({
+      name,
+      actions,
+      credentials: [{ accessKey: name, secretKey: keys.secretAccessKey }],
     }),
   );
-  const ports = {};
-  for (const part of ['master', 'volume', 'filer', 's3'])
-    for (const suffix of ['', '.grpc']) ports[`${part}.port${suffix}`] = await freePort();
+  writeFileSync(join(folder, 's3.json'), JSON.stringify({ identities }));
+  const parts = ['master', 'volume', 'filer', 's3'].flatMap((part) => [
+    `${part}.port`,
+    `${part}.port.grpc`,
+  ]);
+  const free = new Set();
+  while (free.size < parts.length) free.add(await freePort());
+  const ports = Object.fromEntries([...free].map((port, index) => [parts[index], port]));
   const url = `http://127.0.0.1:${ports['s3.port']}/photos`;
   const client = new AwsClient({ ...keys, service: 's3', region: 'us-east-1', retries: 0 });
   const put = (path, body) =>
@@ -64,8 +70,15 @@ export async function startS3() {
         .toBe(true);
     },
     kill: async () => void (child.kill('SIGKILL') && (await once(child, 'exit'))),
+    freeze: () => child.kill('SIGSTOP'),
   };
-  onTestFinished(s3.kill);
+  onTestFinished(async () => {
+    await s3.kill();
+    for (const [part, port] of Object.entries(ports))
+      rmSync(`/tmp/seaweedfs-${part.replace('.port', '').replace('.', '-')}-${port}.sock`, {
+        force: true,
+      });
+  });
   await s3.start();
   return s3;
 }
@@ -96,4 +109,12 @@ export async function startSmtp() {
   onTestFinished(smtp.kill);
   await smtp.start();
   return smtp;
+}
+
+/** What several processes share, and the settings that name it. */
+export async function startShared() {
+  const postgres = await startPostgres();
+  onTestFinished(postgres.close);
+  const [s3, smtp] = [await startS3(), await startSmtp()];
+  return { postgres, s3, smtp, settings: { DATABASE_URL: postgres.url, ...s3.settings } };
 }
