@@ -8,7 +8,7 @@ RUN npm install /tmp/doglife-*.tgz
 
 FROM node:20-bookworm-slim
 COPY --from=build /app /app
-RUN install -d -o node /data
+RUN install -d -o node -m 700 /data /backups
 USER node
 ENV HOST=0.0.0.0 DOGLIFE_DATA_DIR=/data PATH=/app/node_modules/.bin:$PATH
 VOLUME /data

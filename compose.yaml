@@ -4,11 +4,13 @@ services:
     build: .
     restart: unless-stopped
     environment:
-      DATABASE_URL: postgres://postgres:${POSTGRES_PASSWORD:?}@database/postgres
+      DATABASE_URL: postgres://postgres@database/postgres
+      # Apart from the address, where it would need percent-encoding.
+      PGPASSWORD: ${POSTGRES_PASSWORD:?}
       SMTP_URL: ${SMTP_URL:?}
       MAIL_FROM: ${MAIL_FROM:?}
       DOGLIFE_PROXIES: 1
-    volumes: ['data:/data']
+    volumes: ['data:/data', 'backups:/backups']
     depends_on:
       database: { condition: service_healthy }
   database:
@@ -24,4 +26,4 @@ services:
     command: caddy reverse-proxy --from ${DOMAIN:?} --to doglife:8787
     ports: ['80:80', '443:443']
     volumes: ['certificates:/data']
-volumes: { data: {}, database: {}, certificates: {} }
+volumes: { data: {}, backups: {}, database: {}, certificates: {} }
