@@ -1,5 +1,9 @@
 import Sqlite from 'better-sqlite3';
 import {
+  type Compilable,
+  type CompiledQuery,
+  type OperationNodeSource,
+  type QueryCreator,
   Kysely,
   PostgresAdapter,
   PostgresDialect,
@@ -111,6 +115,19 @@ export function selectFromJson(db: Db, json: string, columns: Record<string, 'te
   return isPostgres(db)
     ? sql`SELECT * FROM json_to_recordset(${json}) AS given (${list((name) => `${name} ${columns[name]}`)})`
     : sql`SELECT ${list((name) => `value ->> '${name}' AS "${name}"`)} FROM json_each(${json}) WHERE true`;
+}
+
+export type Write = Compilable & OperationNodeSource;
+
+/** As few statements as can hold these writes: on PostgreSQL each costs a round trip. */
+export function together(db: Db, writes: Write[]): CompiledQuery[] {
+  if (!isPostgres(db)) return writes.map((write) => write.compile());
+  const named = writes.reduce<QueryCreator<Tables>>(
+    (query, write, index) =>
+      query.with(`write${index}`, () => write as never) as QueryCreator<Tables>,
+    db,
+  );
+  return [named.selectNoFrom(sql.lit(1).as('done')).compile()];
 }
 
 /** A column's text as a JSON string, or `null`. */

@@ -1,6 +1,7 @@
 import type { Compilable, CompiledQuery } from 'kysely';
 import type { Db } from './db';
 import DataLoader from 'dataloader';
+import { together, type Write } from './dialect';
 
 /** Few enough that the database works on one statement while this process answers another. */
 const MAX_SHARERS = 16;
@@ -9,25 +10,40 @@ class Slot {
   constructor(readonly name: string) {}
 }
 
-/**
- * A query of the hot path, built and compiled once for each database. `build` is given stand-ins,
- * so it may pass its values on as parameters but not look at them.
- */
-export function prepared<Values extends Record<string, string | number>, Row>(
-  build: (db: Db, values: Values) => Compilable<Row>,
+type Values = Record<string, string | number>;
+
+/** Statements that are built and compiled once for each database, and run in turn. Gives the last one's rows. */
+function compiledOnce<Given extends Values, Row>(
+  build: (db: Db, values: Given) => CompiledQuery<Row>[],
 ) {
-  const compiled = new WeakMap<object, CompiledQuery<Row>>();
-  const slots = new Proxy({} as Values, { get: (_, name: string) => new Slot(name) });
-  return async (db: Db, values: Values): Promise<Row[]> => {
+  const compiled = new WeakMap<object, CompiledQuery<Row>[]>();
+  const slots = new Proxy({} as Given, { get: (_, name: string) => new Slot(name) });
+  return async (db: Db, values: Given): Promise<Row[]> => {
     const executor = db.getExecutor();
-    const query = compiled.get(executor.adapter) ?? build(db, slots).compile();
-    compiled.set(executor.adapter, query);
-    const parameters = query.parameters.map((value) =>
-      value instanceof Slot ? values[value.name] : value,
-    );
-    return (await executor.executeQuery<Row>({ ...query, parameters })).rows;
+    const queries = compiled.get(executor.adapter) ?? build(db, slots);
+    compiled.set(executor.adapter, queries);
+    let rows: Row[] = [];
+    for (const query of queries) {
+      const parameters = query.parameters.map((value) =>
+        value instanceof Slot ? values[value.name] : value,
+      );
+      ({ rows } = await executor.executeQuery<Row>({ ...query, parameters }));
+    }
+    return rows;
   };
 }
+
+/**
+ * A query of the hot path. `build` is given stand-ins, so it may pass its values on as parameters
+ * but not look at them.
+ */
+export const prepared = <Given extends Values, Row>(
+  build: (db: Db, values: Given) => Compilable<Row>,
+) => compiledOnce((db, values: Given) => [build(db, values).compile()]);
+
+/** Likewise, writes of which none reads what another writes. */
+export const preparedTogether = <Given extends Values>(build: (db: Db, values: Given) => Write[]) =>
+  compiledOnce((db, values: Given) => together(db, build(db, values)));
 
 /** One whose only parameter is a list, as JSON. An empty list costs no statement. */
 export function preparedForList<Row>(build: (db: Db, json: string) => Compilable<Row>) {

@@ -4,9 +4,10 @@ import type { Row } from '@doglife/domain/sync/wire';
 import { sql } from 'kysely';
 import type { Db } from '../db/db';
 import { isAmong, selectFromJson } from '../db/dialect';
-import { prepared, preparedForList } from '../db/prepared';
+import { preparedForList, preparedTogether } from '../db/prepared';
 import type { HouseholdRow } from '../households/tables';
 import { pullOrderOf } from './pull-order';
+import type { SyncTables } from './tables';
 
 const selectRecords = preparedForList((db, ids) =>
   db
@@ -40,23 +41,25 @@ const RECORD = {
 } as const;
 const LINK_KEY = { dog_id: 'text', audience: 'text', pull_order: 'text' } as const;
 
-const upsertRecords = preparedForList((db, rows) =>
+const insertRecords = (db: Db, rows: string) =>
   db
     .insertInto('records')
     .columns(Object.keys(RECORD) as (keyof typeof RECORD)[])
-    .expression(selectFromJson(db, rows, RECORD))
-    .onConflict((conflict) =>
-      conflict
-        .column('id')
-        .doUpdateSet((eb) => ({
-          author_id: eb.ref('excluded.author_id'),
-          version: eb.ref('excluded.version'),
-          pull_order: eb.ref('excluded.pull_order'),
-          trail: eb.ref('excluded.trail'),
-          fields: eb.ref('excluded.fields'),
-        }))
-        .whereRef('records.household_id', '=', 'excluded.household_id'),
-    ),
+    .expression(selectFromJson(db, rows, RECORD));
+
+const replaceRecords = preparedForList((db, rows) =>
+  insertRecords(db, rows).onConflict((conflict) =>
+    conflict
+      .column('id')
+      .doUpdateSet((eb) => ({
+        author_id: eb.ref('excluded.author_id'),
+        version: eb.ref('excluded.version'),
+        pull_order: eb.ref('excluded.pull_order'),
+        trail: eb.ref('excluded.trail'),
+        fields: eb.ref('excluded.fields'),
+      }))
+      .whereRef('records.household_id', '=', 'excluded.household_id'),
+  ),
 );
 const deleteLinks = preparedForList((db, links) =>
   db
@@ -65,20 +68,27 @@ const deleteLinks = preparedForList((db, links) =>
       sql<boolean>`(dog_id, audience, pull_order) IN (${selectFromJson(db, links, LINK_KEY)})`,
     ),
 );
-const insertLinks = preparedForList((db, links) =>
+
+type Lists = Record<'rows' | 'links' | 'commits' | 'ids', string>;
+const COMMIT = { household_id: 'text', version: 'bigint', token: 'text' } as const;
+
+const insertAndCommit = preparedTogether((db, { rows, links, commits, ids }: Lists) => [
+  insertRecords(db, rows),
   db
     .insertInto('record_dogs')
     .columns(['dog_id', 'audience', 'pull_order', 'record_id'])
     .expression(selectFromJson(db, links, { ...LINK_KEY, record_id: 'text' })),
-);
-
-type Head = Pick<HouseholdRow, 'id' | 'version' | 'token'>;
-const setHead = prepared((db, { id, version, token }: Head) =>
-  db.updateTable('households').set({ version, token }).where('id', '=', id),
-);
-const insertCommit = prepared((db, { id, version, token }: Head) =>
-  db.insertInto('commits').values({ household_id: id, version, token }),
-);
+  db
+    .insertInto('commits')
+    .columns(['household_id', 'version', 'token'])
+    .expression(selectFromJson(db, commits, COMMIT)),
+  db
+    .updateTable('households')
+    .from(sql<SyncTables['commits']>`(${selectFromJson(db, commits, COMMIT)})`.as('head'))
+    .set((eb) => ({ version: eb.ref('head.version'), token: eb.ref('head.token') }))
+    .whereRef('households.id', '=', 'head.household_id')
+    .where(isAmong(db, 'households.id', ids)),
+]);
 
 function linksOf(row: Row | undefined) {
   if (!row?.fields?.dogIds) return [];
@@ -100,33 +110,39 @@ export async function writeRows(
   stored: Map<string, Row>,
   rows: Row[],
 ): Promise<void> {
+  if (rows.length === 0) return;
   const raised = new Set<HouseholdRow>();
-  await upsertRecords(
+  const written = rows.map((row) => {
+    const head = heads.get(row.householdId);
+    if (!head) throw new Error('A record was written in a household that is not locked.');
+    raised.add(head);
+    return {
+      id: row.id,
+      household_id: row.householdId,
+      kind: row.kind,
+      author_id: row.authorId,
+      version: ++head.version,
+      pull_order: pullOrderOf(row),
+      trail: row.trail,
+      fields: row.fields,
+    };
+  });
+  const commits = [...raised].map((head) => {
+    head.token = randomUUID().replaceAll('-', '').slice(-18);
+    return { household_id: head.id, version: head.version, token: head.token };
+  });
+  await replaceRecords(
     tx,
-    rows.map((row) => {
-      const head = heads.get(row.householdId);
-      if (!head) throw new Error('A record was written in a household that is not locked.');
-      raised.add(head);
-      return {
-        id: row.id,
-        household_id: row.householdId,
-        kind: row.kind,
-        author_id: row.authorId,
-        version: ++head.version,
-        pull_order: pullOrderOf(row),
-        trail: row.trail,
-        fields: row.fields,
-      };
-    }),
+    written.filter(({ id }) => stored.has(id)),
   );
   await deleteLinks(
     tx,
     rows.flatMap(({ id }) => linksOf(stored.get(id))),
   );
-  await insertLinks(tx, rows.flatMap(linksOf));
-  for (const head of raised) {
-    head.token = randomUUID().replaceAll('-', '').slice(-18);
-    await setHead(tx, head);
-    await insertCommit(tx, head);
-  }
+  await insertAndCommit(tx, {
+    rows: JSON.stringify(written.filter(({ id }) => !stored.has(id))),
+    links: JSON.stringify(rows.flatMap(linksOf)),
+    commits: JSON.stringify(commits),
+    ids: JSON.stringify(commits.map((commit) => commit.household_id)),
+  });
 }
