@@ -12,11 +12,13 @@ export function Tally({
   icon,
   name,
   records = [],
+  isBusy,
   onPress,
 }: {
   icon: IconName;
   name: string;
   records?: { at: number }[];
+  isBusy?: boolean;
   onPress: () => void;
 }) {
   const { t } = useTranslation();
@@ -27,7 +29,12 @@ export function Tally({
     ? t('care.tally', { what: name, count: records.length, time: format.time(last.at) })
     : t('care.notYet', { what: name });
   return (
-    <Touchable label={label} style={[styles.tally, last && styles.done]} onPress={onPress}>
+    <Touchable
+      label={label}
+      style={[styles.tally, last && styles.done, isBusy && styles.busy]}
+      aria-busy={isBusy}
+      onPress={onPress}
+    >
       <Row style={{ gap: 2 }}>
         <Icon name={icon} colour={colour} />
         {records.length > 1 && (
@@ -62,5 +69,6 @@ const useStyles = makeStyles(({ wash, accentWash }) => ({
     backgroundColor: wash,
   },
   done: { backgroundColor: accentWash },
+  busy: { opacity: 0.65 },
   time: { fontSize: 11, fontWeight: '400' },
 }));

@@ -46,6 +46,7 @@ export function TodayStrip({ dog }: { dog: Dog }) {
   );
   const isForAll = usePreferences(({ caresForAll }) => caresForAll) && dogs.length > 1;
   const [last, setLast] = useState<{ text: string; ids: string[] } | null>(null);
+  const [tapped, setTapped] = useState<CareFields['type']>();
   useEffect(() => {
     const timer = last && setTimeout(() => setLast(null), UNDO_MS);
     return () => clearTimeout(timer ?? undefined);
@@ -57,6 +58,7 @@ export function TodayStrip({ dog }: { dog: Dog }) {
       what: t(`care.${type}`),
       names: cared.map(({ name }) => name).join(', '),
     });
+    setTapped(type);
     action.run(
       () =>
         logCare(
@@ -94,6 +96,7 @@ export function TodayStrip({ dog }: { dog: Dog }) {
             icon={type}
             name={t(`care.${type}`)}
             records={day?.care.filter((care) => care.type === type)}
+            isBusy={action.isBusy && type === tapped}
             onPress={() => log(type)}
           />
         ))}

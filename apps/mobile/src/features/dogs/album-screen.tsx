@@ -18,6 +18,7 @@ import { router } from 'expo-router';
 import { IconButton } from '@/ui/button';
 import { StyleSheet, View } from 'react-native';
 import { List } from '@/ui/list';
+import type { PhotoRef } from '@doglife/domain/photo';
 
 const COLUMNS = 3;
 
@@ -42,6 +43,8 @@ function Album({ dog }: { dog: Dog }) {
   const rows = items.flatMap((_, index) => (index % COLUMNS === 0 ? index : []));
   const [viewed, setViewed] = useState<number | null>(null);
 
+  const labelOf = ({ date, photos }: Moment, place: number) =>
+    `${format.date(date)}, ${t('entries.photo', { number: place + 1, total: photos.length })}`;
   const caption = ({ moment }: { moment: Moment }) => (
     <Touchable
       label={null}
@@ -86,15 +89,14 @@ function Album({ dog }: { dog: Dog }) {
           onEndReached={loadMore}
           renderItem={({ item: start }) => (
             <View style={styles.row}>
-              {items.slice(start, start + COLUMNS).map(({ moment, photo, place }, column) => (
-                <Touchable
+              {items.slice(start, start + COLUMNS).map((item, column) => (
+                <Cell
                   key={column}
-                  label={`${format.date(moment.date)}, ${t('entries.photo', { number: place + 1, total: moment.photos.length })}`}
-                  style={styles.cell}
-                  onPress={() => setViewed(start + column)}
-                >
-                  <Photo photo={photo} size="small" />
-                </Touchable>
+                  {...item}
+                  index={start + column}
+                  labelOf={labelOf}
+                  onOpen={setViewed}
+                />
               ))}
             </View>
           )}
@@ -110,6 +112,24 @@ function Album({ dog }: { dog: Dog }) {
         />
       )}
     </Screen>
+  );
+}
+
+interface CellProps {
+  moment: Moment;
+  photo: PhotoRef;
+  /** Among its moment's photos. */
+  place: number;
+  index: number;
+  labelOf: (moment: Moment, place: number) => string;
+  onOpen: (index: number) => void;
+}
+
+function Cell({ moment, photo, place, index, labelOf, onOpen }: CellProps) {
+  return (
+    <Touchable label={labelOf(moment, place)} style={styles.cell} onPress={() => onOpen(index)}>
+      <Photo photo={photo} size="small" />
+    </Touchable>
   );
 }
 

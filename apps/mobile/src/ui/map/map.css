@@ -1,4 +1,4 @@
-/* Leaflet's controls in the app's colours, which map.web.tsx sets. */
+/* Leaflet's controls in the app's colours, which leaflet-map.web.tsx sets. */
 .leaflet-container .leaflet-bar.leaflet-control-zoom {
   border: 1px solid var(--line);
   border-radius: 16px;
