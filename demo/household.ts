@@ -29,10 +29,8 @@ const MOMENTS = [
 
 /** Mina and Joon, with two dogs and a year behind them. */
 export async function makeHousehold(stage: Stage) {
-  const [mina, joon] = [
-    await person(stage, 'mina@example.com', 'Mina'),
-    await person(stage, 'joon@example.com', 'Joon'),
-  ];
+  const mina = await person(stage, 'mina@example.com', 'Mina');
+  const joon = await person(stage, 'joon@example.com', 'Joon');
   const today = localDateAt(Date.now());
   const dogIds = [
     await done(
@@ -67,7 +65,8 @@ export async function makeHousehold(stage: Stage) {
     addMonths(today, -12),
   ];
   for (const [n, date] of dates.entries()) {
-    const [writer, dog] = [n % 3 === 2 ? joon : mina, n % 4 === 1 ? 1 : 0];
+    const writer = n % 3 === 2 ? joon : mina;
+    const dog = n % 4 === 1 ? 1 : 0;
     const photos = [];
     for (let k = 0; k < nth([1, 2, 3, 1, 0], n + (n === 40 ? 3 : 0)); k++)
       photos.push(await photoOf(writer, stage, dog, n + k + 1));
@@ -83,10 +82,8 @@ export async function makeHousehold(stage: Stage) {
   }
   for (let n = 0; n < 365; n += n < 60 ? 1 : 3) {
     const date = addDays(today, -n);
-    const [at, distanceM] = [
-      Math.min(noonOf(date).setHours(7, 30), Date.now() - 3_600_000),
-      900 + ((n * 617) % 2300),
-    ];
+    const at = Math.min(noonOf(date).setHours(7, 30), Date.now() - 3_600_000);
+    const distanceM = 900 + ((n * 617) % 2300);
     const totals = {
       at,
       endedAt: at + distanceM * 900,

@@ -2,9 +2,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import ExifReader from 'exifreader';
 import sharp from 'sharp';
+import { recordRequests } from './support/requests';
 import { addDog, addEntry, cards, expectPhotosShown, signUp, tap, text } from './support/steps';
 import { expect, review, test } from './support/test';
-import { recordRequests } from './support/requests';
 
 const filesIn = (folder) =>
   readdirSync(folder, { recursive: true })

@@ -1,4 +1,5 @@
 // What has no address of its own: sheets, a walk under way, and empty, failed and offline screens.
+import { createRequire } from 'node:module';
 import {
   cards,
   field,
@@ -10,7 +11,6 @@ import {
   tap,
 } from '../support/steps';
 import { legs } from '../support/walking';
-import { createRequire } from 'node:module';
 
 const load = createRequire(import.meta.url);
 

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startServer } from '../support/server';
 import { moderator } from '../support/community';
+import { startServer } from '../support/server';
 
 let server;
 beforeAll(async () => void (server = await startServer()));

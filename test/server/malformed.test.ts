@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { request } from 'node:http';
 import { once } from 'node:events';
+import { request } from 'node:http';
 import { pathOf } from '@doglife/journal/api/transport';
 import fc from 'fast-check';
 import * as v from 'valibot';

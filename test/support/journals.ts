@@ -8,8 +8,8 @@ import { addPhoto } from '@doglife/journal/photos/files';
 import { selectRecords } from '@doglife/journal/records/read';
 import { callAndSync } from '@doglife/journal/sync/call-and-sync';
 import { syncNow } from '@doglife/journal/sync/sync-now';
-import { createWalk, walkOfTrack } from '@doglife/journal/walks/walks';
 import { roundFix } from '@doglife/journal/walks/tracks';
+import { createWalk, walkOfTrack } from '@doglife/journal/walks/walks';
 import { must, openTestJournal } from '../../packages/journal/test/support/device';
 import { preparedPhoto } from './pictures';
 

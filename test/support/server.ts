@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { signInAt } from './sign-in';
 import pg from 'pg';
 import { backUp } from '../../apps/server/src/backup/back-up';
 import { restore } from '../../apps/server/src/backup/restore';
@@ -10,6 +9,7 @@ import { readConfig } from '../../apps/server/src/config';
 import { serve } from '../../apps/server/src/serve';
 import { must } from '../../packages/journal/test/support/device';
 import { startPushService } from './push-service';
+import { signInAt } from './sign-in';
 
 /** One for all the servers of a test file: the SDK reads its address once. */
 export const pushService = await startPushService();

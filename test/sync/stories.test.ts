@@ -16,9 +16,9 @@ import { syncNow } from '@doglife/journal/sync/sync-now';
 import { listTimeline } from '@doglife/journal/timeline/timeline';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { must, openTestJournal } from '../../packages/journal/test/support/device';
+import { syncInOrder } from '../support/journals';
 import { preparedPhoto } from '../support/pictures';
 import { startServer } from '../support/server';
-import { syncInOrder } from '../support/journals';
 
 let server;
 beforeAll(async () => void (server = await startServer()));

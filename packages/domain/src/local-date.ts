@@ -52,7 +52,8 @@ export const daysBetween = (from: LocalDate, to: LocalDate): number =>
 
 /** Whole months lived. A birthday that a short month lacks falls on that month's last day. */
 export function monthsBetween(from: LocalDate, to: LocalDate): number {
-  const [start, end] = [dateParts(from), dateParts(to)];
+  const start = dateParts(from);
+  const end = dateParts(to);
   const endsMonth = dateParts(addDays(to, 1)).day === 1;
   const months = (end.year - start.year) * 12 + end.month - start.month;
   return end.day >= start.day || endsMonth ? months : months - 1;

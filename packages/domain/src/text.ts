@@ -11,7 +11,7 @@ const PILED_MARKS = /[\p{M}\uff9e\uff9f]{31}/u;
 const VISIBLE = /[^\s\p{Cf}\p{Cc}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
 
 /** Text as it is stored: composed, trimmed, with plain line ends. */
-export function tidyText(text: string): string {
+function tidyText(text: string): string {
   return text.replace(UNSTORABLE, '').normalize('NFC').trim();
 }
 

@@ -1,5 +1,5 @@
-import { contentOf } from './owner';
 import { derivedId } from '@doglife/domain/derived-id';
+import { contentOf } from './owner';
 
 /** An id, and those that it gets when it is rescued again and again. */
 const withRescues = (userId, id, times = 4) =>

@@ -8,9 +8,9 @@ import { preparedPhoto } from '../../support/pictures';
 import { startServer } from '../../support/server';
 import { createDevice } from './device';
 import { createLedger } from './ledger';
+import { membershipActions } from './membership';
 import { contentOf, entriesOf, ownerActions } from './owner';
 import { seeded } from './random';
-import { membershipActions } from './membership';
 
 const STEPS = 120;
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);

@@ -50,7 +50,8 @@ function createFormat(t: TFunction, language: string, today: LocalDate) {
     ): string {
       const on = diedOn && diedOn < day ? diedOn : day;
       if (!birthDate || on < birthDate) return '';
-      const [days, months] = [daysBetween(birthDate, on), monthsBetween(birthDate, on)];
+      const days = daysBetween(birthDate, on);
+      const months = monthsBetween(birthDate, on);
       if (months < 3)
         return days < 14
           ? t('common.days', { count: days })

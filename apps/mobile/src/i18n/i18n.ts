@@ -2,18 +2,18 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { languageOf, usePreferences } from '@/preferences/preferences';
 import * as account from './locales/account';
-import * as common from './locales/common';
-import * as dogs from './locales/dogs';
-import * as entries from './locales/entries';
-import * as problems from './locales/problems';
-import * as walks from './locales/walks';
-import * as neighbours from './locales/neighbours';
-import * as community from './locales/community';
-import * as places from './locales/places';
 import * as backup from './locales/backup';
 import * as care from './locales/care';
+import * as common from './locales/common';
+import * as community from './locales/community';
+import * as dogs from './locales/dogs';
+import * as entries from './locales/entries';
 import * as household from './locales/household';
+import * as neighbours from './locales/neighbours';
+import * as places from './locales/places';
+import * as problems from './locales/problems';
 import * as story from './locales/story';
+import * as walks from './locales/walks';
 
 /** Each file holds a feature's text in both languages. The Korean is model-made. */
 const FEATURES = {

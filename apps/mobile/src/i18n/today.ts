@@ -1,6 +1,6 @@
 import { type LocalDate, localDateAt } from '@doglife/domain/local-date';
-import { AppState } from 'react-native';
 import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 
 export const today = (): LocalDate => localDateAt(Date.now());
 

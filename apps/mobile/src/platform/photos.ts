@@ -1,10 +1,14 @@
 import { fitPhoto, type PhotoSize } from '@doglife/domain/photo';
 import { TAKEN_TAGS } from '@doglife/domain/photo-date';
 import { fail, ok, type Result } from '@doglife/domain/result';
+import type { PickedPhoto } from '@doglife/journal/photos/import';
+import type { Ports } from '@doglife/journal/ports';
+import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';
 import { Platform } from 'react-native';
+import { cacheFolder } from './cache';
 import {
   JPEG_QUALITY,
   MAX_PICKED_BYTES,
@@ -12,10 +16,6 @@ import {
   type PhotoSource,
 } from './picked-photo';
 import { sha256 } from './sha256';
-import type { PickedPhoto } from '@doglife/journal/photos/import';
-import type { Ports } from '@doglife/journal/ports';
-import { randomUUID } from 'expo-crypto';
-import { cacheFolder } from './cache';
 
 /** `limit` is at least 1: to the picker, 0 means no limit. */
 export async function pickPhotos(
@@ -89,11 +89,9 @@ async function prepare(asset: Picker.ImagePickerAsset): ReturnType<PickedPhoto['
   const image = await render(asset.uri).catch(() => null);
   if (!image) return fail({ code: 'not-a-photo' });
   try {
-    const [full, medium, small] = [
-      await encode(image, 'full'),
-      await encode(image, 'medium'),
-      await encode(image, 'small'),
-    ];
+    const full = await encode(image, 'full');
+    const medium = await encode(image, 'medium');
+    const small = await encode(image, 'small');
     return ok({ ...fitPhoto(image, 'full'), files: { full, medium, small } });
   } catch {
     return fail({ code: 'disk-full' });

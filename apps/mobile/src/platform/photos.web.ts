@@ -1,11 +1,11 @@
 import { fitPhoto, type PhotoSize } from '@doglife/domain/photo';
 import { TAKEN_TAGS } from '@doglife/domain/photo-date';
 import { fail, ok } from '@doglife/domain/result';
+import type { PickedPhoto } from '@doglife/journal/photos/import';
 import { chooseFiles } from './choose-files.web';
 import type * as Phone from './photos';
 import { JPEG_QUALITY, MAX_PICKED_BYTES, MAX_PICKED_PIXELS } from './picked-photo';
 import { sha256 } from './sha256';
-import type { PickedPhoto } from '@doglife/journal/photos/import';
 
 /** Not Expo's picker, which in a browser drops the whole choice for one file that is no photo. */
 export const pickPhotos: typeof Phone.pickPhotos = async (source, limit) => {

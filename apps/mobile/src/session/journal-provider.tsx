@@ -1,13 +1,13 @@
+import { startAutoBackup } from '@doglife/journal/backup/auto-backup';
 import type { Journal } from '@doglife/journal/journal';
 import { startAutoSync } from '@doglife/journal/sync/auto-sync';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { cloud } from '@/platform/icloud';
 import { watchNetwork } from '@/platform/network';
 import type { OpenAccount } from './open-account';
 import { keepRemoteCache } from './remote-cache';
-import { startAutoBackup } from '@doglife/journal/backup/auto-backup';
-import { cloud } from '@/platform/icloud';
 
 /** How a query follows the journal. */
 export interface JournalMeta extends Record<string, unknown> {

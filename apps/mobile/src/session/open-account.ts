@@ -6,14 +6,14 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { randomUUID } from 'expo-crypto';
 import { openDatabase } from '@/platform/database';
-import { openPhotoFolder, type PhotoFolder } from '@/platform/files';
-import { server } from '@/platform/server';
-import { tokenStore } from '@/platform/tokens';
-import { useSession } from './session';
 import { eraseDocuments } from '@/platform/documents';
+import { openPhotoFolder, type PhotoFolder } from '@/platform/files';
 import { shrink } from '@/platform/photos';
+import { server } from '@/platform/server';
 import { sha256 as hashBytes } from '@/platform/sha256';
 import { eraseSqlite } from '@/platform/sqlite';
+import { tokenStore } from '@/platform/tokens';
+import { useSession } from './session';
 
 export interface OpenAccount {
   journal: Journal;

@@ -1,6 +1,7 @@
 import type { Kind } from '@doglife/domain/records/kinds';
 import type { Journal } from '@doglife/journal/journal';
 import { getRecord } from '@doglife/journal/records/read';
+import { readSyncStatus, SYNC_STATUS_TOPICS } from '@doglife/journal/sync/status';
 import type { Place } from '@doglife/journal/timeline/timeline';
 import {
   type InfiniteData,
@@ -10,7 +11,6 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useJournal } from './journal-provider';
-import { readSyncStatus, SYNC_STATUS_TOPICS } from '@doglife/journal/sync/status';
 
 /** Reads from the journal, and again whenever one of the topics changes. */
 export function useJournalQuery<Data>(

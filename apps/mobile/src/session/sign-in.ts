@@ -2,9 +2,9 @@ import { signOut as endSignIn, verifyCode } from '@doglife/domain/api/auth';
 import { fail, ok, type Result } from '@doglife/domain/result';
 import { callServer } from '@doglife/journal/api/client';
 import { server } from '@/platform/server';
+import { finishErasures } from './erase';
 import { tokensOf } from './open-account';
 import { useSession } from './session';
-import { finishErasures } from './erase';
 
 export async function signIn(email: string, code: string): Promise<Result<null, { code: string }>> {
   // First, so that a late sign-out cannot end the new sign-in.

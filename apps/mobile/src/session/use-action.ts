@@ -1,7 +1,7 @@
 import type { Result } from '@doglife/domain/result';
+import { isOutOfSpace } from '@doglife/journal/store/out-of-space';
 import { useRef, useState } from 'react';
 import { type ShownProblem, useProblemText } from '@/i18n/problems';
-import { isOutOfSpace } from '@doglife/journal/store/out-of-space';
 
 /** Runs one action at a time, and keeps the reason for its failure in the user's words. */
 export function useAction() {

@@ -1,12 +1,13 @@
 import type { Result } from '@doglife/domain/result';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId, useRef, useState } from 'react';
 import type { ShownProblem } from '@/i18n/problems';
 import { useAction } from './use-action';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 /** An action that reports its progress. It stops when asked to, or when its screen is left. */
 export function useLongAction<Progress>() {
-  const [action, tag] = [useAction(), useId()];
+  const action = useAction();
+  const tag = useId();
   const [progress, setProgress] = useState<Progress | null>(null);
   const [result, setResult] = useState<Progress | null>(null);
   const controller = useRef<AbortController>(null);

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 import { Labelled } from './field';
 import { Row } from './layout';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { RADIUS, SPACE, TOUCH } from './tokens';
 import { Touchable } from './touchable';
-import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 
 interface ChipProps {
   label: string;

@@ -33,7 +33,8 @@ export function DateField({
   onChange,
 }: DateFieldProps) {
   const { t, i18n } = useTranslation();
-  const [format, today] = [useFormat(), useToday()];
+  const format = useFormat();
+  const today = useToday();
   const { accent } = useColours();
   const [picked, setPicked] = useState<Date | null>(null);
   const isDate = mode === 'date';

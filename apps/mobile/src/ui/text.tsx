@@ -1,4 +1,4 @@
-import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { makeStyles } from './theme';
 import type { Colour } from './tokens';
 

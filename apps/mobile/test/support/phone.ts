@@ -1,7 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { mkdirSync, mkdtempSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { randomUUID } from 'node:crypto';
 import { cloudOn } from '../../../../test/support/cloud';
 
 /** The device under the app. It outlives each run of the app, and tests set its switches. */

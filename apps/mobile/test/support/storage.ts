@@ -5,7 +5,7 @@ import { phone } from './phone';
 const { run } = phone;
 
 /** A killed app's calls never return. */
-export const whileAlive =
+const whileAlive =
   (work) =>
   (...values) =>
     new Promise((resolve) =>

@@ -1,6 +1,6 @@
+import { deciding } from '../backup/privacy-log';
 import { leaveNeighbourhood } from '../neighbours/presence';
 import type { Services } from '../services';
-import { deciding } from '../backup/privacy-log';
 
 /** A suspended account is signed out everywhere at once, and cannot sign in. Its data stays. */
 export async function setSuspended(

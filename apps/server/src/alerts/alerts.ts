@@ -107,11 +107,13 @@ export async function alertsOf({ db, now }: Services, viewer: Viewer): Promise<A
     .execute();
   if (rows.length === 0) return [];
   const sourceIds = rows.map((row) => row.source_id);
-  const [sight, dogs] = [await sightOf(db, viewer.id), await readDogs(db, sourceIds)];
+  const sight = await sightOf(db, viewer.id);
+  const dogs = await readDogs(db, sourceIds);
   const comments = await selectSeen(db, viewer).where('c.id', 'in', sourceIds).execute();
   return rows.flatMap(({ id, type, subject_id, source_id, created_at: at, is_read }): Alert[] => {
     const alert = { id, at, isRead: is_read === 1 };
-    const [dog, comment] = [dogs.get(source_id), comments.find((row) => row.id === source_id)];
+    const dog = dogs.get(source_id);
+    const comment = comments.find((row) => row.id === source_id);
     if (type !== 'comment')
       return dog && maySeeCard(sight, dog)
         ? [{ ...alert, type, ownDogId: subject_id, dog: cardOf(dog, now()) }]

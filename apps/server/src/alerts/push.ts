@@ -35,10 +35,8 @@ export async function workPushQueue(services: Services): Promise<number | undefi
       .returningAll()
       .execute();
     if (rows.length === 0) break;
-    const [unsent, sent] = [
-      rows.filter((row) => !row.ticket_id),
-      rows.filter((row) => row.ticket_id),
-    ];
+    const unsent = rows.filter((row) => !row.ticket_id);
+    const sent = rows.filter((row) => row.ticket_id);
     const answers = [
       ...(await ask(services, unsent, send)),
       ...(await ask(services, sent, fetchReceipts)),

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { Account } from '@doglife/domain/account';
 import type { Tokens } from '@doglife/domain/api/auth';
 import { accountOf } from '../accounts/accounts';
-import type { Db } from '../db/db';
-import { Refusal } from '../http/refusal';
-import type { Services } from '../services';
 import { deciding } from '../backup/privacy-log';
+import type { Db } from '../db/db';
 import { isAmong } from '../db/dialect';
 import { sharedLookUp } from '../db/prepared';
+import { Refusal } from '../http/refusal';
+import type { Services } from '../services';
 
 export interface Viewer extends Account {
   signInId: string;

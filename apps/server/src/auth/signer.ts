@@ -12,7 +12,8 @@ export function createSigner({ DOGLIFE_SECRET, DOGLIFE_DATA_DIR }: Config) {
   return {
     sign,
     matches(text: string, signature: string): boolean {
-      const [expected, given] = [Buffer.from(sign(text)), Buffer.from(signature)];
+      const expected = Buffer.from(sign(text));
+      const given = Buffer.from(signature);
       return expected.length === given.length && timingSafeEqual(expected, given);
     },
   };

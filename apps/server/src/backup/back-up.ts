@@ -59,7 +59,8 @@ export async function backUp(
     }
   });
 
-  let [copied, missing] = [0, 0];
+  let copied = 0;
+  let missing = 0;
   async function copyPhoto({ id, storage_key: key }: Tables['photos']): Promise<ListedFile[]> {
     if (!key) return [];
     const listed = await copyFiles(files, target, key);

@@ -27,7 +27,8 @@ export async function readLaterDecisions(
   const uncopied = copy && (await copyLog(copy, files));
   if (uncopied) return damaged(uncopied);
 
-  const [names, held] = [await files.list(PRIVACY_LOG), new Set(heldNames)];
+  const names = await files.list(PRIVACY_LOG);
+  const held = new Set(heldNames);
   if (copy !== false && !names.includes(heldNames.at(-1) ?? '')) return fail(NO_LOG);
   const later = [];
   for (const name of names.filter((each) => !held.has(each))) {

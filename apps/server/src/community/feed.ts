@@ -1,12 +1,12 @@
 import type { listPosts, PostFields } from '@doglife/domain/api/community';
 import type { ParsedInputOf } from '@doglife/domain/api/endpoint';
+import { foldWords } from '@doglife/domain/text';
 import { type Expression, sql } from 'kysely';
 import type { Db } from '../db/db';
 import { quoted, selectFromJson } from '../db/dialect';
 import { sharedLookUp } from '../db/prepared';
 import { PAGE_READ, pageFrom, selectSeen } from './read';
 import { rarestGramOf } from './titles';
-import { foldWords } from '@doglife/domain/text';
 
 /** Above every sort key. */
 const START = 'z';
@@ -46,7 +46,8 @@ const newest = (isOfBoard: boolean) =>
         sql<string | null>`(SELECT string_agg(line, '\n') FROM ${page} AS page)`.as('lines'),
       ]);
   });
-const [ofBoard, ofAll] = [newest(true), newest(false)];
+const ofBoard = newest(true);
+const ofAll = newest(false);
 
 /** Walks the titles that hold the query's rarest run of letters, newest first, and checks each. */
 async function byTitle(db: Db, query: string, { viewer: id, board, after }: Wanted) {

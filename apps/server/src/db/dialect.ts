@@ -2,11 +2,11 @@ import Sqlite from 'better-sqlite3';
 import {
   type Compilable,
   type CompiledQuery,
-  type OperationNodeSource,
-  type QueryCreator,
   Kysely,
+  type OperationNodeSource,
   PostgresAdapter,
   PostgresDialect,
+  type QueryCreator,
   sql,
   SqliteAdapter,
   SqliteDialect,
@@ -123,8 +123,7 @@ export type Write = Compilable & OperationNodeSource;
 export function together(db: Db, writes: Write[]): CompiledQuery[] {
   if (!isPostgres(db)) return writes.map((write) => write.compile());
   const named = writes.reduce<QueryCreator<Tables>>(
-    (query, write, index) =>
-      query.with(`write${index}`, () => write as never) as QueryCreator<Tables>,
+    (query, write, index) => query.with(`write${index}`, () => write as never),
     db,
   );
   return [named.selectNoFrom(sql.lit(1).as('done')).compile()];

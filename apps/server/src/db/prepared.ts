@@ -1,6 +1,6 @@
+import DataLoader from 'dataloader';
 import type { Compilable, CompiledQuery } from 'kysely';
 import type { Db } from './db';
-import DataLoader from 'dataloader';
 import { together, type Write } from './dialect';
 
 /** Few enough that the database works on one statement while this process answers another. */

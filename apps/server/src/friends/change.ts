@@ -71,10 +71,8 @@ async function befriend(
   if (dog.visibility === 'private' || dog.isHidden)
     return new Refusal(409, 'private-dog', 'A private dog cannot make friends.');
 
-  const [mine, theirs] = [
-    await readSide(tx, dog.id, other.id),
-    await readSide(tx, other.id, dog.id),
-  ];
+  const mine = await readSide(tx, dog.id, other.id);
+  const theirs = await readSide(tx, other.id, dog.id);
   if (mine?.state === 'accepted') return null;
   const isAsked = theirs?.state === 'sent';
   if (!isAsked && (input.action === 'accept' || other.diedOn)) return notFound();
@@ -108,10 +106,8 @@ async function befriend(
 }
 
 async function end(commit: Commit, { dog, other, when }: Pair, { action }: Input): Promise<null> {
-  const [mine, theirs] = [
-    await readSide(commit.tx, dog.id, other.id),
-    await readSide(commit.tx, other.id, dog.id),
-  ];
+  const mine = await readSide(commit.tx, dog.id, other.id);
+  const theirs = await readSide(commit.tx, other.id, dog.id);
   if (
     (action === 'remove' && mine?.state === 'accepted') ||
     (action === 'cancel' && mine?.state === 'sent')

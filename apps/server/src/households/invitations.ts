@@ -45,10 +45,8 @@ export async function readInvitation(db: Db, services: Services, userId: string,
     .where('suspended', '=', 0)
     .executeTakeFirst();
   if (!found || (found.used_by ?? userId) !== userId) return ended;
-  const [members, sight] = [
-    await homesOfMembers(db, [found.householdId]),
-    await sightOf(db, userId),
-  ];
+  const members = await homesOfMembers(db, [found.householdId]);
+  const sight = await sightOf(db, userId);
   if (members.some((member) => sight.blockedIds.has(member.userId))) return ended;
   return {
     ...found,

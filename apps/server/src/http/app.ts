@@ -1,9 +1,9 @@
 import { Hono } from 'hono';
 import { routePath } from 'hono/route';
-import type { Observer } from './observe';
 import { isDiskFull } from '../db/dialect';
 import { traceOf } from '../log';
 import type { Services } from '../services';
+import type { Observer } from './observe';
 import { notFound, Refusal } from './refusal';
 import { ROUTES } from './routes';
 import { serveWebApp } from './web';

@@ -1,13 +1,13 @@
 import type { Endpoint, OutputOf, ParsedInputOf } from '@doglife/domain/api/endpoint';
+import type { HttpBindings } from '@hono/node-server';
 import type { Context, Env, Hono } from 'hono';
-import { readBody, tooLarge } from './body';
 import * as v from 'valibot';
 import { accessTokenOf } from '../auth/credentials';
 import { signedOut, type Viewer, viewerOf } from '../auth/sign-ins';
 import type { Services } from '../services';
+import { readBody, tooLarge } from './body';
 import { notFound, Refusal } from './refusal';
 import { takingTurns } from './turns';
-import type { HttpBindings } from '@hono/node-server';
 
 const DEFAULT_BODY_BYTES = 100_000;
 

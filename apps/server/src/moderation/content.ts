@@ -51,7 +51,8 @@ export async function readContent(db: Db, { type, id }: Target): Promise<Content
     return null;
   const dogs = [...(await readDogs(db, fields.dogIds ?? [])).values()];
   if (type === 'entry' && dogs.every(({ visibility }) => visibility === 'private')) return null;
-  const [text, photos] = [wordsOf(fields), photosOf(fields)];
+  const text = wordsOf(fields);
+  const photos = photosOf(fields);
   const hash = createHash('sha256')
     .update(contribution?.fields ?? JSON.stringify([text, photos]))
     .digest('hex');

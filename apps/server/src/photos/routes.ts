@@ -16,7 +16,8 @@ export const photoRoutes = [
   route(getPhoto, async ({ input: { id, size, hello }, viewer, services, c }) => {
     const key = await visiblePhotoKey(services, viewer, id, hello);
     if (!key) return notFound();
-    const [name, { files }] = [photoFileName(key, size), services];
+    const name = photoFileName(key, size);
+    const { files } = services;
     // A thumbnail is quickest in one piece. A full photo would wait in memory for a slow reader.
     const body = await (size === 'full' ? files.stream(name) : files.get(name));
     return body ? c.body(body, 200, { 'Content-Type': getPhoto.produces }) : notFound();

@@ -35,7 +35,8 @@ export async function addPlaces(
   now: number,
   onProgress: (done: number) => void,
 ): Promise<number> {
-  let [added, done] = [0, 0];
+  let added = 0;
+  let done = 0;
   for (const part of inParts(places)) {
     if (done > 0) await sleep(PAUSE_MS);
     await db.transaction().execute(async (tx) => {

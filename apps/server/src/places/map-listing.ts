@@ -52,12 +52,10 @@ export function placeFrom({ values }: Listing): Result<ListedPlace, Skip> {
   const get = (...names: string[]) =>
     names.map((name) => values.get(plainName(name))).find(Boolean) ?? '';
   const kind = plainName(get('category', '카테고리3', 'amenity', 'leisure', 'tourism', 'shop'));
-  const [about, size, rules, dog] = [
-    get('description', '기본 정보_장소설명'),
-    get('sizeLimit', '입장 가능 동물 크기'),
-    get('반려동물 제한사항'),
-    get('dog').toLowerCase(),
-  ];
+  const about = get('description', '기본 정보_장소설명');
+  const size = get('sizeLimit', '입장 가능 동물 크기');
+  const rules = get('반려동물 제한사항');
+  const dog = get('dog').toLowerCase();
   const name =
     get('name', '시설명') || (kind === 'dogpark' ? 'Dog park' : kind === 'veterinary' ? 'Vet' : '');
 

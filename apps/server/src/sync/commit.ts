@@ -40,7 +40,8 @@ export async function commitTo<Value>(
   work: (commit: Commit) => Promise<Value>,
 ): Promise<Value> {
   const { value, rows, hasUnusedFiles } = await deciding(services, async (tx, decide) => {
-    const [heads, records] = [await lockHouseholds(tx, householdIds), openRecords(tx)];
+    const heads = await lockHouseholds(tx, householdIds);
+    const records = openRecords(tx);
     const value = await work({ ...records, tx, decide, heads });
     const { stored, changed } = records;
     await records.load(changed.keys());
@@ -80,7 +81,8 @@ async function lockHouseholds(tx: Db, ids: string[]) {
 }
 
 function openRecords(tx: Db): Records {
-  const [stored, changed] = [new Map<string, Row>(), new Map<string, Row>()];
+  const stored = new Map<string, Row>();
+  const changed = new Map<string, Row>();
   const sought = new Set<string>();
   const get = (id: string) => changed.get(id) ?? stored.get(id);
   async function load(ids: Iterable<string>) {

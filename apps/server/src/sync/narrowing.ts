@@ -10,7 +10,8 @@ const visibilityOf = ({ kind, fields }: Row) =>
 export function narrowingsOf(stored: Map<string, Row>, changed: Row[]): Decision[] {
   const narrowed: Record<string, Record<string, Visibility>> = {};
   for (const row of changed) {
-    const [before, after] = [visibilityOf(stored.get(row.id) ?? row), visibilityOf(row)];
+    const before = visibilityOf(stored.get(row.id) ?? row);
+    const after = visibilityOf(row);
     if (stricter(before, after) !== before) (narrowed[row.householdId] ??= {})[row.id] = after;
   }
   return Object.entries(narrowed).map(([householdId, visibilities]) => ({

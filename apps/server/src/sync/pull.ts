@@ -1,9 +1,9 @@
 import { MAX_ROWS_PER_PAGE } from '@doglife/domain/sync/wire';
+import { sql } from 'kysely';
 import type { Db } from '../db/db';
+import { prepared } from '../db/prepared';
 import type { HouseholdHead } from '../households/households';
 import type { Cursor } from './cursor';
-import { sql } from 'kysely';
-import { prepared } from '../db/prepared';
 
 /** The first page of a first pull is short, so that a new phone shows something at once. */
 const FIRST_PAGE_ROWS = 100;

@@ -1,15 +1,15 @@
 import { photosOf } from '@doglife/domain/records/kinds';
 import type { Mutation, Outcome, Row, SyncRequest } from '@doglife/domain/sync/wire';
+import { Id } from '@doglife/domain/values';
+import * as v from 'valibot';
+import { isAmong, selectFromJson } from '../db/dialect';
+import { prepared, preparedForList } from '../db/prepared';
+import { sidesOfDogs } from '../friends/sides';
+import { homesOfMembers, type HouseholdHead, householdsOf } from '../households/households';
 import { readPhotos, recordIdsNaming } from '../photos/links';
 import type { Services } from '../services';
 import { applyMutation, type Writer } from './apply';
 import { type Commit, commitTo } from './commit';
-import { sidesOfDogs } from '../friends/sides';
-import { homesOfMembers, type HouseholdHead, householdsOf } from '../households/households';
-import { isAmong, selectFromJson } from '../db/dialect';
-import { prepared, preparedForList } from '../db/prepared';
-import { Id } from '@doglife/domain/values';
-import * as v from 'valibot';
 
 export interface Pushed {
   outcomes: Outcome[];

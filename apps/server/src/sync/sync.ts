@@ -1,11 +1,11 @@
 import type { SyncRequest, SyncResponse } from '@doglife/domain/sync/wire';
 import type { Viewer } from '../auth/sign-ins';
 import { householdsOf } from '../households/households';
+import { leaveNeighbourhood } from '../neighbours/presence';
 import type { Services } from '../services';
 import { type Cursor, firstCursor, formatCursor, readCursor } from './cursor';
 import { pull } from './pull';
 import { push, type Pushed } from './push';
-import { leaveNeighbourhood } from '../neighbours/presence';
 
 /** Answers one sync request, as JSON. */
 export async function answerSync(

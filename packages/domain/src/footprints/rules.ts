@@ -1,7 +1,7 @@
 import type { EntryFields } from '../records/entry';
 import type { FriendshipFields } from '../records/friendship';
-import type { WalkTotals } from '../walks/rules';
 import type { WalkFields } from '../records/walk';
+import type { WalkTotals } from '../walks/rules';
 import { isCountedElsewhere } from '../walks/same-walk';
 
 export const LONG_WALK_SECONDS = 600;

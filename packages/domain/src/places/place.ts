@@ -62,7 +62,8 @@ export function isSamePlace(
   b: Position & { name: string },
 ): boolean {
   if (distanceM(a, b) > SAME_PLACE_M) return false;
-  const [one, other] = [bare(a.name), bare(b.name)];
+  const one = bare(a.name);
+  const other = bare(b.name);
   return (
     one.includes(other) ||
     other.includes(one) ||

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { momentFields } from './moment';
 import { Id } from '../values';
+import { momentFields } from './moment';
 
 export const CareFields = v.object({
   ...momentFields,

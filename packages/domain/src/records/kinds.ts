@@ -4,8 +4,8 @@ import { CareFields } from './care';
 import { DogFields } from './dog';
 import { EntryFields } from './entry';
 import { FriendshipFields } from './friendship';
-import { WalkFields } from './walk';
 import { DoneFields, ReminderFields } from './reminder';
+import { WalkFields } from './walk';
 import { WeightFields } from './weight';
 
 /** Every kind of synced record, and who may write it. */

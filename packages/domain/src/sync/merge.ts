@@ -70,7 +70,9 @@ function mergeLists<Item>(
   keyOf: (item: Item) => string,
 ): Item[] {
   const keys = (items: Item[] = []) => new Set(items.map(keyOf));
-  const [inCurrent, inWanted, inSeen] = [keys(current), keys(wanted), keys(seen)];
+  const inCurrent = keys(current);
+  const inWanted = keys(wanted);
+  const inSeen = keys(seen);
   return [
     ...wanted.filter((item) => inCurrent.has(keyOf(item)) || !inSeen.has(keyOf(item))),
     ...(current ?? []).filter((item) => !inWanted.has(keyOf(item)) && !inSeen.has(keyOf(item))),

@@ -148,6 +148,7 @@ export class Line {
 const fixesToTrust = ({ accuracyM }: Fix) => (accuracyM < GOOD_ACCURACY_M ? 3 : 6);
 
 function sniffMsOf(from: Point, to: Point): number {
-  const [metres, seconds] = [distanceM(from, to), (to.t - from.t) / 1000];
+  const metres = distanceM(from, to);
+  const seconds = (to.t - from.t) / 1000;
   return metres < STANDING_SPEED * seconds ? (seconds - metres / WALKING_SPEED) * 1000 : 0;
 }

@@ -82,7 +82,8 @@ export function suggestTrim(walk: Span, lines: Point[][]): Span | null {
     });
   }
   const real = stretches.filter(({ metres }) => metres >= STRETCH_M);
-  const [first = walk, last = walk] = [real[0], real.at(-1)];
+  const first = real[0] ?? walk;
+  const last = real.at(-1) ?? walk;
   const startedAt = first.startedAt - walk.startedAt >= GAP_MS ? first.startedAt : walk.startedAt;
   const endedAt = walk.endedAt - last.endedAt >= GAP_MS ? last.endedAt : walk.endedAt;
   return startedAt === walk.startedAt && endedAt === walk.endedAt ? null : { startedAt, endedAt };

@@ -60,7 +60,8 @@ export async function exportJournal(
     return hashOf(journal, bytes);
   }
   async function addTrack(id: string) {
-    const [bytes, track] = [await trackBytes(journal, id), await readTrack(journal, id)];
+    const bytes = await trackBytes(journal, id);
+    const track = await readTrack(journal, id);
     const [walk] = (await readOuting(journal, id)).walks;
     if (!bytes || !track || !walk) return null;
     const hash = await hashOf(journal, bytes);

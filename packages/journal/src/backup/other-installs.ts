@@ -32,7 +32,8 @@ export async function listSnapshots(
 export async function findBackups(journal: Journal, cloud: Cloud): Promise<string[]> {
   if (!(await cloud.deviceId())) return [];
   const installs = await listSnapshots(journal, cloud);
-  const [own, settled] = [await storedInstall.read(journal), await storedSettled.read(journal)];
+  const own = await storedInstall.read(journal);
+  const settled = await storedSettled.read(journal);
   const found: string[] = [];
   for (const [id, [newest = 0]] of installs) {
     const known = settled?.[id];

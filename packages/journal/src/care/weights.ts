@@ -21,7 +21,8 @@ export function listWeights(db: Reader, dogId: string, limit = -1): Promise<Weig
 /** A profile shows the newest weight. Only the keeper's devices can change it, so others' do nothing. */
 export async function showNewestWeights(tx: Writer, dogIds: string[]): Promise<void> {
   for (const dogId of new Set(dogIds)) {
-    const [dog, [newest]] = [await getRecord(tx, 'dog', dogId), await listWeights(tx, dogId, 1)];
+    const dog = await getRecord(tx, 'dog', dogId);
+    const [newest] = await listWeights(tx, dogId, 1);
     if (dog) await editRecord<'dog'>(tx, dog, { weightKg: newest?.weightKg ?? null });
   }
 }

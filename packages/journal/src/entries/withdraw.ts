@@ -4,7 +4,6 @@ import { type Fields, photosOf } from '@doglife/domain/records/kinds';
 import { parseFields } from '@doglife/domain/records/rules';
 import { fail, ok } from '@doglife/domain/result';
 import { applyEdit, textsBeside } from '@doglife/domain/sync/merge';
-
 import type { Row } from '@doglife/domain/sync/wire';
 import type { Journal, Writer } from '../journal';
 import { ensureWholePhotos } from '../photos/files';
@@ -15,8 +14,8 @@ import { rebuild } from '../records/rebuild';
 import { prepareEdit, type Saved } from '../records/write';
 import { dropDraft } from '../store/drafts';
 import { enqueue, purgeQueued, queuedFor } from '../sync/outbox';
-import { serverRowsOf } from '../sync/server-rows';
 import { replay } from '../sync/replay';
+import { serverRowsOf } from '../sync/server-rows';
 
 /** The texts and photo ids of the shared entry that this device has already taken into account. */
 type Known = string[];

@@ -1,6 +1,6 @@
 import type { Journal } from '../journal';
-import { removePhotoFiles } from './files';
 import { isUnsettled } from '../sync/progress';
+import { removePhotoFiles } from './files';
 
 /**
  * Removes the files of photos that nothing names any more. It runs at start, when no open form can

@@ -1,9 +1,9 @@
 import type { Fields } from '@doglife/domain/records/kinds';
+import { foldWords } from '@doglife/domain/text';
 import type { Writer } from '../journal';
 import { LIST, type Reader } from '../store/database';
 import { readShared } from '../sync/replay';
 import { privateRecordsOf } from './private-records';
-import { foldWords } from '@doglife/domain/text';
 
 const BATCH = 500;
 
@@ -28,7 +28,7 @@ export async function rebuild(tx: Writer, ids: string[]): Promise<void> {
   if (goneDogIds.length > 0) await rebuild(tx, await recordIdsOfDogs(tx, goneDogIds));
 }
 
-export async function recordIdsOfDogs(db: Reader, dogIds: string[]): Promise<string[]> {
+async function recordIdsOfDogs(db: Reader, dogIds: string[]): Promise<string[]> {
   const rows = await db.all<{ id: string }>(
     `SELECT record_id AS id FROM record_dogs WHERE dog_id IN ${LIST}`,
     [JSON.stringify(dogIds)],

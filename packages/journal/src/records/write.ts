@@ -40,7 +40,8 @@ export async function createRecord<K extends Kind>(
     : await householdOfDogs(tx, fields.dogIds ?? []);
   if (!household.ok) return household;
 
-  const [id, householdId] = [options.id ?? tx.newId(), household.value];
+  const id = options.id ?? tx.newId();
+  const householdId = household.value;
   if (isPrivateEntry(kind, fields)) {
     await storePrivateRecords(tx, [
       revise(tx, { id, householdId, kind, trail: '', fields }, fields),
@@ -135,7 +136,7 @@ export async function isMineToChange(
 }
 
 /** The one household that these dogs belong to. */
-export async function householdOfDogs(
+async function householdOfDogs(
   db: Reader,
   dogIds: string[],
 ): Promise<Result<string, FieldProblem>> {

@@ -1,13 +1,13 @@
+import { BACKUP_TABLES } from '../backup/tables';
+import { CARE_TABLES } from '../care/tables';
 import { FOOTPRINT_TABLES } from '../footprints/tables';
+import { IMPORT_TABLES } from '../photos/import-tables';
 import { PHOTO_TABLES } from '../photos/tables';
 import { RECORD_TABLES } from '../records/tables';
 import { SYNC_TABLES } from '../sync/tables';
+import { WALK_TABLES } from '../walks/tables';
 import { DRAFT_TABLES } from './drafts';
 import { STATE_TABLES } from './state';
-import { WALK_TABLES } from '../walks/tables';
-import { BACKUP_TABLES } from '../backup/tables';
-import { CARE_TABLES } from '../care/tables';
-import { IMPORT_TABLES } from '../photos/import-tables';
 
 /** Each migration is a list of scripts, run in one transaction. */
 export const MIGRATIONS: string[][] = [

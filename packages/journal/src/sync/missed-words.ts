@@ -4,8 +4,8 @@ import { missedByWithdrawal } from '@doglife/domain/sync/trail';
 import type { Mutation, Row, SyncResponse } from '@doglife/domain/sync/wire';
 import type { Writer } from '../journal';
 import { enqueue, queuedFor } from './outbox';
-import { serverRowsOf } from './server-rows';
 import { replay } from './replay';
+import { serverRowsOf } from './server-rows';
 
 /**
  * After a restore, an entry can be made private by a device that never saw this one's edit. Before
@@ -32,7 +32,8 @@ export async function keepMissedWords(tx: Writer, { rows, outcomes }: SyncRespon
 export async function keepForReview(tx: Writer, row: Row): Promise<void> {
   const { id: recordId, householdId, fields, trail } = row;
   if (!fields) return;
-  const [id, kind] = [tx.newId(), row.kind as Kind];
+  const id = tx.newId();
+  const kind = row.kind as Kind;
   await enqueue(tx, [{ id, op: 'offer', householdId, kind, recordId, fields, trail }], 'front');
   await tx.run("UPDATE outbox SET refusal = 'gone' WHERE id = ?", [id]);
 }

@@ -1,5 +1,5 @@
-import { storedValue } from '../store/state';
 import type { Reader } from '../store/database';
+import { storedValue } from '../store/state';
 
 export const storedCursors = storedValue<Record<string, string>>('cursors');
 

@@ -4,9 +4,9 @@ import type { Journal } from '../journal';
 import { uploadSome } from '../photos/uploads';
 import type { ApiResult } from '../ports';
 import { singleFlight } from '../store/single-flight';
+import { unlessDeleted } from './deleted-account';
 import { exchange } from './exchange';
 import { noteSyncProblem } from './status';
-import { unlessDeleted } from './deleted-account';
 
 const syncRecords = singleFlight(async (journal: Journal): Promise<ApiResult<null>> => {
   for (;;) {

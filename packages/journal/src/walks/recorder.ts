@@ -3,7 +3,6 @@ import type { PhotoRef } from '@doglife/domain/photo';
 import { fail } from '@doglife/domain/result';
 import type { Fix } from '@doglife/domain/walks/line';
 import { isUsable, type Measure, Meter } from '@doglife/domain/walks/meter';
-
 import type { Journal, Writer } from '../journal';
 import type { Saved } from '../records/write';
 import { createQueue } from '../store/queue';

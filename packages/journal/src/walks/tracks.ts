@@ -1,7 +1,7 @@
 import type { Fix } from '@doglife/domain/walks/line';
 import type { Track } from '@doglife/domain/walks/meter';
-import type { Reader, Transaction } from '../store/database';
 import * as v from 'valibot';
+import type { Reader, Transaction } from '../store/database';
 import { isUnsettled } from '../sync/progress';
 
 /** A walk's route, with when each of its photos was taken. */

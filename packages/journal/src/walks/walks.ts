@@ -32,7 +32,7 @@ export async function readOuting(db: Reader, outingId: string): Promise<Outing> 
   return { walks, marks, dogIds: walks.flatMap(({ dogIds }) => dogIds) };
 }
 
-export function totalsOf(track: Track) {
+function totalsOf(track: Track) {
   const { distanceM, activeSeconds, sniffSeconds } = measureWalk(track);
   return { at: track.startedAt, endedAt: track.endedAt, distanceM, activeSeconds, sniffSeconds };
 }

@@ -21,7 +21,9 @@ const DELETE = 'delete';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
-  const [journal, nameOf, dogs] = [useJournal(), useMemberName(), useDogs()];
+  const journal = useJournal();
+  const nameOf = useMemberName();
+  const dogs = useDogs();
   const shared =
     useHouseholds()?.filter(
       ({ keeperId, members }) => keeperId === journal.userId && members.length > 1,

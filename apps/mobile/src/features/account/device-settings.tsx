@@ -7,9 +7,9 @@ import { useOpenAccount } from '@/session/journal-provider';
 import { useJournalQuery } from '@/session/queries';
 import { useRemote } from '@/session/remote';
 import { Choice } from '@/ui/chip';
+import { Card } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { SwitchRow } from '@/ui/switch-row';
-import { Card } from '@/ui/layout';
 
 const set = (change: Partial<Preferences>) => void usePreferences.setState(change);
 
@@ -70,7 +70,8 @@ export function DeviceSettings() {
 
 function Storage() {
   const { t } = useTranslation();
-  const [{ photos }, { bytes }] = [useOpenAccount(), useFormat()];
+  const { photos } = useOpenAccount();
+  const { bytes } = useFormat();
   const { data: here } = useJournalQuery(['storage'], ['entry'], () => photos.usedBytes());
   const { data: there } = useRemote(['storage'], ({ api }) => api.call(getStorage, {}));
   const lines = [

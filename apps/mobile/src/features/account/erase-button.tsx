@@ -18,7 +18,8 @@ export async function eraseAndSignOut(journal: Journal): Promise<void> {
 /** Says first what exists nowhere else. */
 export function EraseButton() {
   const { t } = useTranslation();
-  const [journal, backup] = [useJournal(), useBackupStatus()];
+  const journal = useJournal();
+  const backup = useBackupStatus();
   const { data: counts } = useJournalQuery(['only-here'], ONLY_HERE_TOPICS, countOnlyHere);
   if (!counts) return null;
   const message = Object.values(counts).some(Boolean)

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '@/ui/button';
 import { Drawing } from '@/ui/drawing';
 import { Column, Row } from '@/ui/layout';
 import { Paw } from '@/ui/paw';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { useWindowDimensions } from 'react-native';
 
 export function WelcomeScreen() {
   const { t } = useTranslation();

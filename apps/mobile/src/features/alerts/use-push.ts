@@ -1,4 +1,5 @@
 import { AlertTarget, registerPushToken } from '@doglife/domain/api/alerts';
+import { Id } from '@doglife/domain/values';
 import type { Journal } from '@doglife/journal/journal';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
@@ -9,7 +10,6 @@ import { onNotificationTap, pushToken } from '@/platform/notifications';
 import { languageOf, usePreferences } from '@/preferences/preferences';
 import { useJournal } from '@/session/journal-provider';
 import { useSyncStatus } from '@/session/queries';
-import { Id } from '@doglife/domain/values';
 
 export function openAlert({ type, id }: AlertTarget): void {
   if (type === 'request') router.push('/friends');

@@ -15,8 +15,11 @@ import { Section } from '@/ui/section';
 
 export function ExportSection() {
   const { t, i18n } = useTranslation();
-  const [journal, format, { totals }] = [useJournal(), useFormat(), useWalkFormat()];
-  const [exporting, sharing] = [useLongAction<ExportProgress>(), useAction()];
+  const journal = useJournal();
+  const format = useFormat();
+  const { totals } = useWalkFormat();
+  const exporting = useLongAction<ExportProgress>();
+  const sharing = useAction();
   // The share sheet does not tell whether it was cancelled, so the file can be handed over again.
   const [made, setMade] = useState<{ share: () => Promise<void> } | null>(null);
   const [lacksServer, setLacksServer] = useState(false);

@@ -22,12 +22,10 @@ import { useBackupStatus } from './use-backup-status';
 
 export function ICloudSection({ cloud }: { cloud: Cloud }) {
   const { t } = useTranslation();
-  const [journal, action, restoring, status] = [
-    useJournal(),
-    useAction(),
-    useLongAction<MergeProgress>(),
-    useBackupStatus(),
-  ];
+  const journal = useJournal();
+  const action = useAction();
+  const restoring = useLongAction<MergeProgress>();
+  const status = useBackupStatus();
   const { data: hasRestored } = useJournalQuery(
     ['restored'],
     RESTORE_OFFER_TOPICS,

@@ -23,12 +23,10 @@ import { useFormerAccount } from './use-former-account';
 
 export function ImportSection() {
   const { t } = useTranslation();
-  const [journal, opening, merging, former] = [
-    useJournal(),
-    useAction(),
-    useLongAction<MergeProgress>(),
-    useFormerAccount(),
-  ];
+  const journal = useJournal();
+  const opening = useAction();
+  const merging = useLongAction<MergeProgress>();
+  const former = useFormerAccount();
   const [foreign, setForeign] = useState<Source | null>(null);
 
   function merge(source: Source, shareAgain: boolean) {

@@ -10,8 +10,8 @@ import { cloud } from '@/platform/icloud';
 import { useJournal } from '@/session/journal-provider';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
-import { Section } from '@/ui/section';
 import { Banner } from '@/ui/notice';
+import { Section } from '@/ui/section';
 import { useFormerAccount } from './use-former-account';
 
 /** iCloud lists files late after an install, so it is asked at doubling waits, for over two hours. */

@@ -8,7 +8,8 @@ import { useJournalQuery } from '@/session/queries';
 /** When the backup last succeeded, what is waiting and what failed. */
 export function useBackupStatus() {
   const { t } = useTranslation();
-  const [format, problemText] = [useFormat(), useProblemText()];
+  const format = useFormat();
+  const problemText = useProblemText();
   const { data: status } = useJournalQuery(
     ['backup-status'],
     BACKUP_STATUS_TOPICS,

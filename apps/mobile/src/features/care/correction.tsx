@@ -13,7 +13,8 @@ import { SPACE } from '@/ui/tokens';
 /** Moves a care record to another time, or deletes it. */
 export function Correction({ care, onDone }: { care: Care; onDone: () => void }) {
   const { t } = useTranslation();
-  const [journal, action] = [useJournal(), useAction()];
+  const journal = useJournal();
+  const action = useAction();
   const [when, setWhen] = useState({ date: localDateAt(care.at), time: timeOf(care.at) });
   return (
     <Column gap="s" style={{ paddingVertical: SPACE.m }}>

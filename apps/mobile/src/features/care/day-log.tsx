@@ -19,13 +19,11 @@ import { useDay } from './today-strip';
 /** What was done on a day, and by whom. */
 export function DayLog({ dog }: { dog: Dog }) {
   const { t } = useTranslation();
-  const [format, today, isMine, authorOf, { totals }] = [
-    useFormat(),
-    useToday(),
-    useIsMine(),
-    useAuthorOf(),
-    useWalkFormat(),
-  ];
+  const format = useFormat();
+  const today = useToday();
+  const isMine = useIsMine();
+  const authorOf = useAuthorOf();
+  const { totals } = useWalkFormat();
   // Until another day is chosen, it follows today over midnight.
   const [chosen, setDate] = useState(dog.diedOn);
   const date = chosen ?? today;

@@ -32,7 +32,8 @@ export const EditReminderScreen = () => (
 function ReminderForm({ reminder }: { reminder: JournalRecord<'reminder'> | null }) {
   const { t } = useTranslation();
   const { dogId } = useLocalSearchParams<{ dogId?: string }>();
-  const [journal, action] = [useJournal(), useAction()];
+  const journal = useJournal();
+  const action = useAction();
   const repeat: (typeof REPEATS)[number] = reminder?.every?.unit ?? 'once';
   const draft = useDraft(`reminder ${reminder?.id ?? 'new'}`, {
     seen: reminder,

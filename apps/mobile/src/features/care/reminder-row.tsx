@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useDogNames } from '@/features/dogs/use-dogs';
 import { useAuthorOf, useIsMine } from '@/features/household/use-households';
 import { useFormat } from '@/i18n/format';
+import { useToday } from '@/i18n/today';
 import { useJournal } from '@/session/journal-provider';
 import { useAction } from '@/session/use-action';
-import { useToday } from '@/i18n/today';
 import { Button, IconButton } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
@@ -22,14 +22,12 @@ interface Props {
 
 export function ReminderRow({ reminder, editable, isOfOtherDog }: Props) {
   const { t } = useTranslation();
-  const [journal, action, format, today, isMine, authorOf] = [
-    useJournal(),
-    useAction(),
-    useFormat(),
-    useToday(),
-    useIsMine(),
-    useAuthorOf(),
-  ];
+  const journal = useJournal();
+  const action = useAction();
+  const format = useFormat();
+  const today = useToday();
+  const isMine = useIsMine();
+  const authorOf = useAuthorOf();
   const { id, title, dogIds, dueOn, lastDone } = reminder;
   const names = useDogNames()(dogIds);
   const isDue = !!dueOn && dueOn <= today;

@@ -22,7 +22,8 @@ export function Tally({
   onPress: () => void;
 }) {
   const { t } = useTranslation();
-  const [styles, format] = [useStyles(), useFormat()];
+  const styles = useStyles();
+  const format = useFormat();
   const last = records.at(-1);
   const colour = last ? 'accent' : 'inkSoft';
   const label = last

@@ -4,10 +4,10 @@ import { createQueue } from '@doglife/journal/store/queue';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDogs } from '@/features/dogs/use-dogs';
+import { useToday } from '@/i18n/today';
 import { type Planned, planNotifications } from '@/platform/notifications';
 import { usePreferences } from '@/preferences/preferences';
 import { useJournalQuery } from '@/session/queries';
-import { useToday } from '@/i18n/today';
 
 /** iOS keeps the 64 soonest. */
 const MAX_PLANNED = 60;
@@ -22,7 +22,9 @@ export const useReminders = () =>
 /** Keeps the phone's notifications in step with the reminders, also when another member does one. */
 export function useReminderNotifications(): void {
   const { t } = useTranslation();
-  const [reminders, dogs, today] = [useReminders(), useDogs(), useToday()];
+  const reminders = useReminders();
+  const dogs = useDogs();
+  const today = useToday();
   const isMuted = usePreferences(({ muted }) => muted.includes('reminders'));
   useEffect(() => {
     if (!reminders || !dogs) return;

@@ -16,11 +16,15 @@ const MARGIN = 8;
 /** `weights` are newest first. Days are spaced evenly, so a gap in the record shows as one. */
 export function WeightChart({ weights }: { weights: Weight[] }) {
   const { t } = useTranslation();
-  const [{ accent, line }, format, { weight }] = [useColours(), useFormat(), useWeightFormat()];
+  const { accent, line } = useColours();
+  const format = useFormat();
+  const { weight } = useWeightFormat();
   const [width, setWidth] = useState(0);
   const kgs = weights.map(({ weightKg }) => weightKg);
-  const [low, high] = [Math.min(...kgs), Math.max(...kgs)];
-  const [last = '', first = ''] = [weights[0]?.date, weights.at(-1)?.date];
+  const low = Math.min(...kgs);
+  const high = Math.max(...kgs);
+  const last = weights[0]?.date ?? '';
+  const first = weights.at(-1)?.date ?? '';
   const along = (part: number, whole: number, length: number) =>
     MARGIN + (whole > 0 ? part / whole : 0.5) * (length - 2 * MARGIN);
   const points = weights.map(

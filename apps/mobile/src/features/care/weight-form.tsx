@@ -17,7 +17,9 @@ import { useWeightFormat } from './use-weight-format';
 /** The unit is chosen here too, since a phone's number pad cannot spell it. */
 export function WeightForm({ dogId, onClose }: { dogId: string; onClose: () => void }) {
   const { t } = useTranslation();
-  const [journal, action, { unit }] = [useJournal(), useAction(), useWeightFormat()];
+  const journal = useJournal();
+  const action = useAction();
+  const { unit } = useWeightFormat();
   const [typed, setTyped] = useState('');
   const [date, setDate] = useState(today);
   const save = async () =>

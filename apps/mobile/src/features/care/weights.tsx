@@ -21,13 +21,11 @@ const LISTED = 5;
 
 export function Weights({ dog }: { dog: Dog }) {
   const { t } = useTranslation();
-  const [journal, action, format, isMine, authorOf] = [
-    useJournal(),
-    useAction(),
-    useFormat(),
-    useIsMine(),
-    useAuthorOf(),
-  ];
+  const journal = useJournal();
+  const action = useAction();
+  const format = useFormat();
+  const isMine = useIsMine();
+  const authorOf = useAuthorOf();
   const { weight } = useWeightFormat();
   const { data: weights = [] } = useJournalQuery(['weights', dog.id], ['weight'], (db) =>
     listWeights(db, dog.id),

@@ -9,19 +9,19 @@ import { contribute } from '@doglife/journal/contribute';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeptDogs } from '@/features/dogs/use-dogs';
 import { PhotosField } from '@/features/photos/photos-field';
 import { usePhotoPicker } from '@/features/photos/use-photo-picker';
 import { WithRemote } from '@/features/shell/with-remote';
 import { useJournal } from '@/session/journal-provider';
 import { type Draft, useDraft } from '@/session/use-draft';
+import { Choice } from '@/ui/chip';
 import { EditorScreen } from '@/ui/editor-screen';
 import { goBack } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
 import { BoardField } from './board-field';
 import { usePost } from './post-screen';
 import { useContribution } from './use-contribution';
-import { useKeptDogs } from '@/features/dogs/use-dogs';
-import { Choice } from '@/ui/chip';
 
 type Values = PostFields & { id: string; dogId: string | null };
 

@@ -1,8 +1,10 @@
 import { type Comment, getPost, listComments, setLike } from '@doglife/domain/api/community';
+import type { OutputOf } from '@doglife/domain/api/endpoint';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemMenu } from '@/features/moderation/item-menu';
+import { CardAvatar, openDog } from '@/features/neighbours/dog-card';
 import { PhotoCollage } from '@/features/photos/photo-collage';
 import { RemotePhoto } from '@/features/photos/remote-photo';
 import { RemoteList, StaleNotice } from '@/features/shell/remote-list';
@@ -16,14 +18,12 @@ import { ErrorBanner } from '@/ui/notice';
 import { goBack, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
 import { useBoardName } from './board-field';
 import { Byline } from './byline';
 import { CommentBox } from './comment-box';
-import { SHARED_TOPICS } from './use-contribution';
-import type { OutputOf } from '@doglife/domain/api/endpoint';
-import { CardAvatar, openDog } from '@/features/neighbours/dog-card';
-import { Touchable } from '@/ui/touchable';
 import { ReplyCard } from './reply-card';
+import { SHARED_TOPICS } from './use-contribution';
 
 const topics = [...SHARED_TOPICS, 'event:alerts'];
 
@@ -35,7 +35,8 @@ export function usePost() {
 export function PostScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const [remote, nameOf] = [usePost(), useBoardName()];
+  const remote = usePost();
+  const nameOf = useBoardName();
   const comments = useRemote(
     ['comments', id],
     ({ api }, after) => api.call(listComments, { id, after }),

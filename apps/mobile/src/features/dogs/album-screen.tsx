@@ -1,24 +1,24 @@
+import type { PhotoRef } from '@doglife/domain/photo';
 import type { Dog } from '@doglife/journal/dogs/dogs';
 import { listAlbum, type Moment, MOMENT_TOPICS } from '@doglife/journal/timeline/timeline';
+import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { openMoment } from '@/features/entries/open-moment';
 import { Photo } from '@/features/photos/photo';
 import { PhotoViewer } from '@/features/photos/photo-viewer';
 import { WithRecord } from '@/features/shell/with-record';
 import { useFormat } from '@/i18n/format';
 import { useMoments } from '@/session/queries';
+import { IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
+import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
-import { router } from 'expo-router';
-import { IconButton } from '@/ui/button';
-import { StyleSheet, View } from 'react-native';
-import { List } from '@/ui/list';
-import type { PhotoRef } from '@doglife/domain/photo';
 
 const COLUMNS = 3;
 

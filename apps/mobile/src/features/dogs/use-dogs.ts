@@ -1,9 +1,9 @@
 import { findBreed } from '@doglife/domain/breeds/breeds';
 import { type Dog, listDogs } from '@doglife/journal/dogs/dogs';
 import { useTranslation } from 'react-i18next';
+import { useIsMine } from '@/features/household/use-households';
 import { usePreferences } from '@/preferences/preferences';
 import { useJournalQuery } from '@/session/queries';
-import { useIsMine } from '@/features/household/use-households';
 
 /** Undefined while they load. */
 export const useDogs = (): Dog[] | undefined => useJournalQuery(['dogs'], ['dog'], listDogs).data;

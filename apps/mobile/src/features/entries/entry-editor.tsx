@@ -34,7 +34,9 @@ interface Values extends Pick<EntryFields, 'dogIds' | 'date' | 'text' | 'photos'
 /** With `unsent`, it starts from a failed write, which saving then replaces. */
 export function NewEntryScreen() {
   const { unsent: unsentId } = useLocalSearchParams<{ unsent?: string }>();
-  const [dogs, dog, writes] = [useDogs(), useSelectedDog(), useFailedWrites()];
+  const dogs = useDogs();
+  const dog = useSelectedDog();
+  const writes = useFailedWrites();
   if (!dogs || !writes) return null;
   const unsent = writes.find(({ recordId }) => recordId === unsentId);
   const initial: Values = {

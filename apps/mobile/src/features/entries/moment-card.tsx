@@ -1,17 +1,17 @@
 import type { Moment } from '@doglife/journal/timeline/timeline';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RecordHiddenBadge } from '@/features/moderation/hidden-badge';
 import { PhotoCollage } from '@/features/photos/photo-collage';
 import { RefusalBanner, SyncBadge } from '@/features/sync/sync-badge';
+import { WalkLine } from '@/features/walks/walk-figures';
+import { WalkRow } from '@/features/walks/walk-row';
 import { Card, Column, Row } from '@/ui/layout';
 import { Badge } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { RecordHiddenBadge } from '@/features/moderation/hidden-badge';
-import { StyleSheet, View } from 'react-native';
-import { WalkLine } from '@/features/walks/walk-figures';
-import { WalkRow } from '@/features/walks/walk-row';
 import { openMoment } from './open-moment';
-import { useTranslation } from 'react-i18next';
 
 /** A walk with no words or photos, and no refusal to explain. */
 export const isBareWalk = (moment: Moment) =>

@@ -1,6 +1,7 @@
 import { textsBeside } from '@doglife/domain/sync/merge';
 import { editRecord } from '@doglife/journal/records/write';
 import type { Moment } from '@doglife/journal/timeline/timeline';
+import { editWalk } from '@doglife/journal/walks/walks';
 import { useTranslation } from 'react-i18next';
 import { PhotoCollage } from '@/features/photos/photo-collage';
 import { useJournal } from '@/session/journal-provider';
@@ -9,7 +10,6 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/layout';
 import { Banner, ErrorBanner } from '@/ui/notice';
 import { Text } from '@/ui/text';
-import { editWalk } from '@doglife/journal/walks/walks';
 
 /** A moment's photos and its whole text, or the versions of it to choose from. */
 export function Story({ moment }: { moment: Moment }) {

@@ -5,10 +5,10 @@ import { useJournal } from '@/session/journal-provider';
 import { useRemote } from '@/session/remote';
 import { useAction } from '@/session/use-action';
 import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';
 import { ErrorBanner } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
-import { EmptyState } from '@/ui/empty-state';
 
 export function BlockedScreen() {
   const { t } = useTranslation();

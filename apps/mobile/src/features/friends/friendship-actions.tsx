@@ -3,6 +3,7 @@ import { actOnFriendship, type Friendship, listFriendships } from '@doglife/jour
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { offerPush } from '@/features/alerts/use-push';
+import { useKeptDogs } from '@/features/dogs/use-dogs';
 import { useJournal } from '@/session/journal-provider';
 import { useJournalQuery } from '@/session/queries';
 import { useAction } from '@/session/use-action';
@@ -10,7 +11,6 @@ import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { ErrorBanner } from '@/ui/notice';
 import { Confirm } from '@/ui/sheet';
-import { useKeptDogs } from '@/features/dogs/use-dogs';
 
 export const useFriendships = () =>
   useJournalQuery(['friendships'], ['friendship'], listFriendships).data;

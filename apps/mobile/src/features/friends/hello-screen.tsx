@@ -6,9 +6,9 @@ import { DogSwitcher } from '@/features/dogs/dog-picker';
 import { useKeptDogs, useSelectedDog } from '@/features/dogs/use-dogs';
 import { NotLoadedYet } from '@/features/shell/remote-list';
 import { useRemote } from '@/session/remote';
+import { LinkCode } from '@/ui/link-code';
 import { Banner } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
-import { LinkCode } from '@/ui/link-code';
 
 export function HelloScreen() {
   const { t } = useTranslation();

@@ -2,9 +2,15 @@ import type { Dog } from '@doglife/journal/dogs/dogs';
 import { FOOTPRINT_TOPICS, footprintTotal } from '@doglife/journal/footprints/footprints';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { TodayStrip } from '@/features/care/today-strip';
 import { DogAvatar } from '@/features/dogs/dog-avatar';
 import { useBreedName } from '@/features/dogs/use-dogs';
+import { useIsMine } from '@/features/household/use-households';
+import { RecordHiddenBadge } from '@/features/moderation/hidden-badge';
+import { OptInCard } from '@/features/neighbours/opt-in';
+import { Memories } from '@/features/story/memories';
 import { RefusalBanner, SyncBadge } from '@/features/sync/sync-badge';
+import { SameWalkOffer } from '@/features/walks/same-walk';
 import { useFormat } from '@/i18n/format';
 import { useJournalQuery } from '@/session/queries';
 import { Button, IconButton } from '@/ui/button';
@@ -14,12 +20,6 @@ import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { RADIUS, SPACE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { OptInCard } from '@/features/neighbours/opt-in';
-import { RecordHiddenBadge } from '@/features/moderation/hidden-badge';
-import { TodayStrip } from '@/features/care/today-strip';
-import { useIsMine } from '@/features/household/use-households';
-import { Memories } from '@/features/story/memories';
-import { SameWalkOffer } from '@/features/walks/same-walk';
 
 export function DogHeader({ dog }: { dog: Dog }) {
   const { t } = useTranslation();

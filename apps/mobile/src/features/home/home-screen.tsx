@@ -2,25 +2,25 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { AlertsButton } from '@/features/alerts/alerts-button';
+import { RestoreOffer } from '@/features/backup/restore-offer';
 import { DogSwitcher } from '@/features/dogs/dog-picker';
 import { addDog, NoDogs } from '@/features/dogs/no-dogs';
 import { useDogs, useSelectedDog } from '@/features/dogs/use-dogs';
 import { LossNotice } from '@/features/household/loss-notice';
+import { isInvited } from '@/features/shell/use-kept-link';
 import { SyncNotices } from '@/features/sync/sync-notices';
 import { useSession } from '@/session/session';
 import { IconButton } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { SPACE } from '@/ui/tokens';
-import { Timeline } from './timeline';
-import { AlertsButton } from '@/features/alerts/alerts-button';
-
-import { RestoreOffer } from '@/features/backup/restore-offer';
-import { isInvited } from '@/features/shell/use-kept-link';
 import { useAfterPaint } from '@/ui/use-after-paint';
+import { Timeline } from './timeline';
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const [dogs, dog] = [useDogs(), useSelectedDog()];
+  const dogs = useDogs();
+  const dog = useSelectedDog();
   const shownId = useAfterPaint(dog?.id);
   const isNew = useSession((session) => session.isNew);
   useEffect(() => {

@@ -1,7 +1,9 @@
 import type { Dog } from '@doglife/journal/dogs/dogs';
 import { syncNow } from '@doglife/journal/sync/sync-now';
 import { listTimeline, type Moment, MOMENT_TOPICS } from '@doglife/journal/timeline/timeline';
+import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MomentList } from '@/features/entries/moment-list';
 import { useJournal } from '@/session/journal-provider';
@@ -10,8 +12,6 @@ import { useAction } from '@/session/use-action';
 import { Button, Fab } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { DogHeader } from './dog-header';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
 
 const write = () => router.push('/entries/new');
 

@@ -33,7 +33,9 @@ interface Props {
 /** A household's members, with what the user may do about them. */
 export function HouseholdCard({ household: { id, keeperId, members }, dogNames }: Props) {
   const { t } = useTranslation();
-  const [journal, action, nameOf] = [useJournal(), useAction(), useMemberName()];
+  const journal = useJournal();
+  const action = useAction();
+  const nameOf = useMemberName();
   const [step, setStep] = useState<Step | null>(null);
   const isKeeper = keeperId === journal.userId;
   const close = () => setStep(null);

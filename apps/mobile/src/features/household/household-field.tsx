@@ -20,7 +20,8 @@ export function HouseholdField({
     [storedHouseholds.topic],
     listKeptHouseholds,
   );
-  const [{ userId }, nameOf] = [useJournal(), useMemberName()];
+  const { userId } = useJournal();
+  const nameOf = useMemberName();
   const joined = useHouseholds()?.find(({ keeperId }) => keeperId !== userId);
   if (kept.length < 2)
     return (

@@ -10,7 +10,8 @@ import { useHouseholds } from './use-households';
 
 export function HouseholdScreen() {
   const { t } = useTranslation();
-  const [households = [], dogs = []] = [useHouseholds(), useDogs()];
+  const households = useHouseholds() ?? [];
+  const dogs = useDogs() ?? [];
   const dogNamesOf = ({ id }: Household) =>
     dogs.flatMap((dog) => (dog.householdId === id ? dog.name : [])).join(', ');
   // Everyone keeps a household, but an empty one beside the shared one only draws invitations to nothing.

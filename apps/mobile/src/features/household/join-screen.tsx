@@ -15,7 +15,8 @@ import { TextField } from '@/ui/text-field';
 /** Opened by an invitation's link, or with the link pasted in. */
 export function JoinScreen() {
   const { t } = useTranslation();
-  const [journal, action] = [useJournal(), useAction()];
+  const journal = useJournal();
+  const action = useAction();
   const [code, setCode] = useState(useLocalSearchParams<{ code?: string }>().code ?? '');
   const [invitation, setInvitation] = useState<OutputOf<typeof previewInvitation>>();
   const look = () => action.run(() => journal.api.call(previewInvitation, { code }), setInvitation);

@@ -12,7 +12,8 @@ import { Banner } from '@/ui/notice';
 /** Says why a dog, or the others' part of her timeline, has gone. */
 export function LossNotice() {
   const { t } = useTranslation();
-  const [journal, action] = [useJournal(), useAction()];
+  const journal = useJournal();
+  const action = useAction();
   const { data: names } = useJournalQuery(['untold-losses'], LOSS_TOPICS, listUntoldLosses);
   if (!names?.length) return null;
   return (

@@ -10,7 +10,8 @@ export const useHouseholds = () =>
 
 /** Whether a record is the user's to change. */
 export function useIsMine() {
-  const [households, { userId }] = [useHouseholds(), useJournal()];
+  const households = useHouseholds();
+  const { userId } = useJournal();
   return (record: JournalRecord) =>
     mayWrite(
       userId,
@@ -29,7 +30,9 @@ export function useMemberName() {
 /** "by Joon", where there is more than one person who could have written it. */
 export function useAuthorOf() {
   const { t } = useTranslation();
-  const [households, nameOf, { userId }] = [useHouseholds(), useMemberName(), useJournal()];
+  const households = useHouseholds();
+  const nameOf = useMemberName();
+  const { userId } = useJournal();
   return ({ authorId, householdId }: JournalRecord) => {
     const isShared =
       authorId !== userId ||

@@ -27,7 +27,8 @@ export function CardAvatar({
 /** A dog's breed and age, a line each. */
 export function useCardFacts() {
   const { t } = useTranslation();
-  const [breedOf, format] = [useBreedName(), useFormat()];
+  const breedOf = useBreedName();
+  const format = useFormat();
   return (dog: DogCard) => {
     const age =
       dog.ageMonths === null ? null : format.months(dog.ageMonths) || t('neighbours.underAMonth');

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useDogs } from '@/features/dogs/use-dogs';
 import { FriendButton } from '@/features/friends/friend-button';
+import { ItemMenu } from '@/features/moderation/item-menu';
 import { GoneScreen } from '@/features/shell/dead-ends';
 import { NotLoadedYet, StaleNotice } from '@/features/shell/remote-list';
 import { useJournal } from '@/session/journal-provider';
@@ -23,7 +24,6 @@ import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
 import { CardAvatar, useCardFacts } from './dog-card';
 import { nextEntries, SharedEntries } from './shared-entries';
-import { ItemMenu } from '@/features/moderation/item-menu';
 
 export function ProfileScreen() {
   const { id, hello } = useLocalSearchParams<{ id: string; hello?: string }>();

@@ -1,5 +1,6 @@
 import type { EntryPage, SharedEntry } from '@doglife/domain/api/neighbours';
 import type { ReactElement } from 'react';
+import { ItemMenu } from '@/features/moderation/item-menu';
 import { PhotoCollage } from '@/features/photos/photo-collage';
 import { RemotePhoto } from '@/features/photos/remote-photo';
 import { RemoteList } from '@/features/shell/remote-list';
@@ -10,7 +11,6 @@ import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { CardAvatar, openDog } from './dog-card';
-import { ItemMenu } from '@/features/moderation/item-menu';
 
 export const nextEntries = ({ next }: EntryPage) => next;
 

@@ -26,7 +26,8 @@ export function usePhotoPicker({
 
   async function add(files: PickedPhoto[]) {
     const problems: string[] = [];
-    let [room, leftOut] = [max - taken, 0];
+    let room = max - taken;
+    let leftOut = 0;
     setBusy(true);
     for (const file of files) {
       if (room <= 0) {

@@ -1,9 +1,9 @@
 import { PhotoSize } from '@doglife/domain/photo';
 import { ensurePhoto, photoFileName } from '@doglife/journal/photos/files';
+import pLimit from 'p-limit';
 import { useEffect, useState } from 'react';
 import { useOpenAccount } from '@/session/journal-provider';
 import type { OpenAccount } from '@/session/open-account';
-import pLimit from 'p-limit';
 
 /** A photo that has not arrived is asked for again when its record changes or the network is back. */
 const RETRY_TOPICS = ['dog', 'entry', 'walk', 'sync'];
@@ -17,7 +17,8 @@ function watchPhoto(
   size: PhotoSize,
   show: (uri: string) => void,
 ) {
-  let [isWanted, isFound] = [true, false];
+  let isWanted = true;
+  let isFound = false;
   async function showIfHere(each: PhotoSize) {
     const uri = isWanted && (await photos.uriOf(photoFileName(id, each)));
     if (uri && isWanted) show(uri);

@@ -71,7 +71,8 @@ function PlaceEditor({ initial, isNew }: { initial: Values; isNew?: boolean }) {
 
 function PlaceForm({ draft, isNew }: { draft: Draft<Values>; isNew?: boolean }) {
   const { t } = useTranslation();
-  const [journal, position] = [useJournal(), usePosition()];
+  const journal = useJournal();
+  const position = usePosition();
   const { values, change } = draft;
   const { pin } = values;
   const [firstPin] = useState(pin);

@@ -18,8 +18,8 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
 import { answerOf } from './rule-fields';
-import { isStarter, usePlace, useRatingText } from './use-places';
 import { Stars } from './stars';
+import { isStarter, usePlace, useRatingText } from './use-places';
 
 export function PlaceScreen() {
   const { t } = useTranslation();

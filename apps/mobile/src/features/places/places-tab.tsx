@@ -32,11 +32,13 @@ import {
 /** More would cover each other. They are numbered like the list. */
 const PINNED = 20;
 
-export const openPlace = (id: string) => router.push(`/places/${id}`);
+const openPlace = (id: string) => router.push(`/places/${id}`);
 
 export function PlacesTab() {
   const { t } = useTranslation();
-  const [journal, { distance }, ratingOf] = [useJournal(), useWalkFormat(), useRatingText()];
+  const journal = useJournal();
+  const { distance } = useWalkFormat();
+  const ratingOf = useRatingText();
   const { access, ask } = useLocationAccess();
   useFocusEffect(
     useCallback(() => void (access && journal.announce('position')), [journal, access]),

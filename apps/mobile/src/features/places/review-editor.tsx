@@ -6,10 +6,10 @@ import { useContribution } from '@/features/community/use-contribution';
 import { WithRemote } from '@/features/shell/with-remote';
 import { useJournal } from '@/session/journal-provider';
 import { type Draft, useDraft } from '@/session/use-draft';
-import { RatingField } from './rating-field';
 import { EditorScreen } from '@/ui/editor-screen';
 import { goBack } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
+import { RatingField } from './rating-field';
 import { usePlace } from './use-places';
 
 type Values = Pick<Review, 'id' | 'rating' | 'text'> & { placeId: string };

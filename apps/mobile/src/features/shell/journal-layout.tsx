@@ -1,11 +1,11 @@
 import { Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { NicknameScreen } from '@/features/account/nickname-screen';
+import { HiddenRecords } from '@/features/moderation/hidden-badge';
 import { JournalProvider } from '@/session/journal-provider';
 import { type OpenAccount, openAccount } from '@/session/open-account';
 import { useSession } from '@/session/session';
 import { useStackOptions } from './themed';
-import { HiddenRecords } from '@/features/moderation/hidden-badge';
 
 const EDITORS = [
   'dogs/new',

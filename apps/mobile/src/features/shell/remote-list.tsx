@@ -6,9 +6,9 @@ import type { Remote } from '@/session/remote';
 import { useAction } from '@/session/use-action';
 import { Button, FAB_CLEARANCE } from '@/ui/button';
 import { EmptyState, Loading } from '@/ui/empty-state';
+import { List } from '@/ui/list';
 import { Banner, ErrorBanner } from '@/ui/notice';
 import { SPACE } from '@/ui/tokens';
-import { List } from '@/ui/list';
 
 type AnyRemote = Pick<Remote<unknown>, 'pages' | 'problem' | 'reload' | 'loadMore'>;
 

@@ -3,15 +3,15 @@ import '@/i18n/i18n';
 import { Stack } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { followSignIn } from '@/features/walks/recording';
+import { followToday } from '@/i18n/today';
 import { claimDevice } from '@/platform/launch';
 import { watchNetwork } from '@/platform/network';
+import { finishErasures } from '@/session/erase';
 import { useSession } from '@/session/session';
 import { finishSignOuts } from '@/session/sign-in';
 import { EmptyState } from '@/ui/empty-state';
 import { Themed, useStackOptions } from './themed';
-import { followSignIn } from '@/features/walks/recording';
-import { finishErasures } from '@/session/erase';
-import { followToday } from '@/i18n/today';
 
 export function RootLayout() {
   return (

@@ -2,15 +2,15 @@ import { Tabs } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePush } from '@/features/alerts/use-push';
+import { useReminderNotifications } from '@/features/care/use-reminders';
+import { usePresence } from '@/features/neighbours/use-presence';
+import { LiveWalkBar } from '@/features/walks/live-walk-bar';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { LiveWalkBar } from '@/features/walks/live-walk-bar';
-import { usePush } from '@/features/alerts/use-push';
-import { usePresence } from '@/features/neighbours/use-presence';
 import { useKeptLink } from './use-kept-link';
-import { useReminderNotifications } from '@/features/care/use-reminders';
 
 const TABS = [
   { name: 'index', icon: 'home', label: 'common.home' },

@@ -9,13 +9,13 @@ import { useFormat } from '@/i18n/format';
 import { useJournalQuery, useMoments } from '@/session/queries';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
+import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
 import { SearchField } from '@/ui/search-field';
+import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { RADIUS, SPACE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { List } from '@/ui/list';
 
 /** Search, and while nothing is typed a calendar of the dog's months. */
 export function FindScreen() {
@@ -63,7 +63,8 @@ const MONTHS = Array.from({ length: 12 }, (_, index) => String(index + 1).padSta
 function Calendar() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const [styles, format] = [useStyles(), useFormat()];
+  const styles = useStyles();
+  const format = useFormat();
   const { data: months } = useJournalQuery(['months', id], MOMENT_TOPICS, (db) =>
     listMonths(db, id),
   );

@@ -25,25 +25,23 @@ import { Button } from '@/ui/button';
 import { Choice } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Column } from '@/ui/layout';
+import { List } from '@/ui/list';
 import { Banner, ErrorBanner } from '@/ui/notice';
 import { Progress } from '@/ui/progress';
 import { Screen } from '@/ui/screen';
 import { SPACE } from '@/ui/tokens';
 import { StagedDayCard } from './staged-day';
-import { List } from '@/ui/list';
 
 const NAMED_FAILURES = 5;
 
 /** Years of photos at once. What has been read waits here, also after a kill, until it is saved. */
 export function ImportScreen() {
   const { t } = useTranslation();
-  const [journal, saving, reading, problemText, dog] = [
-    useJournal(),
-    useAction(),
-    useLongAction<Staging>(),
-    useProblemText(),
-    useSelectedDog(),
-  ];
+  const journal = useJournal();
+  const saving = useAction();
+  const reading = useLongAction<Staging>();
+  const problemText = useProblemText();
+  const dog = useSelectedDog();
   const { data: days } = useJournalQuery(['staged'], [IMPORT_TOPIC], listStagedDays);
   const [chosenIds, setDogIds] = useState<string[] | null>(null);
   const [visibility, setVisibility] = useState<Visibility>('private');

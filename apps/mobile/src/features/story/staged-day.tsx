@@ -25,12 +25,10 @@ const SHOWN = 12;
 /** A day's photos. What is done applies to those that are ticked, or with none ticked to all. */
 export function StagedDayCard({ day: { date, photos } }: { day: StagedDay }) {
   const { t } = useTranslation();
-  const [journal, action, format, { accent }] = [
-    useJournal(),
-    useAction(),
-    useFormat(),
-    useColours(),
-  ];
+  const journal = useJournal();
+  const action = useAction();
+  const format = useFormat();
+  const { accent } = useColours();
   const [tickedIds, setTickedIds] = useState<string[]>([]);
   const [given, setGiven] = useState(date);
   const [isDating, setDating] = useState(!date);

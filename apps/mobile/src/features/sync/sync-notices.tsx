@@ -1,5 +1,4 @@
 import { FAILED_WRITE_TOPICS, listFailedWrites } from '@doglife/journal/sync/failed-writes';
-
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useJournalQuery, useSyncStatus } from '@/session/queries';

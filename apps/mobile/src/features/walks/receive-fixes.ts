@@ -3,8 +3,8 @@ import { AppState } from 'react-native';
 import { i18n } from '@/i18n/i18n';
 import { receiveFixes, stopTracking } from '@/platform/location';
 import { notifyNow } from '@/platform/notifications';
-import { currentRecorder, useRecording } from './recording';
 import { usePreferences } from '@/preferences/preferences';
+import { currentRecorder, useRecording } from './recording';
 
 /** The `confirmedAt` of the walk when it was last asked about, so that each doubt is raised once. */
 let askedSince: number | undefined;

@@ -1,12 +1,12 @@
 import type { Account } from '@doglife/domain/account';
 import { createQueue } from '@doglife/journal/store/queue';
 import { openRecorder, type Recorder, type Recording } from '@doglife/journal/walks/recorder';
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { i18n } from '@/i18n/i18n';
 import { startTracking, stopTracking } from '@/platform/location';
 import { openAccount } from '@/session/open-account';
 import { useSession } from '@/session/session';
-import { AppState } from 'react-native';
 
 /** The signed-in account's live walk, for every screen. */
 export const useRecording = create<{ walk: Recording | null; isTrackingBroken: boolean }>(() => ({
@@ -47,7 +47,7 @@ function publish() {
 }
 
 /** Location runs exactly while a walk does. A registration outlives the app, so each start checks. */
-export function matchTracking(): Promise<void> {
+function matchTracking(): Promise<void> {
   return inTurn(async () => {
     const isRunning = useRecording.getState().walk?.isPaused === false;
     if (isRunning === isTracking && !useRecording.getState().isTrackingBroken) return;

@@ -3,10 +3,10 @@ import type { Walk } from '@doglife/journal/walks/walks';
 import { useTranslation } from 'react-i18next';
 import { useIsMine, useMemberName } from '@/features/household/use-households';
 import { useFormat } from '@/i18n/format';
+import { useToday } from '@/i18n/today';
 import { useJournal } from '@/session/journal-provider';
 import { useJournalQuery } from '@/session/queries';
 import { useAction } from '@/session/use-action';
-import { useToday } from '@/i18n/today';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Banner, ErrorBanner } from '@/ui/notice';
@@ -14,13 +14,11 @@ import { Section } from '@/ui/section';
 
 export function SameWalkOffer() {
   const { t } = useTranslation();
-  const [journal, format, nameOf, action, today] = [
-    useJournal(),
-    useFormat(),
-    useMemberName(),
-    useAction(),
-    useToday(),
-  ];
+  const journal = useJournal();
+  const format = useFormat();
+  const nameOf = useMemberName();
+  const action = useAction();
+  const today = useToday();
   const { data: pair } = useJournalQuery(['same-walk', today], ['walk'], () =>
     findSameWalk(journal, today),
   );
@@ -55,7 +53,9 @@ export function SameWalkOffer() {
 
 export function CountedOnce({ walk }: { walk: Walk }) {
   const { t } = useTranslation();
-  const [journal, action, isMine] = [useJournal(), useAction(), useIsMine()];
+  const journal = useJournal();
+  const action = useAction();
+  const isMine = useIsMine();
   const { data: isOnce } = useJournalQuery(['counted-once', walk.id, walk.sameAs], ['walk'], (db) =>
     isCountedOnce(db, walk),
   );

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { DogPicker } from '@/features/dogs/dog-picker';
 import { useLivingDogs } from '@/features/dogs/use-dogs';
-
 import { allowQuietNotifications } from '@/platform/notifications';
 import { usePreferences } from '@/preferences/preferences';
 import { useAction } from '@/session/use-action';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/layout';
 import { ErrorBanner } from '@/ui/notice';
+import { LocationObstacle } from './location-obstacle';
 import { withRecorder } from './use-live-walk';
 import { useLocationAccess } from './use-location-access';
-import { LocationObstacle } from './location-obstacle';
 
 /** The dogs of the last walk, or all of them before the first. */
 export function useWalkDogIds(): string[] {

@@ -14,8 +14,8 @@ import { Banner, ErrorBanner } from '@/ui/notice';
 import { Paw } from '@/ui/paw';
 import { goBack, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { useWalkValues, type WalkValues } from './walk-values';
 import { WalkOverview } from './walk-overview';
+import { useWalkValues, type WalkValues } from './walk-values';
 import { type OutingProps, WithOuting } from './with-outing';
 
 export const SummaryScreen = () => <WithOuting screen={Summary} />;

@@ -16,7 +16,8 @@ export function useWalkFormat() {
   const distance = (metres: number) => t(`walks.${unit}`, { value: formatDistance(metres, unit) });
   /** Rounded down, so that "10 min" always earns its footprint. */
   const duration = (seconds: number) => {
-    const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
+    const hours = Math.floor(seconds / 3600);
+    const minutes = Math.floor(seconds / 60) % 60;
     return t(hours > 0 ? 'walks.hours' : 'walks.minutes', { hours, minutes });
   };
   return {

@@ -58,11 +58,9 @@ function WalkForm({ draft, hasRoute }: { draft: Draft<WalkValues>; hasRoute?: bo
     const story = { dogIds, text, photos };
     // Figures that were not retyped keep their exact seconds and metres.
     const shown = seen && typedWalkOf(seen, unit);
-    const [isMoved, isRetimed, isRemeasured] = [
-      date !== shown?.date || time !== shown.time,
-      minutes !== shown?.minutes,
-      distance !== shown?.distance,
-    ];
+    const isMoved = date !== shown?.date || time !== shown.time;
+    const isRetimed = minutes !== shown?.minutes;
+    const isRemeasured = distance !== shown?.distance;
     if (seen && !isMoved && !isRetimed && !isRemeasured)
       return editWalk(journal, seen, story, draft.key);
     const typed = parseTypedWalk(values);

@@ -15,7 +15,8 @@ interface Props {
 /** A mark stores only its time. Where that was is looked up here, on the device with the route. */
 function positionAt(lines: Point[][], t: number): Point | undefined {
   const line = lines.findLast(([first]) => first && first.t <= t) ?? lines[0] ?? [];
-  let [low, high] = [0, line.length - 1];
+  let low = 0;
+  let high = line.length - 1;
   while (low < high) {
     const middle = Math.ceil((low + high) / 2);
     if ((line[middle]?.t ?? 0) <= t) low = middle;

@@ -3,6 +3,7 @@ import type { Track } from '@doglife/domain/walks/meter';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useDogNames } from '@/features/dogs/use-dogs';
+import { MomentScreen } from '@/features/entries/moment-screen';
 import { Story } from '@/features/entries/story';
 import { SyncBadge } from '@/features/sync/sync-badge';
 import { shareDocument } from '@/platform/documents';
@@ -10,10 +11,9 @@ import { useAction } from '@/session/use-action';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { ErrorBanner } from '@/ui/notice';
+import { CountedOnce } from './same-walk';
 import { WalkOverview } from './walk-overview';
 import { type OutingProps, WithOuting } from './with-outing';
-import { MomentScreen } from '@/features/entries/moment-screen';
-import { CountedOnce } from './same-walk';
 
 export const WalkScreen = () => <WithOuting screen={WalkDetail} />;
 

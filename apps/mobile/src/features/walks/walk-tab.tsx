@@ -6,6 +6,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { NoDogs } from '@/features/dogs/no-dogs';
 import { useDogNames, useDogs } from '@/features/dogs/use-dogs';
+import { useAuthorOf } from '@/features/household/use-households';
 import { useFormat } from '@/i18n/format';
 import { pickDocument } from '@/platform/documents';
 import { useJournal } from '@/session/journal-provider';
@@ -14,6 +15,7 @@ import { useAction } from '@/session/use-action';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
+import { List } from '@/ui/list';
 import { ErrorBanner } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { SPACE } from '@/ui/tokens';
@@ -22,8 +24,6 @@ import { useRecording } from './recording';
 import { StartCard, useWalkDogIds } from './start-card';
 import { WalkRow } from './walk-row';
 import { WeeksChart } from './weeks-chart';
-import { useAuthorOf } from '@/features/household/use-households';
-import { List } from '@/ui/list';
 
 export function WalkTab() {
   const { t } = useTranslation();

@@ -36,10 +36,8 @@ const MIN_SPAN_M = 150;
 export function piecesOf(lines: Position[][]) {
   return lines.flatMap((line, index) =>
     Array.from({ length: Math.ceil((line.length - 1) / PIECE_POINTS) }, (_, piece) => {
-      const [from, to] = [
-        piece * PIECE_POINTS,
-        Math.min(line.length, (piece + 1) * PIECE_POINTS + 1),
-      ];
+      const from = piece * PIECE_POINTS;
+      const to = Math.min(line.length, (piece + 1) * PIECE_POINTS + 1);
       return {
         key: `${index} ${from} ${to} ${line[from]?.lat}`,
         points: () => line.slice(from, to),
