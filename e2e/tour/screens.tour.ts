@@ -1,23 +1,12 @@
 // Every screen of the demo in each look, with axe and a clean console.
-import { DEMO_HOME, startDemo } from '../../demo/demo';
+import { DEMO_HOME } from '../../demo/demo';
+import { testOnDemo } from '../support/demo';
 import { signIn, signUp } from '../support/steps';
-import { expect, review, test as base } from '../support/test';
+import { expect, review } from '../support/test';
 import { findScreens } from './addresses';
 import { showEmpty, showSignIn, showStates, showWalk, speakerOf } from './states';
 
-const test = base.extend({
-  server: [
-    async ({ browserName: _ }, provide) => {
-      const demo = await startDemo({
-        photos: process.env.DEMO_PHOTOS,
-        settings: { PORT: '0', DOGLIFE_TILE_URL: 'off' },
-      });
-      await provide({ ...demo, nextCodeFor: demo.codeFor });
-      await demo.close();
-    },
-    { scope: 'worker', timeout: 120_000 },
-  ],
-});
+const test = testOnDemo(process.env.DEMO_PHOTOS);
 
 const LOOKS = [
   { width: 390, theme: 'light', language: 'en' },

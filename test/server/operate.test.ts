@@ -201,3 +201,18 @@ test('asking for the head of the event stream leaves nothing listening', async (
   expect((await fetch(`${server.url}/api/events`, { method: 'HEAD', headers })).status).toBe(404);
   expect(listen).not.toHaveBeenCalled();
 });
+
+test("an account's twenty-first event stream ends its first, and no other", async () => {
+  const server = await serverWith();
+  const { accessToken } = await (await server.signIn()).store.read();
+  const hangUp = new AbortController();
+  const options = { headers: { authorization: `Bearer ${accessToken}` }, signal: hangUp.signal };
+  const ended = [];
+  for (let n = 0; n <= 20; n++)
+    (await fetch(`${server.url}/api/events`, options)).text().then(
+      () => ended.push(n),
+      () => undefined,
+    );
+  await expect.poll(() => ended).toEqual([0]);
+  hangUp.abort();
+});
