@@ -1,7 +1,7 @@
 // Puts five of the screenshots side by side, for the README.
 import sharp from 'sharp';
 
-const SCREENS = ['home', 'walk-live', 'dog-care', 'neighbourhood', 'community'];
+const SCREENS = ['home', 'walk-summary', 'dog-care', 'neighbourhood', 'community'];
 const [WIDTH, HEIGHT, GAP] = [390, 844, 28];
 
 const outline = (paint) =>

@@ -53,6 +53,7 @@ export async function showStates({ page, show, say }, screens) {
 
   await page.goto('/household');
   await tap(page, say('household.invite'));
+  await page.getByRole('dialog').waitFor();
   await show('household-invitation');
 
   await page.goto('/import');

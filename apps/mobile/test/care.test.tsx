@@ -1,5 +1,5 @@
-import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { filesIn } from '../../../test/support/files-in';
 import { launch, setUpPhones } from './support/app';
 import { phone } from './support/phone';
 
@@ -59,7 +59,7 @@ test('a reminder is planned as notifications, follows Done and its switch, and p
   for (const words of ['December 31, 2019', 'When were these taken?', /^1 photo was here already/])
     await app.see(words);
   // The picker's originals are gone.
-  expect(readdirSync(join(phone.folder, 'cache'))).toEqual([]);
+  expect(filesIn(join(phone.folder, 'cache'))).toEqual([]);
   await app.tap('Leave out 1');
   await app.seeNo('December 31, 2019');
 });

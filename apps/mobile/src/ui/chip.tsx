@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import {
+  ScrollView,
+  type StyleProp,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { Labelled } from './field';
 import { Row } from './layout';
 import { Text } from './text';
@@ -59,12 +65,16 @@ const radiosOf = <Value extends Key>(
   ));
 
 const LETTERS_PER_LINE = 30;
+const WIDTH_FOR_FOUR = 375;
 
 /** One of a few options, all in view in one track. Too many for a line make even columns. */
 export function Segments<Value extends Key>(props: OneOf<Value>) {
   const styles = useStyles();
   const { options, labelOf } = props;
-  const isLong = options.map(labelOf).join('').length > LETTERS_PER_LINE;
+  const { width, fontScale } = useWindowDimensions();
+  const isLong =
+    options.map(labelOf).join('').length > LETTERS_PER_LINE ||
+    (options.length === 4 && width / fontScale < WIDTH_FOR_FOUR);
   const columns = isLong && (options.length % 3 === 0 ? styles.third : styles.half);
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.track}>

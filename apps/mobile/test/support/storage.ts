@@ -23,12 +23,10 @@ export const sqlite = {
       prepareAsync: whileAlive((text) => {
         const statement = db.prepare(text);
         return {
-          getColumnNamesAsync: async () =>
-            statement.reader ? statement.columns().map(({ name }) => name) : [],
           finalizeAsync: async () => undefined,
-          executeForRawResultAsync: whileAlive((values) => {
+          executeAsync: whileAlive((values) => {
             const rows = statement.reader
-              ? statement.raw().all(...values)
+              ? statement.all(...values)
               : (statement.run(...values), []);
             return { getAllAsync: async () => [...rows] };
           }),

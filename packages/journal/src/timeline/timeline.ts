@@ -42,6 +42,14 @@ export function listAlbum(
   return listMoments(db, 'album', 'd.photo_count > 0', dogId, before, limit);
 }
 
+export async function countPhotos(db: Reader, dogId: string): Promise<number> {
+  const row = await db.get<{ count: number }>(
+    'SELECT total(photo_count) AS count FROM record_dogs INDEXED BY album WHERE dog_id = ? AND photo_count > 0',
+    [dogId],
+  );
+  return row?.count ?? 0;
+}
+
 async function listMoments(
   db: Reader,
   index: string,

@@ -5,20 +5,16 @@ import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { openMoment } from '@/features/entries/open-moment';
 import { Photo } from '@/features/photos/photo';
-import { PhotoViewer } from '@/features/photos/photo-viewer';
 import { WithRecord } from '@/features/shell/with-record';
 import { useFormat } from '@/i18n/format';
 import { useMoments } from '@/session/queries';
 import { IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { Icon } from '@/ui/icon';
-import { Column, Row } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
+import { AlbumViewer } from './album-viewer';
 
 const COLUMNS = 3;
 
@@ -45,24 +41,6 @@ function Album({ dog }: { dog: Dog }) {
 
   const labelOf = ({ date, photos }: Moment, place: number) =>
     `${format.date(date)}, ${t('entries.photo', { number: place + 1, total: photos.length })}`;
-  const caption = ({ moment }: { moment: Moment }) => (
-    <Touchable
-      label={null}
-      onPress={() => {
-        setViewed(null);
-        openMoment(moment);
-      }}
-    >
-      <Row>
-        <Column grow gap="xs">
-          <Text variant="heading">{format.day(moment.date)}</Text>
-          <Text numberOfLines={3}>{moment.text}</Text>
-        </Column>
-        <Icon name="forward" colour="inkSoft" />
-      </Row>
-    </Touchable>
-  );
-
   return (
     <Screen
       hasList
@@ -103,10 +81,10 @@ function Album({ dog }: { dog: Dog }) {
         />
       )}
       {viewed !== null && (
-        <PhotoViewer
+        <AlbumViewer
+          dogId={dog.id}
           items={items}
           start={viewed}
-          captionOf={caption}
           onEndReached={loadMore}
           onClose={() => setViewed(null)}
         />

@@ -13,6 +13,8 @@ import { Photo } from './photo';
 interface Props<Item> {
   items: Item[];
   start: number;
+  /** Where `items` holds only those read so far. */
+  total?: number;
   Picture?: typeof Photo;
   captionOf?: (item: Item) => ReactNode;
   onEndReached?: () => void;
@@ -23,6 +25,7 @@ interface Props<Item> {
 export function PhotoViewer<Item extends { photo: PhotoRef }>({
   items,
   start,
+  total,
   Picture = Photo,
   captionOf,
   onEndReached,
@@ -35,7 +38,7 @@ export function PhotoViewer<Item extends { photo: PhotoRef }>({
   const [index, setIndex] = useState(start);
   const [height, setHeight] = useState(0);
   const item = items[index];
-  const position = t('entries.photo', { number: index + 1, total: items.length });
+  const position = t('entries.photo', { number: index + 1, total: total ?? items.length });
   const step = (by: number) => list.current?.scrollToIndex({ index: index + by });
   return (
     <Modal animationType="fade" statusBarTranslucent onRequestClose={onClose} aria-label={position}>
