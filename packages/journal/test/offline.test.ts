@@ -7,7 +7,7 @@ import { addPhoto } from '../src/photos/files';
 import { sweepPhotos } from '../src/photos/sweep';
 import { getRecord } from '../src/records/read';
 import { readDraft, saveDraft } from '../src/store/drafts';
-import { listAlbum, listTimeline } from '../src/timeline/timeline';
+import { countPhotos, listAlbum, listTimeline } from '../src/timeline/timeline';
 import { memoryFiles, must, openTestJournal, someAccount, sqliteDriver } from './support/device';
 
 const date = '2026-05-01';
@@ -41,6 +41,7 @@ test('each dog has its own timeline and album, newest first, also after a restar
   ]);
   expect(await texts(listAlbum(again, bori))).toEqual(['Bath']);
   expect(await texts(listAlbum(again, coco))).toEqual([]);
+  expect([await countPhotos(again, bori), await countPhotos(again, coco)]).toEqual([1, 0]);
   expect((await readAccount(again)).nickname).toBe('미나');
 });
 

@@ -30,7 +30,7 @@ export async function listWeeks(db: Reader, today: LocalDate, count = WEEKS) {
   const walks = await db.all<Parameters<typeof weeklyTotals>[0][number]>(
     `SELECT date, fields ->> 'outingId' AS outingId, fields ->> 'sameAs' AS sameAs,
        fields ->> 'distanceM' AS distanceM, fields ->> 'activeSeconds' AS activeSeconds
-     FROM records WHERE kind = 'walk' AND date >= ?`,
+     FROM records INDEXED BY walk_totals WHERE kind = 'walk' AND date >= ?`,
     [weeks[0] ?? today],
   );
   return weeklyTotals(walks, weeks);

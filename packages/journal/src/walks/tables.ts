@@ -8,6 +8,9 @@ CREATE TABLE live_fixes (
 CREATE TABLE tracks (outing_id TEXT PRIMARY KEY, track TEXT NOT NULL);
 
 CREATE INDEX records_by_outing ON records (fields ->> 'outingId') WHERE kind IN ('walk', 'care');
+CREATE INDEX walk_totals ON records (
+  date, fields ->> 'outingId', fields ->> 'sameAs', fields ->> 'distanceM', fields ->> 'activeSeconds'
+) WHERE kind = 'walk';
 
 CREATE TABLE loose_tracks (outing_id TEXT PRIMARY KEY) WITHOUT ROWID;
 CREATE TRIGGER track_released AFTER DELETE ON records WHEN old.kind = 'walk' BEGIN

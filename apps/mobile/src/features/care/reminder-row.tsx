@@ -38,8 +38,10 @@ export function ReminderRow({ reminder, editable, isOfOtherDog }: Props) {
     // Done is for all of its dogs, whichever one's screen this is on.
     (dogIds.length > 1 || isOfOtherDog) && names,
     done &&
-      [t('care.doneOn', { day: format.day(done.date) }), authorOf(done)].filter(Boolean).join(' '),
-    dueOn && t(isDue ? 'care.due' : 'care.next', { day: format.day(dueOn) }),
+      [t('care.doneOn', { day: format.day(done.date, 'short') }), authorOf(done)]
+        .filter(Boolean)
+        .join(' '),
+    dueOn && t(isDue ? 'care.due' : 'care.next', { day: format.day(dueOn, 'short') }),
   ];
   const words = (
     <>
