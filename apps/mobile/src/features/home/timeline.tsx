@@ -5,7 +5,10 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDay } from '@/features/care/today-strip';
 import { MomentList } from '@/features/entries/moment-list';
+import { useOnThisDay } from '@/features/story/memories';
+import { useToday } from '@/i18n/today';
 import { useJournal } from '@/session/journal-provider';
 import { useMoments } from '@/session/queries';
 import { useAction } from '@/session/use-action';
@@ -23,8 +26,12 @@ export function Timeline({ dog: chosen }: { dog: Dog }) {
   const read = useMoments(['timeline', chosen.id], MOMENT_TOPICS, (_, before) =>
     listTimeline(journal, chosen.id, before),
   );
+  // The header's reads too, so that it is drawn once and at its final height.
+  const today = useToday();
+  const day = useDay(chosen.id, today);
+  const memories = useOnThisDay(chosen.id, today);
   const [ready, setReady] = useState({ dog: chosen, moments: read.moments });
-  if (read.moments && (ready.dog !== chosen || ready.moments !== read.moments))
+  if (read.moments && day && memories && (ready.dog !== chosen || ready.moments !== read.moments))
     setReady({ dog: chosen, moments: read.moments });
   const { dog, moments } = ready;
   const list = useRef<FlashListRef<Moment>>(null);

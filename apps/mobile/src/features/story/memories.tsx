@@ -15,6 +15,11 @@ import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
+export const useOnThisDay = (dogId: string, today: string) =>
+  useJournalQuery(['on-this-day', dogId, today], ['entry'], (db) =>
+    listOnThisDay(db, dogId, today, 5),
+  ).data;
+
 /**
  * Today's birthday or adoption day, and this day in earlier years. For a dog who has died it also
  * leads to her care and weights, since the Today strip no longer does.
@@ -22,9 +27,7 @@ import { Touchable } from '@/ui/touchable';
 export function Memories({ dog }: { dog: Dog }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { data: moments } = useJournalQuery(['on-this-day', dog.id, today], ['entry'], (db) =>
-    listOnThisDay(db, dog.id, today, 5),
-  );
+  const moments = useOnThisDay(dog.id, today);
   const [age, yearsHome] = [dog.birthDate, dog.adoptedOn].map((date) =>
     date ? anniversaryOf(date, today) : 0,
   );
@@ -59,8 +62,8 @@ export function Memories({ dog }: { dog: Dog }) {
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={{ gap: SPACE.s, flexGrow: 1 }}
         >
-          {moments.map((moment) => (
-            <Card key={moment.id} style={{ width: 260, flexGrow: 1 }}>
+          {moments.map((moment, index) => (
+            <Card key={index} style={{ width: 260, flexGrow: 1 }}>
               <Touchable label={null} onPress={() => openMoment(moment)}>
                 <Row style={{ alignItems: 'stretch', minHeight: 80 }}>
                   {moment.photos[0] && (
