@@ -23,7 +23,7 @@ const SUITES = {
   async all() {
     npx(['vitest', 'run', '--project', 'packages', '--project', 'server']);
     await onPhone([]);
-    await inBrowser([]);
+    await inBrowser(['--grep', 'acceptance']);
   },
   phone: () => onPhone(words),
   browser: () => inBrowser(words),
