@@ -183,7 +183,7 @@ test('care is logged with one tap and corrected, pounds read back, and a reminde
   await expect(button(page, /^Meal: once today, at 7:30/)).toBeVisible();
   await review(page, 'home-today');
   await tap(page, 'Done');
-  await expect(text(page, /Next: Saturday, June 6/)).toBeVisible();
+  await expect(text(page, /Next: Sat, Jun 6/)).toBeVisible();
 
   // Moved to a later day and ticked off by mistake, it can still be undone the day after.
   await tap(page, 'Today’s care, weight and reminders');
@@ -197,7 +197,7 @@ test('care is logged with one tap and corrected, pounds read back, and a reminde
   await page.clock.setFixedTime('2026-05-07T10:00+09:00');
   await page.reload();
   await tap(page, 'Undo Rabies');
-  await expect(text(page, /Next: Tuesday, November 3/)).toBeVisible();
+  await expect(text(page, /Next: Tue, Nov 3/)).toBeVisible();
   await tap(page, 'Edit Rabies');
   await tap(page, 'Delete reminder');
   await tap(page, 'Delete');
