@@ -19,8 +19,12 @@
       #root {
         display: flex;
       }
-      /* A covered screen keeps its layout. Without one, its list measures nothing and draws every row. */
-      #root div[style='display: none;'] {
+      /*
+       * A covered screen or tab is neither drawn nor reached by the keyboard, but keeps its layout.
+       * Without one, its list measures nothing and draws every row.
+       */
+      #root div[aria-hidden='true'][style*='display: none'],
+      #root div[style*='z-index: -1'] > div[aria-hidden='true'] {
         display: flex !important;
         content-visibility: hidden;
         pointer-events: none;
