@@ -4,7 +4,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 export interface PhotoFolder extends Files {
   /** An address that an image can show. */
   uriOf(name: string): Promise<string | null>;
-
+  /** The same, if it can be told without waiting. */
+  knownUriOf(name: string): string | null;
   /** In a browser, of everything that the site stores. */
   usedBytes(): Promise<number>;
   erase(): Promise<void>;
@@ -16,11 +17,12 @@ const later = <Value>(work: () => Value | Promise<Value>) => Promise.resolve().t
 export function openPhotoFolder(folderName: string): Promise<PhotoFolder> {
   const folder = new Directory(Paths.document, 'photos', folderName);
   folder.create({ intermediates: true, idempotent: true });
-  const existing = (name: string) =>
-    later(() => {
-      const file = new File(folder, name);
-      return file.exists ? file : null;
-    });
+  function find(name: string) {
+    const file = new File(folder, name);
+    return file.exists ? file : null;
+  }
+  const existing = (name: string) => later(() => find(name));
+  const knownUriOf = (name: string) => find(name)?.uri ?? null;
   return Promise.resolve({
     write: (name, bytes) =>
       later(() => {
@@ -35,6 +37,7 @@ export function openPhotoFolder(folderName: string): Promise<PhotoFolder> {
     erase: () => later(() => folder.delete()),
     remove: async (name) => (await existing(name))?.delete(),
     formPart: existing,
-    uriOf: async (name) => (await existing(name))?.uri ?? null,
+    uriOf: (name) => later(() => knownUriOf(name)),
+    knownUriOf,
   });
 }

@@ -18,6 +18,13 @@ export const openPhotoFolder: typeof Phone.openPhotoFolder = async (folderName) 
     URL.revokeObjectURL(uris.get(name) ?? '');
     uris.delete(name);
   }
+  /** What was asked for last is forgotten last. */
+  function knownUriOf(name: string) {
+    const uri = uris.get(name) ?? null;
+    uris.delete(name);
+    if (uri) uris.set(name, uri);
+    return uri;
+  }
 
   return {
     async write(name, bytes) {
@@ -40,12 +47,11 @@ export const openPhotoFolder: typeof Phone.openPhotoFolder = async (folderName) 
     formPart: existing,
     async uriOf(name) {
       const file = uris.has(name) ? null : await existing(name);
-      const uri = uris.get(name) ?? (file && URL.createObjectURL(file));
-      uris.delete(name);
-      if (uri) uris.set(name, uri);
+      if (file && !uris.has(name)) uris.set(name, URL.createObjectURL(file));
       if (uris.size > KEPT_URIS) forget(uris.keys().next().value);
-      return uri;
+      return knownUriOf(name);
     },
+    knownUriOf,
   };
 };
 

@@ -17,6 +17,8 @@ import { Touchable } from '@/ui/touchable';
 import { AlbumViewer } from './album-viewer';
 
 const COLUMNS = 3;
+/** The list would draw and measure its first screen two rows at a time. */
+const IN_ONE_PASS = { initialDrawBatchSize: 8 };
 
 export function AlbumScreen() {
   return <WithRecord kind="dog">{(dog) => <Album dog={dog} />}</WithRecord>;
@@ -64,6 +66,7 @@ function Album({ dog }: { dog: Dog }) {
         <List
           data={rows}
           keyExtractor={String}
+          overrideProps={IN_ONE_PASS}
           onEndReached={loadMore}
           renderItem={({ item: start }) => (
             <View style={styles.row}>

@@ -1,7 +1,7 @@
 import { PhotoSize } from '@doglife/domain/photo';
 import { ensurePhoto, photoFileName } from '@doglife/journal/photos/files';
 import pLimit from 'p-limit';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useOpenAccount } from '@/session/journal-provider';
 import type { OpenAccount } from '@/session/open-account';
 
@@ -48,6 +48,9 @@ function watchPhoto(
 export function usePhotoUri(id: string, size: PhotoSize): string | null {
   const open = useOpenAccount();
   const [shown, setShown] = useState<{ id: string; uri: string } | null>(null);
-  useEffect(() => watchPhoto(open, id, size, (uri) => setShown({ id, uri })), [open, id, size]);
-  return shown?.id === id ? shown.uri : null;
+  const known = useMemo(() => open.photos.knownUriOf(photoFileName(id, size)), [open, id, size]);
+  useEffect(() => {
+    if (!known) return watchPhoto(open, id, size, (uri) => setShown({ id, uri }));
+  }, [open, id, size, known]);
+  return known ?? (shown?.id === id ? shown.uri : null);
 }

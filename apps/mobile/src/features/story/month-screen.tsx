@@ -18,7 +18,7 @@ export function MonthScreen() {
   if (!isLocalDate(`${month}-01`)) return <GoneScreen />;
   return (
     <Screen hasList title={format.month(`${month}-01`)}>
-      <MomentList {...page} dogId={id} />
+      {page.moments && <MomentList {...page} dogId={id} />}
     </Screen>
   );
 }
