@@ -14,14 +14,12 @@ import { useSession } from '@/session/session';
 import { IconButton } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { SPACE } from '@/ui/tokens';
-import { useAfterPaint } from '@/ui/use-after-paint';
 import { Timeline } from './timeline';
 
 export function HomeScreen() {
   const { t } = useTranslation();
   const dogs = useDogs();
   const dog = useSelectedDog();
-  const shownId = useAfterPaint(dog?.id);
   const isNew = useSession((session) => session.isNew);
   useEffect(() => {
     if (!isNew) return;
@@ -65,7 +63,7 @@ export function HomeScreen() {
         </>
       }
     >
-      {dog ? <Timeline dog={dogs?.find(({ id }) => id === shownId) ?? dog} /> : dogs && <NoDogs />}
+      {dog ? <Timeline dog={dog} /> : dogs && <NoDogs />}
     </Screen>
   );
 }

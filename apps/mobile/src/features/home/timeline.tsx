@@ -1,39 +1,33 @@
 import type { Dog } from '@doglife/journal/dogs/dogs';
 import { syncNow } from '@doglife/journal/sync/sync-now';
-import { listTimeline, type Moment, MOMENT_TOPICS } from '@doglife/journal/timeline/timeline';
+import type { Moment } from '@doglife/journal/timeline/timeline';
 import type { FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { router, useNavigation } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDay } from '@/features/care/today-strip';
 import { MomentList } from '@/features/entries/moment-list';
-import { useOnThisDay } from '@/features/story/memories';
-import { useToday } from '@/i18n/today';
 import { useJournal } from '@/session/journal-provider';
-import { useMoments } from '@/session/queries';
 import { useAction } from '@/session/use-action';
 import { Button, Fab } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { useAfterPaint } from '@/ui/use-after-paint';
 import { DogHeader } from './dog-header';
+import { useTimeline } from './use-timeline';
 
 const write = () => router.push('/entries/new');
 
-/** One list serves every dog, and turns to the next when her moments have been read. */
+/** One list serves every dog. */
 export function Timeline({ dog: chosen }: { dog: Dog }) {
   const { t } = useTranslation();
   const journal = useJournal();
   const refresh = useAction();
-  const read = useMoments(['timeline', chosen.id], MOMENT_TOPICS, (_, before) =>
-    listTimeline(journal, chosen.id, before),
-  );
-  // The header's reads too, so that it is drawn once and at its final height.
-  const today = useToday();
-  const day = useDay(chosen.id, today);
-  const memories = useOnThisDay(chosen.id, today);
-  const [ready, setReady] = useState({ dog: chosen, moments: read.moments });
-  if (read.moments && day && memories && (ready.dog !== chosen || ready.moments !== read.moments))
-    setReady({ dog: chosen, moments: read.moments });
-  const { dog, moments } = ready;
+  const { dog, moments, loadMore } = useTimeline(chosen);
+  const isDrawn = useAfterPaint(!!moments, false);
+  // A walk is the likeliest next step. `router.prefetch` would add second tabs under an open screen.
+  const tabs = useNavigation<{ preload: (name: 'walk') => void }>();
+  useEffect(() => {
+    if (isDrawn) tabs.preload('walk');
+  }, [isDrawn, tabs]);
   const list = useRef<FlashListRef<Moment>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [dog.id]);
   return (
@@ -41,7 +35,7 @@ export function Timeline({ dog: chosen }: { dog: Dog }) {
       <MomentList
         ref={list}
         moments={moments}
-        loadMore={read.loadMore}
+        loadMore={loadMore}
         dogId={dog.id}
         ListHeaderComponent={<DogHeader dog={dog} />}
         ListEmptyComponent={
