@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { filesIn } from '../../../test/support/files-in';
 import { launch, setUpPhones } from './support/app';
+import { smallPhoto } from './support/media';
 import { phone } from './support/phone';
 
 setUpPhones();
@@ -43,12 +44,8 @@ test('a reminder is planned as notifications, follows Done and its switch, and p
 
   await app.tap('Import photos');
   const photo = async (background, DateTimeOriginal) => ({
-    name: 'photo.jpg',
+    ...(await smallPhoto(background)),
     exif: { DateTimeOriginal },
-    bytes: await host
-      .sharp({ create: { width: 60, height: 40, channels: 3, background } })
-      .jpeg()
-      .toBuffer(),
   });
   phone.picked = [
     await photo('tan', '2019:12:31 23:30:00'),

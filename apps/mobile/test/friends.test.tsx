@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { requestCode, verifyCode } from '@doglife/domain/api/auth';
 import { changeFriendship } from '@doglife/domain/api/friends';
 import { reportPresence, searchNeighbourhood } from '@doglife/domain/api/neighbours';
 import { cellOf } from '@doglife/domain/geo/cell';
-import { callServer, createApi } from '@doglife/journal/api/client';
 import { creation, syncAs } from '../../../test/support/requests';
 import { launch, setOnline, setUpPhones, theServer } from './support/app';
+import { signInElsewhere } from './support/others';
 import { phone } from './support/phone';
 
 setUpPhones();
@@ -14,15 +12,7 @@ const HOME = { lat: 37.566512, lng: 126.978034 };
 
 /** Another owner, with a public dog called Coco in the same cell. */
 async function neighbour() {
-  const [remote, email] = [
-    { url: theServer().url, fetch: host.fetch },
-    `${randomUUID()}@example.com`,
-  ];
-  await callServer(remote, requestCode, { email });
-  const { account, ...tokens } = (
-    await callServer(remote, verifyCode, { email, code: await theServer().nextCodeFor(email) })
-  ).value;
-  const owner = { account, api: createApi(remote, account.id, { read: async () => tokens }) };
+  const owner = await signInElsewhere();
   const dog = creation(owner, 'dog', { name: 'Coco' });
   await syncAs(owner, [dog]);
   await owner.api.call(reportPresence, { cell: cellOf(HOME), join: true });

@@ -17,6 +17,12 @@ const cameraPhoto = async (name) => ({
     .toBuffer(),
 });
 
+async function sizeShown(app, size) {
+  const { uri } = await app.until(() => app.photoSource(size));
+  const { width, height } = await host.sharp(readFileSync(uri.replace('file://', ''))).metadata();
+  return [width, height];
+}
+
 test('an entry with a photo, written offline, outlives a kill and a purged cache, and then syncs', async () => {
   let app = launch();
   await app.signUpWithDog();
@@ -42,13 +48,7 @@ test('an entry with a photo, written offline, outlives a kill and a purged cache
     rmSync(join(phone.folder, 'cache', name), { recursive: true });
   app = launch();
   for (const words of ['February 29, 2024', 'Pending', /^Offline/]) await app.see(words);
-  const image = await app.until(() =>
-    app.screen.getByTestId('photo-medium', { includeHiddenElements: true }),
-  );
-  const shown = await host
-    .sharp(readFileSync(image.props.source.uri.replace('file://', '')))
-    .metadata();
-  expect([shown.width, shown.height]).toEqual([1080, 1620]);
+  expect(await sizeShown(app, 'medium')).toEqual([1080, 1620]);
 
   setOnline(true);
   await app.tap(/Bori met a duck/);
@@ -58,7 +58,26 @@ test('an entry with a photo, written offline, outlives a kill and a purged cache
   await app.tap('Back');
   await app.tap('Album');
   await app.tap(/Photo 1 of 1/);
-  await app.until(() => app.screen.getByTestId('photo-full', { includeHiddenElements: true }));
+  expect(await sizeShown(app, 'full')).toEqual([1707, 2560]);
+});
+
+test('private entries are explained once, and their footprint is marked as only on this phone', async () => {
+  const app = launch();
+  await app.signUpWithDog();
+  async function savePrivate(text) {
+    await app.tap('New entry');
+    await app.type('What happened?', text);
+    await app.tap('Private', 'radio');
+    await app.tap('Save');
+  }
+  await savePrivate('First secret');
+  await app.see(/exist only here/);
+  await app.tap('Keep it private');
+  await app.see('First secret');
+  await savePrivate('Second secret');
+  await app.see('Second secret');
+  await app.tap('1 footprint');
+  await app.see('Today · Only on this phone');
 });
 
 test('a locked keychain, a full disk and a refused camera lose nothing and sign nobody out', async () => {

@@ -1,5 +1,6 @@
 import { METRES_PER_DEGREE } from '@doglife/domain/geo/position';
-import { launch, setUpPhones } from './support/app';
+import { launch, leaveAndReturn, setUpPhones } from './support/app';
+import { smallPhoto } from './support/media';
 import { phone } from './support/phone';
 
 setUpPhones();
@@ -117,14 +118,14 @@ test('each obstacle to location has its own explanation, and a discarded walk le
   await app.tap('Start');
   await app.see(/may not use your location/);
   app.screen.getByRole('button', { name: 'Start', disabled: true });
-  const { AppState, Linking } = require('react-native');
+  const { Linking } = require('react-native');
   Linking.openSettings.mockResolvedValue();
   await app.tap('Open Settings');
   expect(Linking.openSettings).toHaveBeenCalled();
 
   const returnWith = (location) => {
     Object.assign(phone.location, location);
-    for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
+    leaveAndReturn();
   };
   returnWith({ status: 'granted', accuracy: 'reduced' });
   await app.see(/Turn on Precise Location/);
@@ -142,6 +143,17 @@ test('each obstacle to location has its own explanation, and a discarded walk le
   phone.tracking = { leftBy: 'an earlier run' };
   app = launch();
   await app.until(() => expect(phone.tracking).toBeNull());
+});
+
+test('a short walk may be kept', async () => {
+  const app = launch();
+  await app.signUpWithDog();
+  await startWalking(app);
+  await walk(60, 45);
+  for (const name of ['Finish', 'Finish and save']) await app.tap(name);
+  await app.see(/Keep it, or discard it/);
+  await app.tap('Done');
+  await app.see('This week · 1 walk');
 });
 
 test('continuing asks again for a permission that has run out, and Finish waits for a photo', async () => {
@@ -163,10 +175,7 @@ test('continuing asks again for a permission that has run out, and Finish waits 
   await app.see('Resume');
   let finishEncoding;
   phone.encoding = new Promise((resolve) => (finishEncoding = resolve));
-  const picture = { width: 60, height: 40, channels: 3, background: 'tan' };
-  phone.picked = [
-    { name: 'view.jpg', bytes: await host.sharp({ create: picture }).jpeg().toBuffer() },
-  ];
+  phone.picked = [await smallPhoto()];
   await app.tap('Photo');
   await app.until(() => app.screen.getByRole('button', { name: 'Finish', disabled: true }));
   finishEncoding();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { startServerProcess } from '../../../../test/support/server-process';
-import { phone, unboxPhone } from './phone';
+import { phone, subscribe, unboxPhone } from './phone';
 
 const PATIENCE = { timeout: 30_000, interval: 20 };
 const { setTimeout: realTimeout, setInterval: realInterval } = globalThis;
@@ -49,6 +49,8 @@ export function launch(state = 'active') {
     databases: [],
     timers: [],
     networkListeners: new Set(),
+    stateListeners: new Set(),
+    tapListeners: new Set(),
   });
   const owned = (start) =>
     Object.assign((...values) => (run.timers.push(start(...values)), run.timers.at(-1)), start);
@@ -62,7 +64,10 @@ export function launch(state = 'active') {
     FormData: installFormDataPatch(require('react-native/Libraries/Network/FormData').default),
   });
   process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
-  require('react-native').AppState.currentState = state;
+  Object.assign(require('react-native').AppState, {
+    currentState: state,
+    addEventListener: (_, listener) => subscribe(run.stateListeners, listener),
+  });
   require('@/features/walks/receive-fixes');
   return state === 'active' ? showScreens() : null;
 }
@@ -101,6 +106,8 @@ function showScreens() {
     type: async (label, text) =>
       fireEvent.changeText(await until(() => screen.getByLabelText(label)), text),
     fire: fireEvent,
+    photoSource: (size) =>
+      screen.getByTestId(`photo-${size}`, { includeHiddenElements: true }).props.source,
     async signIn(email) {
       await app.tap('Continue with e-mail');
       await app.type('E-mail', email);
@@ -130,6 +137,17 @@ function showScreens() {
     },
   };
   return app;
+}
+
+/** The owner goes to another app, and comes back. */
+export function leaveAndReturn() {
+  for (const state of ['inactive', 'background', 'active'])
+    for (const listener of phone.run.stateListeners) listener(state);
+}
+
+export function tapNotification(content) {
+  for (const listener of phone.run.tapListeners)
+    listener({ notification: { request: { content } } });
 }
 
 export function setOnline(isOnline) {

@@ -12,6 +12,14 @@ function cached(module, bytes) {
   return `file://${path}`;
 }
 
+export const smallPhoto = async (background = 'tan') => ({
+  name: 'photo.jpg',
+  bytes: await host
+    .sharp({ create: { width: 60, height: 40, channels: 3, background } })
+    .jpeg()
+    .toBuffer(),
+});
+
 /** Pickers return the original bytes, tags included, in a folder that the system purges. */
 async function pick({ exif: wantsExif }, module = 'ImagePicker') {
   // iOS fails the whole selection for one picture that it cannot load.

@@ -7,6 +7,11 @@ import { cloudOn } from '../../../../test/support/cloud';
 /** The device under the app. It outlives each run of the app, and tests set its switches. */
 export const phone = (globalThis.phone ??= {});
 
+export function subscribe(listeners, listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
+
 /** Given the folder of its iCloud account, it is the same owner's next phone. */
 export function unboxPhone(iCloudFolder) {
   const folder = mkdtempSync(join(tmpdir(), 'doglife-phone-'));
@@ -19,6 +24,8 @@ export function unboxPhone(iCloudFolder) {
     isLocked: false,
     isFull: false,
     keychain: new Map(),
+    /** An access token that the server is to call expired. */
+    expiredToken: null,
     /** Files that the next picker returns. */
     picked: [],
     mayUseCamera: true,

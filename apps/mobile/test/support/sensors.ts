@@ -1,4 +1,4 @@
-import { phone } from './phone';
+import { phone, subscribe } from './phone';
 
 const PermissionStatus = { UNDETERMINED: 'undetermined', DENIED: 'denied', GRANTED: 'granted' };
 
@@ -56,7 +56,8 @@ export const notifications = {
       notification: { request: { content: phone.tappedNotification } },
     },
   clearLastNotificationResponse: () => void (phone.tappedNotification = null),
-  addNotificationResponseReceivedListener: () => ({ remove: () => undefined }),
+  addNotificationResponseReceivedListener: (listener) =>
+    subscribe(phone.run.tapListeners, listener),
   SchedulableTriggerInputTypes: { DATE: 'date' },
   scheduleNotificationAsync: async ({ content, trigger }) =>
     void (trigger
