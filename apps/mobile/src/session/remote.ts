@@ -1,12 +1,13 @@
 import type { Result } from '@doglife/domain/result';
 import type { Journal } from '@doglife/journal/journal';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import type { ShownProblem } from '@/i18n/problems';
+import { useWhenShown } from '@/ui/use-when-shown';
 import { useJournal } from './journal-provider';
 import { useSyncStatus } from './queries';
 import { KEPT_MS, REMOTE } from './remote-cache';
+import { TOKENS_KEY } from './use-photo-headers';
 
 const FRESH_MS = 5000;
 
@@ -36,8 +37,10 @@ export function useRemote<Page>(
   const isCutOff = !!useSyncStatus()?.problem;
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [REMOTE, ...key],
-    queryFn: async ({ pageParam }) => {
+    queryFn: async ({ pageParam, client }) => {
       const page = await fetchPage(journal, pageParam);
+      // The request may have renewed the token, and a recycled row would go on sending the old one.
+      void client.invalidateQueries({ queryKey: TOKENS_KEY });
       if (page.ok || ['not-found', 'invalid-id'].includes(page.problem.code))
         return page.ok ? page.value : null;
       throw new NotLoaded(page.problem);
@@ -45,12 +48,14 @@ export function useRemote<Page>(
     initialPageParam: null as string | null,
     getNextPageParam: (page) => (page && nextOf ? nextOf(page) : null),
     enabled,
+    // That would also fetch for the tabs behind this one, and send the owner's cell unasked.
+    refetchOnWindowFocus: false,
     staleTime: FRESH_MS,
     gcTime: KEPT_MS,
     meta: { topics },
   });
 
-  useFocusEffect(
+  useWhenShown(
     useCallback(() => void (enabled && refetch({ cancelRefetch: false })), [enabled, refetch]),
   );
   const fetchAgain = useEffectEvent(() => void (enabled && refetch()));

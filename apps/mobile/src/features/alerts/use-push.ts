@@ -47,6 +47,8 @@ export function usePush(): void {
       onNotificationTap((data) => {
         if (v.is(AlertTarget, data)) openAlert(data);
         else if (v.is(v.object({ dogId: Id }), data)) router.push(`/dogs/${data.dogId}/care`);
+        // From a screen above the tabs, `navigate` would open them a second time.
+        else if (router.canDismiss()) router.dismissTo('/walk');
         else router.navigate('/walk');
       }),
     [],

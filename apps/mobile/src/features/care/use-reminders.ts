@@ -7,7 +7,9 @@ import { useDogs } from '@/features/dogs/use-dogs';
 import { useToday } from '@/i18n/today';
 import { type Planned, planNotifications } from '@/platform/notifications';
 import { usePreferences } from '@/preferences/preferences';
+import { useJournal } from '@/session/journal-provider';
 import { useJournalQuery } from '@/session/queries';
+import { useSession } from '@/session/session';
 
 /** iOS keeps the 64 soonest. */
 const MAX_PLANNED = 60;
@@ -37,6 +39,12 @@ export function useReminderNotifications(): void {
       }),
     );
   }, [reminders, dogs, isMuted, today, t]);
-  // At sign-out.
-  useEffect(() => () => plan([]), []);
+  // Only at sign-out: the screens also go when Android ends their activity.
+  const { userId } = useJournal();
+  useEffect(
+    () => () => {
+      if (useSession.getState().account?.id !== userId) plan([]);
+    },
+    [userId],
+  );
 }

@@ -2,7 +2,7 @@ import { RADII_KM } from '@doglife/domain/api/places';
 import { distanceM, type Position } from '@doglife/domain/geo/position';
 import { Category, fitsDogs } from '@doglife/domain/places/place';
 import { foldForSearch } from '@doglife/domain/text';
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLivingDogs } from '@/features/dogs/use-dogs';
@@ -20,6 +20,7 @@ import { RouteMap } from '@/ui/map/map';
 import { Banner } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';
+import { useWhenShown } from '@/ui/use-when-shown';
 import { PlaceTile } from './place-tile';
 import {
   DEFAULT_CENTRE,
@@ -40,9 +41,7 @@ export function PlacesTab() {
   const { distance } = useWalkFormat();
   const ratingOf = useRatingText();
   const { access, ask } = useLocationAccess();
-  useFocusEffect(
-    useCallback(() => void (access && journal.announce('position')), [journal, access]),
-  );
+  useWhenShown(useCallback(() => void (access && journal.announce('position')), [journal, access]));
   const position = usePosition();
   const [mapCentre, setMapCentre] = useState<Position>(DEFAULT_CENTRE);
   // A new radius draws the map afresh, around where it has been moved to.
