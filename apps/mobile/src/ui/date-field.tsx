@@ -2,7 +2,7 @@ import { localDateAt, noonOf } from '@doglife/domain/local-date';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { useFormat } from '@/i18n/format';
 import { useToday } from '@/i18n/today';
 import { Button } from './button';
@@ -57,10 +57,7 @@ export function DateField({
         value={value && stored && (isDate ? format.date(value) : format.time(stored.getTime()))}
         placeholder={t('common.notSet')}
         error={error}
-        onPress={() => {
-          Keyboard.dismiss();
-          setPicked(stored ?? new Date());
-        }}
+        onPress={() => setPicked(stored ?? new Date())}
       />
       {picked && Platform.OS === 'android' && (
         <DateTimePicker

@@ -3,6 +3,7 @@ import { Column, Row } from './layout';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { RADIUS, SPACE } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 /** A form field's name above it, and its error or hint below. */
 export function Labelled({
@@ -18,6 +19,7 @@ export function Labelled({
   aside?: ReactNode;
   children: ReactNode;
 }) {
+  useAnnouncement(error);
   return (
     <Column gap="s">
       <Row style={{ justifyContent: 'space-between' }}>

@@ -4,6 +4,7 @@ import { Row } from './layout';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { RADIUS, SPACE } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 interface Props {
   icon: IconName;
@@ -32,6 +33,8 @@ export function Banner({
   action,
 }: Props & { action?: { label: string; onPress: () => void } }) {
   const colour = isProblem ? 'danger' : 'inkSoft';
+  // Failures and ticks answer something that the owner has just done.
+  useAnnouncement(isProblem || icon === 'check' ? text : undefined);
   return (
     <Row style={useStyles().banner}>
       <Icon name={icon} size={18} colour={colour} />

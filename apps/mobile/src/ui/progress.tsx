@@ -25,8 +25,11 @@ export function Progress({
           {label}
         </Text>
         <View
+          accessible
           role="progressbar"
           aria-label={label}
+          aria-valuemin={0}
+          aria-valuemax={100}
           aria-valuenow={percent}
           style={{ height: 8, borderRadius: 4, backgroundColor: wash }}
         >

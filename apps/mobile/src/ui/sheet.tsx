@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Platform,
@@ -32,6 +33,8 @@ export function Sheet({ title, onClose, tall, children }: Props) {
   const styles = useStyles();
   const [translateY] = useState(() => new Animated.Value(48));
   useEffect(() => {
+    // The sheet does not avoid a keyboard that is already up, and would spend its first tap on it.
+    Keyboard.dismiss();
     Animated.timing(translateY, {
       toValue: 0,
       duration: 160,
@@ -45,16 +48,13 @@ export function Sheet({ title, onClose, tall, children }: Props) {
     paddingBottom: SPACE.l + useSafeAreaInsets().bottom,
   };
   return (
-    <Modal
-      transparent
-
-      statusBarTranslucent
-      onRequestClose={onClose}
-      aria-label={title}
-    >
+    <Modal transparent statusBarTranslucent onRequestClose={onClose} aria-label={title}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
-        <Animated.View style={[styles.sheet, tall && styles.tall, { transform: [{ translateY }] }]}>
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, tall && styles.tall, { transform: [{ translateY }] }]}
+        >
           <Row style={styles.header}>
             <Text variant="title" role="heading" style={{ flex: 1 }}>
               {title}

@@ -18,7 +18,9 @@ export function SwitchRow({
     <Row style={{ minHeight: TOUCH, justifyContent: 'space-between' }}>
       <Text>{label}</Text>
       <Switch
-        aria-label={label}
+        // A phone's switch ignores `aria-label`, and on iOS keeps to the top of its row.
+        accessibilityLabel={label}
+        style={{ alignSelf: 'center' }}
         value={value}
         onValueChange={onChange}
         trackColor={{ true: accent, false: inkSoft }}

@@ -29,6 +29,8 @@ export function TextField({ label, limit, hint, error, style, ...props }: Props)
         aria-label={label}
         placeholderTextColor={inkSoft}
         selectionColor={accent}
+        // iOS keeps the caret above the keyboard by scrolling the form, unless the field itself scrolls.
+        scrollEnabled={false}
         style={[
           styles.box,
           styles.text,

@@ -55,6 +55,7 @@ function Form({
         <Column grow>
           <TextField
             multiline
+            scrollEnabled
             label={t(edited ? 'community.editComment' : 'community.comment')}
             limit={COMMENT_MAX}
             error={action.error}

@@ -1,4 +1,5 @@
 import type { PhotoRef } from '@doglife/domain/photo';
+import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
@@ -43,7 +44,11 @@ export function PhotoViewer<Item extends { photo: PhotoRef }>({
   return (
     <Modal animationType="fade" statusBarTranslucent onRequestClose={onClose} aria-label={position}>
       <ColoursContext value={DARK}>
-        <View style={{ flex: 1, backgroundColor: 'black', paddingTop: top, paddingBottom: bottom }}>
+        <StatusBar style="light" />
+        <View
+          onAccessibilityEscape={onClose}
+          style={{ flex: 1, backgroundColor: 'black', paddingTop: top, paddingBottom: bottom }}
+        >
           <Row style={{ padding: SPACE.s }}>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             <Text variant="caption" colour="inkSoft" style={{ flex: 1 }}>

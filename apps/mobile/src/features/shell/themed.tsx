@@ -1,3 +1,4 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,13 @@ import { applyAppearance } from '@/platform/launch';
 import { usePreferences } from '@/preferences/preferences';
 import { ColoursContext, useColours } from '@/ui/theme';
 import { COLUMN_WIDTH, DARK, LIGHT } from '@/ui/tokens';
+
+/** The router paints the ground that shows around a screen while it slides. */
+const ROUTER_LIGHT = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: LIGHT.paper },
+};
+const ROUTER_DARK = { ...DarkTheme, colors: { ...DarkTheme.colors, background: DARK.paper } };
 
 /** The chosen theme, and the centred column that the app is in a wide window. */
 export function Themed({ children }: { children: ReactNode }) {
@@ -20,7 +28,7 @@ export function Themed({ children }: { children: ReactNode }) {
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <View style={{ flex: 1, backgroundColor: colours.paper }}>
         <View style={{ flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' }}>
-          {children}
+          <ThemeProvider value={isDark ? ROUTER_DARK : ROUTER_LIGHT}>{children}</ThemeProvider>
         </View>
       </View>
     </ColoursContext>

@@ -32,7 +32,14 @@ export function RouteMap(props: MapProps) {
   // Without a key, Google's map crashes the app.
   const hasMap = Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasAndroidMapsKey === true;
   return (
-    <View aria-label={props.label} style={{ flex: 1, backgroundColor: wash }}>
+    // One element for a screen reader, which would otherwise stop at each street and nameless pin.
+    <View
+      accessible
+      role="img"
+      aria-label={props.label}
+      aria-valuetext={props.areas?.flatMap(({ text }) => text ?? []).join(', ')}
+      style={{ flex: 1, backgroundColor: wash }}
+    >
       {!hasMap && <Sketch {...props} />}
       {hasMap && view && (
         <NativeMap
