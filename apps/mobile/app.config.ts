@@ -23,11 +23,11 @@ export default {
     // Android's own backup would copy private entries and routes to Google.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/paw.png', backgroundColor: paper.light },
-    blockedPermissions: [
-      'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
-      'SYSTEM_ALERT_WINDOW',
-    ].map((name) => `android.permission.${name}`),
+    googleServicesFile: process.env.DOGLIFE_GOOGLE_SERVICES_FILE,
+    // WRITE_EXTERNAL_STORAGE stays: before Android 10 the picker opens no camera without it.
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
+      (name) => `android.permission.${name}`,
+    ),
   },
   experiments: { reactCompiler: true },
   web: { output: 'single', favicon: './assets/icon.png' },

@@ -33,18 +33,18 @@ describe('the generated native configuration', () => {
     expect(infoPlist.UIBackgroundModes).toContain('location');
   });
 
-  test('Android has the location service and no unused permission', () => {
+  test('Android has the location service, what its camera needs, and no unused permission', () => {
     const asked = config._internal.modResults.android.manifest.manifest['uses-permission']
       .filter(({ $ }) => $['tools:node'] !== 'remove')
       .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
     expect(asked.sort()).toEqual([
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
-
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
       'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE',
     ]);
   });
 });
