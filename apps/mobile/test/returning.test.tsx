@@ -6,7 +6,7 @@ import { phone } from './support/phone';
 
 setUpPhones();
 
-const requestsTo = (path) => phone.requests.filter((request) => request.includes(path)).length;
+const requestsWith = (text) => phone.requests.filter((request) => request.includes(text)).length;
 const accessToken = () => JSON.parse([...phone.keychain.values()][0].value).accessToken;
 
 test('coming back to the app refreshes the screen in view, and sends no cell for a tab behind it', async () => {
@@ -18,7 +18,7 @@ test('coming back to the app refreshes the screen in view, and sends no cell for
   await app.see('No neighbours yet');
   await app.tap('Community', 'tab');
   await app.see('Nothing here yet');
-  expect(requestsTo('/neighbourhood/search')).toBe(1);
+  expect(requestsWith('/neighbourhood/search')).toBe(1);
 
   await (await member({ signIn: signInElsewhere })).post({ title: 'Written meanwhile' });
   leaveAndReturn();
@@ -29,7 +29,7 @@ test('coming back to the app refreshes the screen in view, and sends no cell for
   phone.location.position = { latitude: 37.52, longitude: 127.115 };
   leaveAndReturn();
   await app.see('올림픽공원');
-  expect(requestsTo('/neighbourhood/search')).toBe(1);
+  expect(requestsWith('/neighbourhood/search')).toBe(1);
 });
 
 test('the photos of a list that stays open take up a renewed token', async () => {
@@ -87,4 +87,26 @@ test('a tap on "Still walking?" closes what covers the walk, and reminders stay 
   expect(phone.plannedNotifications.length).toBe(60);
   await launch().signOut();
   await planned(0);
+});
+
+test('Settings offers the notification permission, and registers for push once a refusal is undone', async () => {
+  phone.notificationAccess = { status: 'denied', granted: false };
+  const app = launch();
+  await app.signUpWithDog();
+  const { Linking } = require('react-native');
+  Linking.openSettings.mockResolvedValue();
+  for (const name of ['Settings', 'Allow']) await app.tap(name);
+  await app.until(() => expect(Linking.openSettings).toHaveBeenCalled());
+  expect(requestsWith(phone.pushToken)).toBe(0);
+
+  phone.notificationAccess = { status: 'granted', granted: true };
+  leaveAndReturn();
+  await app.seeNo(/arrive silently/);
+  await app.until(() => expect(requestsWith(phone.pushToken)).toBe(1));
+
+  phone.notificationAccess = { status: 'undetermined', granted: false, ios: { status: 3 } };
+  leaveAndReturn();
+  await app.tap('Allow');
+  await app.seeNo(/arrive silently/);
+  expect(phone.notificationAccess.granted).toBe(true);
 });

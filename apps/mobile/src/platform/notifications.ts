@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
 
 export const hasNotifications = true as boolean;
 
@@ -78,6 +79,16 @@ export interface Planned {
 export async function askForNotifications(): Promise<void> {
   await ensureChannel();
   await Notifications.requestPermissionsAsync();
+}
+
+/** False also for the provisional permission, whose notifications skip the lock screen. */
+export const areNotificationsAllowed = async (): Promise<boolean> =>
+  (await Notifications.getPermissionsAsync()).granted;
+
+/** Asks, or opens the system's settings where it no longer may. */
+export async function turnOnNotifications(): Promise<void> {
+  const { canAskAgain } = await Notifications.getPermissionsAsync();
+  await (canAskAgain ? askForNotifications() : Linking.openSettings());
 }
 
 /** Replaces everything that is planned. */

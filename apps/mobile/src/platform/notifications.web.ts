@@ -13,3 +13,6 @@ export const onNotificationTap: typeof Phone.onNotificationTap = () => () => und
 export const hasNotifications: typeof Phone.hasNotifications = false;
 export const planNotifications: typeof Phone.planNotifications = () => Promise.resolve();
 export const askForNotifications: typeof Phone.askForNotifications = () => Promise.resolve();
+export const areNotificationsAllowed: typeof Phone.areNotificationsAllowed = () =>
+  Promise.resolve(false);
+export const turnOnNotifications: typeof Phone.turnOnNotifications = () => Promise.resolve();

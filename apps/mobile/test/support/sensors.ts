@@ -41,7 +41,10 @@ export const notifications = {
   IosAuthorizationStatus: { AUTHORIZED: 2, PROVISIONAL: 3 },
   setNotificationHandler: (handler) => void (phone.run.notificationHandler = handler),
   setNotificationChannelAsync: async () => null,
-  getPermissionsAsync: async () => phone.notificationAccess,
+  getPermissionsAsync: async () => ({
+    ...phone.notificationAccess,
+    canAskAgain: phone.notificationAccess.status !== 'denied',
+  }),
   /** A provisional permission does not report "granted". */
   requestPermissionsAsync: async (wanted) =>
     (phone.notificationAccess = wanted?.ios.allowProvisional

@@ -1,5 +1,6 @@
 import { getStorage } from '@doglife/domain/api/account';
 import { useTranslation } from 'react-i18next';
+import { NotificationSettings } from '@/features/alerts/notification-settings';
 import { useFormat } from '@/i18n/format';
 import { hasNotifications } from '@/platform/notifications';
 import { type Preferences, usePreferences } from '@/preferences/preferences';
@@ -9,13 +10,12 @@ import { useRemote } from '@/session/remote';
 import { Choice } from '@/ui/chip';
 import { Card } from '@/ui/layout';
 import { Section } from '@/ui/section';
-import { SwitchRow } from '@/ui/switch-row';
 
 const set = (change: Partial<Preferences>) => void usePreferences.setState(change);
 
 export function DeviceSettings() {
   const { t } = useTranslation();
-  const { language, theme, distanceUnit, weightUnit, muted } = usePreferences();
+  const { language, theme, distanceUnit, weightUnit } = usePreferences();
 
   return (
     <>
@@ -49,20 +49,7 @@ export function DeviceSettings() {
           onChange={(weightUnit) => set({ weightUnit })}
         />
       </Card>
-      {hasNotifications && (
-        <Section title={t('backup.notifications')}>
-          {(['friends', 'comments', 'reminders', 'walk'] as const).map((kind) => (
-            <SwitchRow
-              key={kind}
-              label={t(`backup.notify-${kind}`)}
-              value={!muted.includes(kind)}
-              onChange={(isOn) =>
-                set({ muted: isOn ? muted.filter((other) => other !== kind) : [...muted, kind] })
-              }
-            />
-          ))}
-        </Section>
-      )}
+      {hasNotifications && <NotificationSettings />}
       <Storage />
     </>
   );

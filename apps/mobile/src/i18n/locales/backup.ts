@@ -57,6 +57,8 @@ export const en = {
   accountDeleted:
     'This account was deleted, so nothing is sent. You can still export what is on this device.',
   notifications: 'Notifications',
+  notificationsSilent: 'Until you allow them on this phone, these arrive silently or not at all.',
+  allowNotifications: 'Allow',
   'notify-friends': 'Friend requests',
   'notify-comments': 'Comments on my posts',
   'notify-reminders': 'Reminders',
@@ -140,6 +142,8 @@ export const ko: typeof en = {
   accountDeleted:
     '삭제된 계정이라 아무것도 전송되지 않아요. 이 기기에 있는 기록은 내보낼 수 있어요.',
   notifications: '알림',
+  notificationsSilent: '이 휴대폰에서 허용하기 전에는 알림이 소리 없이 오거나 오지 않아요.',
+  allowNotifications: '허용',
   'notify-friends': '친구 요청',
   'notify-comments': '내 글의 댓글',
   'notify-reminders': '일정 알림',
