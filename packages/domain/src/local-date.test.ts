@@ -3,8 +3,10 @@ import { expect, test } from 'vitest';
 import {
   addDays,
   daysBetween,
+  instantOf,
   isLocalDate,
   localDateAt,
+  localTimeAt,
   monthsBetween,
   noonOf,
 } from './local-date';
@@ -23,6 +25,13 @@ test('adding days and counting them agree, and a date survives the date picker',
     }),
     { seed: 1 },
   );
+});
+
+test('a day and a time read back from their instant', () => {
+  for (const time of ['00:00', '06:05', '23:59']) {
+    const at = instantOf('2024-02-29', time);
+    expect([localDateAt(at), localTimeAt(at)]).toEqual(['2024-02-29', time]);
+  }
 });
 
 test.each([

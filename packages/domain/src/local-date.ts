@@ -23,11 +23,18 @@ export function localDateAt(instant: number): LocalDate {
   return fromDayNumber(Date.UTC(at.getFullYear(), at.getMonth(), at.getDate()) / DAY_MS);
 }
 
-/** Noon of that day in this device's zone, for date pickers and formatters. */
-export function noonOf(date: LocalDate): Date {
+/** The time that this device's clock shows at an instant, `HH:MM`. */
+export const localTimeAt = (instant: number): string =>
+  new Date(instant).toTimeString().slice(0, 5);
+
+/** When this device's clock shows `HH:MM` on that day. */
+export function instantOf(date: LocalDate, time: string): number {
   const { year, month, day } = dateParts(date);
-  return new Date(year, month - 1, day, 12);
+  return new Date(year, month - 1, day, +time.slice(0, 2), +time.slice(3, 5)).getTime();
 }
+
+/** Noon of that day in this device's zone, for date pickers and formatters. */
+export const noonOf = (date: LocalDate): Date => new Date(instantOf(date, '12:00'));
 
 export const addDays = (date: LocalDate, days: number): LocalDate =>
   fromDayNumber(dayNumber(date) + days);

@@ -37,5 +37,3 @@ export function useAction() {
     errorOf: (field: string) => (problem?.field === field ? problemText(problem) : undefined),
   };
 }
-
-export type Action = ReturnType<typeof useAction>;

@@ -1,4 +1,4 @@
-import { localDateAt, noonOf } from '@doglife/domain/local-date';
+import { instantOf, localDateAt, localTimeAt, noonOf } from '@doglife/domain/local-date';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,12 +38,12 @@ export function DateField({
   const { accent } = useColours();
   const [picked, setPicked] = useState<Date | null>(null);
   const isDate = mode === 'date';
-  const stored = value === null ? null : isDate ? noonOf(value) : new Date(`${today}T${value}:00`);
+  const stored = value === null ? null : isDate ? noonOf(value) : new Date(instantOf(today, value));
 
   const close = () => setPicked(null);
   const finish = (date: Date | null) => {
     close();
-    onChange(date && (isDate ? localDateAt(date.getTime()) : date.toTimeString().slice(0, 5)));
+    onChange(date && (isDate ? localDateAt : localTimeAt)(date.getTime()));
   };
   // The picker compares instants, and holds a day as its noon.
   const shared = {

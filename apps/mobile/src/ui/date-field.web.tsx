@@ -1,5 +1,4 @@
-import { localDateAt } from '@doglife/domain/local-date';
-import { useState } from 'react';
+import { useToday } from '@/i18n/today';
 import type { DateFieldProps } from './date-field';
 import { Labelled } from './field';
 import { useColours } from './theme';
@@ -7,7 +6,7 @@ import { RADIUS, SPACE } from './tokens';
 
 export function DateField({ label, value, mode = 'date', ahead, error, onChange }: DateFieldProps) {
   const { card, line, ink, danger } = useColours();
-  const [today] = useState(() => localDateAt(Date.now()));
+  const today = useToday();
   return (
     <Labelled label={label} error={error}>
       <input

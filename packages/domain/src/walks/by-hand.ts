@@ -1,4 +1,4 @@
-import { dateParts, isLocalDate } from '../local-date';
+import { instantOf, isLocalDate } from '../local-date';
 import type { FieldProblem } from '../records/rules';
 import { fail, ok, type Result } from '../result';
 import { parseTypedNumber } from '../typed-number';
@@ -38,7 +38,6 @@ export function parseTypedWalk({
   // Miles round up, so that one typed mile never reads back as 0.99.
   const distanceM = (unit === 'km' ? Math.round : Math.ceil)(length * METRES_PER_UNIT[unit]);
   if (distanceM > MAX_SPEED * activeSeconds) return fail({ code: 'too-fast', field: 'distanceM' });
-  const { year, month, day } = dateParts(date);
-  const at = new Date(year, month - 1, day, +time.slice(0, 2), +time.slice(3, 5)).getTime();
+  const at = instantOf(date, time);
   return ok({ date, at, endedAt: at + activeSeconds * 1000, activeSeconds, distanceM });
 }

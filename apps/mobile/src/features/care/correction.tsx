@@ -1,8 +1,7 @@
-import { localDateAt } from '@doglife/domain/local-date';
+import { localDateAt, localTimeAt } from '@doglife/domain/local-date';
 import { type Care, correctCare, undoCare } from '@doglife/journal/care/care';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { timeOf } from '@/features/walks/walk-values';
 import { useJournal } from '@/session/journal-provider';
 import { useAction } from '@/session/use-action';
 import { Button } from '@/ui/button';
@@ -15,7 +14,7 @@ export function Correction({ care, onDone }: { care: Care; onDone: () => void })
   const { t } = useTranslation();
   const journal = useJournal();
   const action = useAction();
-  const [when, setWhen] = useState({ date: localDateAt(care.at), time: timeOf(care.at) });
+  const [when, setWhen] = useState({ date: localDateAt(care.at), time: localTimeAt(care.at) });
   return (
     <Column gap="s" style={{ paddingVertical: SPACE.m }}>
       <DateField

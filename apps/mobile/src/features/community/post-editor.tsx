@@ -11,7 +11,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeptDogs } from '@/features/dogs/use-dogs';
 import { PhotosField } from '@/features/photos/photos-field';
-import { usePhotoPicker } from '@/features/photos/use-photo-picker';
+import { useDraftPicker } from '@/features/photos/use-photo-picker';
 import { WithRemote } from '@/features/shell/with-remote';
 import { useJournal } from '@/session/journal-provider';
 import { type Draft, useDraft } from '@/session/use-draft';
@@ -52,11 +52,7 @@ function PostForm({ draft, isNew }: { draft: Draft<Values>; isNew?: boolean }) {
   const journal = useJournal();
   const { values, change } = draft;
   const dogs = useKeptDogs()?.filter(({ visibility }) => visibility !== 'private') ?? [];
-  const picker = usePhotoPicker({
-    max: POST_PHOTOS_MAX,
-    taken: values.photos.length,
-    onAdd: (photo) => change(({ photos }) => ({ photos: [...photos, photo] })),
-  });
+  const picker = useDraftPicker(draft, POST_PHOTOS_MAX);
   const { action, isOffline, submit, notices } = useContribution(
     draft,
     () => contribute(journal, savePost, values),

@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DogPicker } from '@/features/dogs/dog-picker';
 import { selectDog, useDogs, useSelectedDog } from '@/features/dogs/use-dogs';
+import { useDraftPicker } from '@/features/photos/use-photo-picker';
 import { DeleteButton } from '@/features/shell/delete-button';
 import { WithRecord } from '@/features/shell/with-record';
 import { useFailedWrites } from '@/features/sync/sync-notices';
@@ -24,7 +25,7 @@ import { EditorScreen } from '@/ui/editor-screen';
 import { Banner } from '@/ui/notice';
 import { goBack } from '@/ui/screen';
 import { Confirm } from '@/ui/sheet';
-import { StoryFields, useStoryPicker } from './story-fields';
+import { StoryFields } from './story-fields';
 
 interface Values extends Pick<EntryFields, 'dogIds' | 'date' | 'text' | 'photos' | 'visibility'> {
   /** The entry as the editor first showed it, so that only what was changed here is written. */
@@ -80,7 +81,7 @@ function EntryForm({ draft, unsentId }: { draft: Draft<Values>; unsentId?: strin
   const { t } = useTranslation();
   const journal = useJournal();
   const action = useAction();
-  const picker = useStoryPicker(draft);
+  const picker = useDraftPicker(draft);
   const { takenOn } = picker;
   const format = useFormat();
   const { knowsPrivate, dogId } = usePreferences();

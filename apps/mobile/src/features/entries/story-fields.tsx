@@ -1,8 +1,8 @@
 import type { PhotoRef } from '@doglife/domain/photo';
-import { PHOTOS_MAX, TEXT_MAX } from '@doglife/domain/records/moment';
+import { TEXT_MAX } from '@doglife/domain/records/moment';
 import { useTranslation } from 'react-i18next';
 import { PhotosField } from '@/features/photos/photos-field';
-import { type PhotoPicker, usePhotoPicker } from '@/features/photos/use-photo-picker';
+import type { PhotoPicker } from '@/features/photos/use-photo-picker';
 import { TextField } from '@/ui/text-field';
 
 interface Story {
@@ -13,14 +13,6 @@ interface Story {
 interface StoryDraft {
   values: Story;
   change: (change: (values: Story) => Partial<Story>) => void;
-}
-
-export function useStoryPicker({ values, change }: StoryDraft, max = PHOTOS_MAX): PhotoPicker {
-  return usePhotoPicker({
-    max,
-    taken: values.photos.length,
-    onAdd: (photo) => change(({ photos }) => ({ photos: [...photos, photo] })),
-  });
 }
 
 /** The photos and text of an entry or a walk. */

@@ -1,4 +1,5 @@
 import type { PhotoRef } from '@doglife/domain/photo';
+import { PHOTOS_MAX } from '@doglife/domain/records/moment';
 import { addPickedPhoto, type PickedPhoto } from '@doglife/journal/photos/import';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -81,3 +82,19 @@ export function usePhotoPicker({
 }
 
 export type PhotoPicker = ReturnType<typeof usePhotoPicker>;
+
+interface WithPhotos {
+  photos: PhotoRef[];
+}
+
+/** Adds to the end of a draft's photos. */
+export function useDraftPicker(
+  draft: { values: WithPhotos; change: (change: (values: WithPhotos) => WithPhotos) => void },
+  max = PHOTOS_MAX,
+): PhotoPicker {
+  return usePhotoPicker({
+    max,
+    taken: draft.values.photos.length,
+    onAdd: (photo) => draft.change(({ photos }) => ({ photos: [...photos, photo] })),
+  });
+}

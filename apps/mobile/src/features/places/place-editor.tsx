@@ -15,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useContribution } from '@/features/community/use-contribution';
 import { PhotosField } from '@/features/photos/photos-field';
-import { usePhotoPicker } from '@/features/photos/use-photo-picker';
+import { useDraftPicker } from '@/features/photos/use-photo-picker';
 import { WithRemote } from '@/features/shell/with-remote';
 import { useJournal } from '@/session/journal-provider';
 import { type Draft, useDraft } from '@/session/use-draft';
@@ -77,11 +77,7 @@ function PlaceForm({ draft, isNew }: { draft: Draft<Values>; isNew?: boolean }) 
   const { pin } = values;
   const [firstPin] = useState(pin);
   const [isAsking, setAsking] = useState(false);
-  const picker = usePhotoPicker({
-    max: 1,
-    taken: values.photos.length,
-    onAdd: (photo) => change({ photos: [photo] }),
-  });
+  const picker = useDraftPicker(draft, 1);
   // What is missing is for the schema to refuse, in the form's order.
   const input = {
     ...values,

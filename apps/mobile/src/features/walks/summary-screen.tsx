@@ -3,7 +3,8 @@ import { FOOTPRINT_TOPICS, listFootprints } from '@doglife/journal/footprints/fo
 import { deleteWalk, editWalk, type Walk } from '@doglife/journal/walks/walks';
 import { useTranslation } from 'react-i18next';
 import { useDogNames } from '@/features/dogs/use-dogs';
-import { StoryFields, useStoryPicker } from '@/features/entries/story-fields';
+import { StoryFields } from '@/features/entries/story-fields';
+import { useDraftPicker } from '@/features/photos/use-photo-picker';
 import { useJournal } from '@/session/journal-provider';
 import { useJournalQuery } from '@/session/queries';
 import { useAction } from '@/session/use-action';
@@ -31,7 +32,7 @@ function SummaryForm({ walk, outing, draft }: OutingProps & { draft: Draft<WalkV
   const { t } = useTranslation();
   const journal = useJournal();
   const action = useAction();
-  const picker = useStoryPicker(draft);
+  const picker = useDraftPicker(draft);
   const { text, photos, seen } = draft.values;
   const done = () =>
     action.run(() => editWalk(journal, seen ?? walk, { text, photos }, draft.key), goBack);

@@ -21,9 +21,7 @@ export function useWalkFormat() {
     return t(hours > 0 ? 'walks.hours' : 'walks.minutes', { hours, minutes });
   };
   return {
-    unit,
     distance,
-    duration,
     totals: (walk: WalkTotals) => `${distance(walk.distanceM)} · ${duration(walk.activeSeconds)}`,
   };
 }

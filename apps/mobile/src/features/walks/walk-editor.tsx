@@ -1,3 +1,4 @@
+import { localTimeAt } from '@doglife/domain/local-date';
 import { fail } from '@doglife/domain/result';
 import { parseTypedWalk } from '@doglife/domain/walks/by-hand';
 import { addWalk, deleteWalk, editWalk } from '@doglife/journal/walks/walks';
@@ -6,7 +7,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DogPicker } from '@/features/dogs/dog-picker';
 import { useDogs } from '@/features/dogs/use-dogs';
-import { StoryFields, useStoryPicker } from '@/features/entries/story-fields';
+import { StoryFields } from '@/features/entries/story-fields';
+import { useDraftPicker } from '@/features/photos/use-photo-picker';
 import { DeleteButton } from '@/features/shell/delete-button';
 import { today } from '@/i18n/today';
 import { usePreferences } from '@/preferences/preferences';
@@ -18,7 +20,7 @@ import { EditorScreen } from '@/ui/editor-screen';
 import { goBack } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
 import { useWalkDogIds } from './start-card';
-import { timeOf, typedWalkOf, useWalkValues, type WalkValues } from './walk-values';
+import { typedWalkOf, useWalkValues, type WalkValues } from './walk-values';
 import { type OutingProps, WithOuting } from './with-outing';
 
 export const NewWalkScreen = () => (useDogs() ? <NewWalk /> : null);
@@ -29,7 +31,7 @@ function NewWalk() {
   const unit = usePreferences((preferences) => preferences.distanceUnit);
   const blank = {
     date: today(),
-    time: timeOf(now),
+    time: localTimeAt(now),
     minutes: '',
     distance: '',
     text: '',
@@ -50,7 +52,7 @@ function WalkForm({ draft, hasRoute }: { draft: Draft<WalkValues>; hasRoute?: bo
   const { t } = useTranslation();
   const journal = useJournal();
   const action = useAction();
-  const picker = useStoryPicker(draft);
+  const picker = useDraftPicker(draft);
   const { values, change } = draft;
   const { seen, dogIds, text, photos, date, time, minutes, distance, unit } = values;
 

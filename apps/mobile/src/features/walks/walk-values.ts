@@ -1,3 +1,4 @@
+import { localTimeAt } from '@doglife/domain/local-date';
 import type { PhotoRef } from '@doglife/domain/photo';
 import type { TypedWalk } from '@doglife/domain/walks/by-hand';
 import { type DistanceUnit, formatDistance } from '@doglife/domain/walks/rules';
@@ -13,11 +14,9 @@ export interface WalkValues extends TypedWalk {
   seen: Walk | null;
 }
 
-export const timeOf = (instant: number): string => new Date(instant).toTimeString().slice(0, 5);
-
 export const typedWalkOf = (walk: Walk, unit: DistanceUnit): TypedWalk => ({
   date: walk.date,
-  time: timeOf(walk.at),
+  time: localTimeAt(walk.at),
   minutes: String(Math.max(1, Math.floor(walk.activeSeconds / 60))),
   distance: formatDistance(walk.distanceM, unit),
   unit,
