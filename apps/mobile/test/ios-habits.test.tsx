@@ -62,3 +62,18 @@ test('the status bar shows over a photo, and the ground behind sliding screens f
       .map(({ props }) => props.nativeContainerStyle.backgroundColor);
   await app.until(() => expect(grounds()).toEqual([DARK.paper, DARK.paper]));
 });
+
+test('Save waits for photos that the closed picker is still fetching', async () => {
+  const app = launch();
+  await app.signUpWithDog();
+  await app.tap('New entry');
+  await app.type('What happened?', 'From last summer');
+  let finishFetching;
+  phone.fetchingPicked = new Promise((resolve) => (finishFetching = resolve));
+  phone.picked = [await smallPhoto()];
+  await app.tap('Photos');
+  await app.until(() => app.screen.getByRole('button', { name: 'Save', disabled: true }));
+  finishFetching();
+  await app.tap('Save');
+  await app.until(() => app.screen.getByLabelText('Photo 1 of 1'));
+});

@@ -22,6 +22,7 @@ export const smallPhoto = async (background = 'tan') => ({
 
 /** Pickers return the original bytes, tags included, in a folder that the system purges. */
 async function pick({ exif: wantsExif }, module = 'ImagePicker') {
+  await phone.fetchingPicked;
   // iOS fails the whole selection for one picture that it cannot load.
   if (phone.picked.some(({ bytes }) => !bytes)) {
     phone.picked = [];

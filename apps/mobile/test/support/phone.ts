@@ -28,6 +28,8 @@ export function unboxPhone(iCloudFolder) {
     expiredToken: null,
     /** Files that the next picker returns. */
     picked: [],
+    /** A promise here holds back the picker's answer. */
+    fetchingPicked: null,
     mayUseCamera: true,
     /** A promise here holds back the encoding of photos. */
     encoding: null,

@@ -72,11 +72,13 @@ export function usePhotoPicker({
     takenOn: taken > 0 ? takenOn : null,
     error: messages.join('\n') || undefined,
     pick(source: PhotoSource) {
+      // iOS closes its picker first and then fetches the pictures, which from iCloud takes a while.
+      setBusy(true);
       pickPhotos(source, max - taken)
         .then((picked) =>
           picked.ok ? add(picked.value) : setMessages([problemText(picked.problem)]),
         )
-        .catch(report);
+        .then(() => setBusy(false), report);
     },
   };
 }
