@@ -195,3 +195,31 @@ test('an older generation does not share for good what was deleted or made priva
   expect(await recordsOf(next, 'entry')).toMatchObject([{ text: 'Hidden', ...PRIVATE }]);
   expect([await textsOf(tablet), await listFailedWrites(next)]).toEqual([[], []]);
 });
+
+test("an earlier phone's backup does not bring back a dog that was deleted before she was sent", async () => {
+  const { phone, install } = await ownerOn(server);
+  const [second, third] = [await install(), await install()];
+  const dogId = await newDog(phone, 'Mistake');
+  await newEntry(phone, dogId, 'Deleted with her');
+  await save(phone);
+  must(await restore(second));
+  must(await deleteDog(second, dogId));
+  await save(second);
+  must(await restore(third));
+  await syncInOrder(third);
+  expect(await recordsOf(third, 'dog')).toMatchObject([{ name: 'Bori' }]);
+  expect([await textsOf(third), await listFailedWrites(third)]).toEqual([[], []]);
+});
+
+test('a restore deletes no dog that the server has, nor what was written about her since', async () => {
+  const { phone, dogId, install } = await ownerOn(server);
+  await newEntry(phone, await newDog(phone, 'Coco'), 'Nap', PRIVATE);
+  must(await deleteDog(phone, dogId));
+  await save(phone);
+  const next = await install();
+  await syncInOrder(next);
+  await newEntry(next, dogId, 'Since');
+  must(await restore(next));
+  await syncInOrder(next);
+  expect(await textsOf(next)).toEqual(['Nap', 'Since']);
+});

@@ -132,5 +132,5 @@ const unsentDeletions = (idTest: string) =>
      SELECT o.record_id AS id, o.mutation ->> 'householdId' AS household_id, o.kind,
        coalesce(o.mutation ->> 'seen', s.trail, '${NO_TRAIL}') AS trail
      FROM outbox o LEFT JOIN server_rows s ON s.id = o.record_id
-     WHERE o.op = 'delete' AND o.kind != 'dog' AND (s.id IS NULL OR s.fields NOT NULL)
+     WHERE o.op = 'delete' AND (s.id IS NULL OR s.fields NOT NULL)
        AND o.record_id ${idTest} ORDER BY 1)`;

@@ -101,7 +101,8 @@ async function mergeShared(tx: Writer, records: Portable[], place: Place): Promi
       const isDue = row
         ? row.fields && row.authorId === tx.userId && descendsFrom(trail, row.trail)
         : households.some((each) => each.id === householdId);
-      if (isDue && kind !== 'dog')
+      // A dog that the server has would take along whatever was written about her since.
+      if (isDue && !(row && kind === 'dog'))
         offers.push({
           id: tx.newId(),
           op: 'delete',
