@@ -228,6 +228,21 @@ test.each(Object.keys(ENDINGS))(
   },
 );
 
+test.each(Object.keys(ENDINGS))(
+  'a photo added offline to an entry is uploaded after its writer %s',
+  async (ending) => {
+    const home = await household();
+    const { keeper, member, dogId } = home;
+    const id = await newEntry(member, dogId, 'Park');
+    await syncInOrder(member);
+    const photo = await newPhoto(member);
+    must(await editEntry(member, await getRecord(member, 'entry', id), { photos: [photo] }));
+    must(await ENDINGS[ending](home));
+    await syncInOrder(keeper, member);
+    expect((await member.api.downloadPhoto(photo.id, 'small')).ok).toBe(true);
+  },
+);
+
 test("a removed member's other device revives nothing deleted or made private, and keeps its own words", async () => {
   const { keeper, member, dogId, membership } = await household();
   const tablet = await phoneOf(server, member.email);
@@ -246,6 +261,36 @@ test("a removed member's other device revives nothing deleted or made private, a
   expect([await textsOf(member), await textsOf(tablet)]).toEqual([['Confidential'], []]);
   expect(await listFailedWrites(tablet)).toMatchObject([{ reason: 'gone', text: 'On the train' }]);
   expect(JSON.stringify(await server.dump())).not.toMatch(/Regretted|Confidential/);
+});
+
+test('what a removed member deleted or made private offline stays so, also if a restore lost it', async () => {
+  const { keeper, member, dogId, membership } = await household();
+  const restore = await server.backUp();
+  const [deleted, hidden] = [
+    await newEntry(member, dogId, 'Rash'),
+    await newEntry(member, dogId, 'Intimate'),
+  ];
+  await syncInOrder(member);
+  must(await deleteEntry(member, deleted));
+  must(
+    await editEntry(member, await getRecord(member, 'entry', hidden), { visibility: 'private' }),
+  );
+  await restore();
+  must(await keeper.api.call(removeMember, membership));
+  await syncInOrder(member);
+  expect(await textsOf(member)).toEqual(['Intimate']);
+  expect(JSON.stringify(await server.dump())).not.toMatch(/Rash|Intimate/);
+});
+
+test("editing a private copy does not name the private entry's photo that it shows", async () => {
+  const { member, dogId, membership } = await household();
+  const photo = await newPhoto(member);
+  await newEntry(member, dogId, 'Nap', { visibility: 'private', photos: [photo] });
+  must(await callAndSync(member, removeMember, membership));
+  const [copy] = await listDogs(member);
+  expect(copy.photo).toEqual(photo);
+  must(await editDog(member, copy, { photo: await newPhoto(member) }));
+  expect(JSON.stringify(await member.all('SELECT mutation FROM outbox'))).not.toContain(photo.id);
 });
 
 test('a deleted dog leaves no copy for the marks of a walk that stays with another dog', async () => {

@@ -6,6 +6,8 @@ import type { Db } from '../db/db';
 import { dropSides, sidesAcrossBlocks } from '../friends/sides';
 import type { Services } from '../services';
 import { type Commit, commitTo } from '../sync/commit';
+import { removeDogsAgain } from '../sync/remove-dog';
+import { noteFormerKeeper } from './former-keepers';
 import { createHousehold, homesOfMembers, householdsOf } from './households';
 import { moveOut } from './rescue';
 
@@ -86,14 +88,18 @@ function eraseRecords(commit: Commit, rows: Row[]) {
   }
 }
 
-/** The dogs' profiles and their photos pass to the new keeper. The old one gets a new home. */
+/**
+ * The dogs' profiles and their photos pass to the new keeper. The old one gets a new home. After a
+ * restore their phone could not delete a dog again, so the decision lists those that they deleted.
+ */
 export async function handOver(
   services: Services,
-  membership: Membership,
+  { deletedDogIds = [], ...membership }: Membership & { deletedDogIds?: string[] },
   keeperId: string,
   newHomeId: string = randomUUID(),
 ): Promise<boolean> {
   const { householdId, userId } = membership;
+  await removeDogsAgain(services, householdId, keeperId, deletedDogIds);
   const blocked = await sidesAcrossBlocks(services.db, householdId, userId);
   const locked = [householdId, ...blocked.map((side) => side.household_id)];
   const isDone = await commitTo(services, keeperId, locked, async (commit) => {
@@ -113,8 +119,11 @@ export async function handOver(
       .returning('id')
       .executeTakeFirst();
     if (hadHomeHere) await createHousehold(tx, keeperId, newHomeId);
-    for (const dog of await commit.recordsBy(householdId, keeperId)) {
-      if (dog.kind !== 'dog' || !dog.fields) continue;
+    await noteFormerKeeper(tx, householdId, keeperId);
+    const dogs = (await commit.recordsBy(householdId, keeperId)).filter(
+      ({ kind }) => kind === 'dog',
+    );
+    for (const dog of dogs.filter(({ fields }) => fields)) {
       commit.put({ ...dog, authorId: userId });
       await tx
         .updateTable('cases')
@@ -131,7 +140,11 @@ export async function handOver(
           .execute();
     }
     await dropSides(commit, blocked);
-    commit.decide({ type: 'handed-over', ...membership, newHomeId });
+    const handed = {
+      newHomeId,
+      deletedDogIds: dogs.flatMap(({ id, fields }) => (fields ? [] : id)),
+    };
+    commit.decide({ type: 'handed-over', ...membership, ...handed });
     return true;
   });
   if (!isDone) return false;

@@ -10,6 +10,8 @@ export interface HouseholdTables {
   households: HouseholdRow;
   /** `joined_at` is null for whoever founded the household. */
   members: { household_id: string; user_id: string; joined_at: number | null };
+  /** `id` is derived from the user's and the household's, so it names nobody once they are gone. */
+  former_keepers: { id: string };
   /** The code is stored as a keyed hash. `used_by` lets the one who joined ask again. */
   invitations: { hash: string; household_id: string; expires_at: number; used_by: string | null };
 }
@@ -24,6 +26,7 @@ export const HOUSEHOLD_TABLES = [
   )`,
   'CREATE INDEX households_by_keeper ON households (keeper_id)',
   'CREATE INDEX members_by_user ON members (user_id)',
+  'CREATE TABLE former_keepers (id text PRIMARY KEY)',
   `CREATE TABLE invitations (
     hash text PRIMARY KEY,
     household_id text NOT NULL,

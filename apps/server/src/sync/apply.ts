@@ -11,6 +11,8 @@ import {
   missedByWithdrawal,
 } from '@doglife/domain/sync/trail';
 import type { Household, Mutation, Refusal, Row } from '@doglife/domain/sync/wire';
+import { isLateDog } from '../households/former-keepers';
+import { withOthersPortrait } from '../households/portraits';
 import { followRescue } from '../households/rescue';
 import { readPhotos } from '../photos/links';
 import type { Commit } from './commit';
@@ -39,20 +41,32 @@ export async function applyMutation(
     return household ? 'gone' : 'not-a-member';
   }
   if (stored && (stored.householdId !== householdId || stored.kind !== kind)) return 'forbidden';
-  const row: Row = stored ?? { id, householdId, kind, authorId: writerId, trail: '', fields: null };
-  if (!mayWrite(writerId, { kind, authorId: row.authorId }, household.keeperId)) return 'forbidden';
+  const { keeperId } = household;
+  const authorId = stored?.authorId ?? (kind === 'dog' ? keeperId : writerId);
+  const row: Row = stored ?? { id, householdId, kind, authorId, trail: '', fields: null };
+  const isOffer = mutation.op === 'offer';
+  const isTheirs = mayWrite(writerId, { kind, authorId }, keeperId);
+  if (!isTheirs && !(await isLateDog(commit, writerId, mutation))) {
+    // Every member offers the dogs again, since a device cannot know whether its user once kept them.
+    if (kind === 'dog' && stored && 'fields' in mutation) return null;
+    return kind === 'dog' && isOffer ? 'missing' : 'forbidden';
+  }
 
   const isTombstone = stored && !stored.fields;
   if (mutation.op === 'delete') return isTombstone ? null : remove(commit, row, writerId, mutation);
   // What is offered again was accepted once, and a deletion is meant to take it.
-  const isOffer = mutation.op === 'offer';
   if (isTombstone) return isOffer && !missedByWithdrawal(row, mutation.trail) ? null : 'gone';
 
   const next = nextCopy(row, mutation);
   if (!next.ok) return next.problem;
   if (!next.value) return null;
-  const fields = await checkReferences(commit, row, next.value.fields, writerId);
-  if (fields.ok) commit.put({ ...row, trail: next.value.trail, fields: fields.value });
+  let fields = await checkReferences(commit, row, next.value.fields, writerId);
+  if (!fields.ok && kind === 'dog' && isOffer)
+    fields = ok(await withOthersPortrait(commit.tx, household, next.value.fields));
+  // Only the keeper shows a dog to anyone outside the household.
+  const closed = !isTheirs && { visibility: 'private' };
+  if (fields.ok)
+    commit.put({ ...row, trail: next.value.trail, fields: { ...fields.value, ...closed } });
   else if (fields.problem === 'dog-gone' && isOffer) {
     // Where someone else deleted the dog, the refusal has the phone rescue the record.
     const isOwnDoing = next.value.fields.dogIds?.every(

@@ -3,7 +3,8 @@ import type { Row } from '@doglife/domain/sync/wire';
 import { dropSides, sidesOfDogs } from '../friends/sides';
 import { homesOfMembers } from '../households/households';
 import { rescueRecords } from '../households/rescue';
-import type { Commit } from './commit';
+import type { Services } from '../services';
+import { type Commit, commitTo } from './commit';
 
 /** Records left with no dog are deleted, but for other members' own. The tombstone names who did it. */
 export async function removeDog(commit: Commit, dog: Row, writerId: string): Promise<void> {
@@ -22,6 +23,30 @@ export async function removeDog(commit: Commit, dog: Row, writerId: string): Pro
         : { ...record, trail: '', fields: null },
     );
   }
+}
+
+/** Deletes dogs that a restore has brought back, or has made the server forget. */
+export async function removeDogsAgain(
+  services: Services,
+  householdId: string,
+  keeperId: string,
+  dogIds: string[],
+): Promise<void> {
+  if (dogIds.length === 0) return;
+  const locked = [
+    householdId,
+    ...(await sidesOfDogs(services.db, dogIds)).map((side) => side.household_id),
+    ...(await homesOfMembers(services.db, [householdId])).map(({ homeId }) => homeId),
+  ];
+  await commitTo(services, keeperId, locked, async (commit) => {
+    await commit.load(dogIds);
+    const tombstone = { householdId, kind: 'dog', authorId: keeperId, trail: '', fields: null };
+    for (const id of dogIds) {
+      const dog = commit.get(id);
+      if (!dog || (dog.fields && dog.householdId === householdId))
+        await removeDog(commit, { ...tombstone, id }, keeperId);
+    }
+  });
 }
 
 /** The entries and walks that have no other dog, and the marks of those walks. */

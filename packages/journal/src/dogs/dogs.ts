@@ -3,7 +3,7 @@ import type { DogFields } from '@doglife/domain/records/dog';
 import { listKeptHouseholds } from '../account';
 import { createWeight } from '../care/weights';
 import type { Journal, Writer } from '../journal';
-import { type JournalRecord, selectRecords } from '../records/read';
+import { getRecord, type JournalRecord, selectRecords } from '../records/read';
 import { createRecord, editRecord, type Saved } from '../records/write';
 import type { Reader } from '../store/database';
 import { dropDraft } from '../store/drafts';
@@ -62,7 +62,14 @@ export function editDog(
   draftKey?: string,
 ): Promise<Saved> {
   return journal.write(async (tx) => {
-    const saved = await editRecord<'dog'>(tx, seen, wanted);
+    // The photo that a copy shows may be a private entry's, which an edit must not name.
+    const stored = (await getRecord(tx, 'dog', seen.id))?.photo ?? null;
+    const { photo = seen.photo } = wanted;
+    const saved = await editRecord<'dog'>(
+      tx,
+      { ...seen, photo: stored },
+      { ...wanted, photo: photo?.id === seen.photo?.id ? stored : photo },
+    );
     const newWeightKg = wanted.weightKg === seen.weightKg ? null : wanted.weightKg;
     if (saved.ok) await finishSaving(tx, seen.id, newWeightKg, draftKey);
     return saved;

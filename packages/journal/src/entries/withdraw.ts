@@ -13,7 +13,7 @@ import { getRecord, type JournalRecord } from '../records/read';
 import { rebuild } from '../records/rebuild';
 import { prepareEdit, type Saved } from '../records/write';
 import { dropDraft } from '../store/drafts';
-import { enqueue, purgeQueued, queuedFor } from '../sync/outbox';
+import { enqueue, purgeQueued, queuedFor, writtenBy } from '../sync/outbox';
 import { replay } from '../sync/replay';
 import { serverRowsOf } from '../sync/server-rows';
 
@@ -58,9 +58,7 @@ export async function makePrivate(
     await storePrivateRecords(tx, [revise(tx, copy, fields.value)]);
     const [row] = await serverRowsOf(tx, [id]);
     const queue = await queuedFor(tx, [id]);
-    const written = queue.map(({ mutation }) =>
-      mutation.op === 'edit' ? mutation.changes : 'fields' in mutation ? mutation.fields : null,
-    );
+    const written = queue.map(({ mutation }) => writtenBy(mutation));
     const shared = replay(row, queue, tx.userId);
     if (!shared) throw new Error('A shared record has a row or a queued mutation.');
     await withdraw(tx, shared, copy.id, [row?.fields, ...written].flatMap(contentOf));

@@ -1,4 +1,4 @@
-import type { Row } from '@doglife/domain/sync/wire';
+import type { Mutation, Row, SyncResponse } from '@doglife/domain/sync/wire';
 import type { Journal, Writer } from '../journal';
 import { LIST, type Reader } from '../store/database';
 import { storedValue } from '../store/state';
@@ -35,10 +35,21 @@ export async function loseDogs(tx: Writer, rows: Iterable<Row>): Promise<void> {
   }
 }
 
-/** Before the tombstone of a dog that someone else deleted takes its profile away. */
-export async function keepLostDogs(tx: Writer, pulled: Row[]): Promise<void> {
-  const deleted = pulled.filter(
+/**
+ * Before an answer takes a profile away: by the tombstone of a dog that someone else deleted, or by
+ * a receipt that comes with no row, since the user has left the household.
+ */
+export async function keepLostDogs(
+  tx: Writer,
+  sent: Mutation[],
+  { rows, households }: SyncResponse,
+): Promise<void> {
+  const deleted = rows.filter(
     ({ kind, fields, authorId }) => kind === 'dog' && !fields && authorId !== tx.userId,
   );
-  if (deleted.length > 0) await loseDogs(tx, (await readShared(tx, idsOf(deleted))).values());
+  const left = sent.filter(
+    ({ kind, householdId }) => kind === 'dog' && !idsOf(households).includes(householdId),
+  );
+  const ids = [...idsOf(deleted), ...left.map(({ recordId }) => recordId)];
+  if (ids.length > 0) await loseDogs(tx, (await readShared(tx, ids)).values());
 }

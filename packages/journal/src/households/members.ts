@@ -1,5 +1,5 @@
 import { FORMER_MEMBER } from '@doglife/domain/records/rescue';
-import type { Household } from '@doglife/domain/sync/wire';
+import type { Household, Mutation, SyncResponse } from '@doglife/domain/sync/wire';
 import { storedHouseholds } from '../account';
 import type { Writer } from '../journal';
 import { LIST } from '../store/database';
@@ -13,17 +13,20 @@ export const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => 
 
 export async function storeHouseholds(
   tx: Writer,
-  households: Household[],
-  wasRestored: boolean,
+  sent: Mutation[],
+  { households, restored }: SyncResponse,
 ): Promise<void> {
-  const before = await storedHouseholds.read(tx);
+  // A device can write for a household, and lose it, before its first answer.
+  const before =
+    (await storedHouseholds.read(tx)) ??
+    sent.map(({ householdId: id }) => ({ id, keeperId: tx.userId, members: [] }));
   await storedHouseholds.write(tx, households);
-  if (!before) return;
+  if (before.length === 0) return;
   await dropRejoined(tx, before, households);
 
   const shape = (list: Household[]) =>
     JSON.stringify(list.map(({ id, members }) => [id, idsOf(members)]));
-  if (!wasRestored && shape(before) === shape(households)) return;
+  if (restored.length === 0 && shape(before) === shape(households)) return;
   const earlier = [...((await storedLeftIds.read(tx)) ?? []), ...idsOf(before)];
   await storedLeftIds.write(
     tx,
@@ -53,7 +56,7 @@ async function dropRejoined(tx: Writer, before: Household[], now: Household[]) {
       );
       if (!hasRejoined || id === tx.userId) continue;
       const stale = await tx.all<{ id: string }>(
-        'SELECT id FROM records WHERE household_id = ? AND author_id = ?',
+        "SELECT id FROM records WHERE household_id = ? AND author_id = ? AND kind != 'dog'",
         [household.id, id],
       );
       await forget(tx, idsOf(stale));

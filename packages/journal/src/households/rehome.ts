@@ -12,10 +12,12 @@ import { forget } from '../sync/forget';
 import { holdsStory, keepForReview } from '../sync/missed-words';
 import { enqueue, type Queued, queuedFor, selectQueued } from '../sync/outbox';
 import { readShared } from '../sync/replay';
+import { requeue } from '../sync/requeue';
 import { storeServerRows } from '../sync/server-rows';
 import { loseDogs } from './lost-dogs';
 import { dropFormerMembers, idsOf, storedLeftIds } from './members';
 import { placeFor } from './place';
+import { keepUnsentDogs } from './unsent-dogs';
 
 /**
  * Once everything is sent and pulled: the server has rescued what it had, and this rescues what
@@ -26,6 +28,9 @@ export async function rehome(tx: Writer): Promise<void> {
   if (leftIds) {
     if (leftIds.length > 0) await leave(tx, leftIds);
     await dropFormerMembers(tx);
+    // What is still refused for this reason is of a household that the user has joined again.
+    for (const { mutation } of await selectQueued(tx, "refusal = 'not-a-member'"))
+      await requeue(tx, mutation.recordId);
     await storedLeftIds.write(tx, null);
   }
   if (!(await tx.get('SELECT 1 FROM lost_dogs LIMIT 1'))) return;
@@ -59,6 +64,11 @@ async function leave(tx: Writer, householdIds: string[]) {
 
   const own = rows.filter(({ authorId, kind }) => authorId === tx.userId && kind !== 'dog');
   await takeIn(tx, own.filter(isPortable).map(portable));
+  await keepUnsentDogs(
+    tx,
+    unsent.map(({ mutation }) => mutation),
+    own.map(portable),
+  );
   await keepUnmoved(tx, own.filter(isPortable), unsent);
   await deleteAgain(tx, idsOf(own.filter(({ fields }) => !fields)));
   await movePrivate(tx, idsOf(unshared), 'or-strand');

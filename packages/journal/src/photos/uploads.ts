@@ -1,7 +1,13 @@
-import { MAX_MUTATIONS_PER_SYNC } from '@doglife/domain/sync/wire';
+import { photosOf } from '@doglife/domain/records/kinds';
+import {
+  MAX_MUTATIONS_PER_SYNC,
+  type Mutation,
+  type SyncResponse,
+} from '@doglife/domain/sync/wire';
 import type { Journal } from '../journal';
 import type { ApiProblem } from '../ports';
 import { LIST, type Reader, type Transaction } from '../store/database';
+import { writtenBy } from '../sync/outbox';
 import { photoFileName } from './files';
 
 /** After this many, a sync confirms them, so that entries turn `synced` as they finish. */
@@ -15,7 +21,19 @@ export async function sentUploadIds(db: Reader): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
-/** A photo is queued only when the server, having saved its record, says that it lacks the file. */
+/**
+ * A photo is queued only once the server has saved its record. The server says which files it lacks,
+ * except of a write that followed its record to another id, and so comes back with no row.
+ */
+export function photosToUpload(sent: Mutation[], response: SyncResponse): string[] {
+  const acceptedIds = new Set(response.outcomes.flatMap(({ id, refusal }) => (refusal ? [] : id)));
+  const liveIds = new Set(response.rows.flatMap(({ id, fields }) => (fields ? id : [])));
+  const followed = sent
+    .filter(({ id, recordId }) => acceptedIds.has(id) && !liveIds.has(recordId))
+    .flatMap((mutation) => photosOf(writtenBy(mutation)));
+  return [...response.missingPhotoIds, ...followed.map(({ id }) => id)];
+}
+
 export async function confirmUploads(
   tx: Transaction,
   sentIds: string[],

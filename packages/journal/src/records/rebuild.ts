@@ -104,7 +104,7 @@ async function derive(
   return derived;
 }
 
-async function readDeletedDogIds(db: Reader): Promise<Set<string>> {
+export async function readDeletedDogIds(db: Reader): Promise<Set<string>> {
   const rows = await db.all<{ id: string }>(
     `SELECT id FROM server_rows WHERE kind = 'dog' AND fields IS NULL
      UNION ALL SELECT record_id FROM outbox WHERE kind = 'dog' AND op = 'delete' AND refusal IS NULL`,

@@ -10,9 +10,10 @@ import { storedAccount, unsentLeave, unsentNickname } from '../account';
 import { dogsWeighedIn, showNewestWeights } from '../care/weights';
 import { keepLostDogs } from '../households/lost-dogs';
 import { storeHouseholds } from '../households/members';
+import { isOverruled, settleOverruled } from '../households/overruled';
 import { rehome } from '../households/rehome';
 import type { Journal, Writer } from '../journal';
-import { confirmUploads, sentUploadIds } from '../photos/uploads';
+import { confirmUploads, photosToUpload, sentUploadIds } from '../photos/uploads';
 import type { ApiResult } from '../ports';
 import { rebuild } from '../records/rebuild';
 import { LIST, type Reader } from '../store/database';
@@ -21,6 +22,7 @@ import { offerAgain } from './offer-again';
 import { selectQueued } from './outbox';
 import { pullProgress, storedCursors } from './progress';
 import { requeue } from './requeue';
+import { withReturnedDogs } from './returned-dogs';
 import { storeServerRows } from './server-rows';
 
 /** In UTF-16 units. At three bytes each, a request stays well under the server's limit. */
@@ -34,7 +36,7 @@ export async function exchange(journal: Journal): Promise<ApiResult<{ again: boo
   const response = answer.value;
   return journal.write(async (tx) => {
     await storedAccount.write(tx, response.account);
-    await storeHouseholds(tx, response.households, response.restored.length > 0);
+    await storeHouseholds(tx, request.mutations, response);
     if (response.restored.length > 0) {
       await offerAgain(tx, response.restored);
       return ok({ again: true });
@@ -74,15 +76,18 @@ async function storeResponse(tx: Writer, request: SyncRequest, response: SyncRes
   }
   if (request.leaveNeighbourhood) await unsentLeave.write(tx, null);
   await keepMissedWords(tx, response);
-  await keepLostDogs(tx, response.rows);
+  await keepLostDogs(tx, request.mutations, response);
   const weighedIds = await dogsWeighedIn(tx, response.rows);
-  await storeServerRows(tx, response.rows);
-  await storeOutcomes(tx, request.mutations, response);
-  await confirmUploads(tx, request.uploadedPhotoIds, response.missingPhotoIds);
+  const overruled = await withReturnedDogs(tx, response.rows, async () => {
+    await storeServerRows(tx, response.rows);
+    return storeOutcomes(tx, request.mutations, response);
+  });
+  await confirmUploads(tx, request.uploadedPhotoIds, photosToUpload(request.mutations, response));
   await rebuild(tx, [
     ...response.rows.map(({ id }) => id),
     ...request.mutations.map(({ recordId }) => recordId),
   ]);
+  await settleOverruled(tx, overruled);
   await showNewestWeights(tx, weighedIds);
   await storedCursors.write(tx, response.cursors);
   await pullProgress.write(tx, response.more ? 'partial' : 'complete');
@@ -96,15 +101,20 @@ async function storeResponse(tx: Writer, request: SyncRequest, response: SyncRes
   }
 }
 
+/** Returns the mutations that were overruled. */
 async function storeOutcomes(tx: Writer, sent: Mutation[], { outcomes }: SyncResponse) {
-  if (outcomes.length === 0) return;
+  if (outcomes.length === 0) return [];
   const refusals = new Map(outcomes.map(({ id, refusal }) => [id, refusal]));
   const doneIds: string[] = [];
+  const overruled: Mutation[] = [];
   for (const mutation of sent) {
     const refusal = refusals.get(mutation.id);
     if (refusal === undefined) continue;
     if (refusal === null) doneIds.push(mutation.id);
-    else {
+    else if (isOverruled(mutation, refusal)) {
+      doneIds.push(mutation.id);
+      overruled.push(mutation);
+    } else {
       // Later writes to the record wait behind the refused one; other records move on.
       await tx.run(
         `UPDATE outbox SET refusal = ? WHERE record_id = ? AND refusal IS NULL
@@ -115,6 +125,7 @@ async function storeOutcomes(tx: Writer, sent: Mutation[], { outcomes }: SyncRes
   }
   await tx.run(`DELETE FROM outbox WHERE id IN ${LIST}`, [JSON.stringify(doneIds)]);
   tx.changed('sync');
+  return overruled;
 }
 
 /** A write to something deleted meanwhile is worth keeping only for its words and pictures. */

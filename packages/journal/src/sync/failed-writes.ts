@@ -6,7 +6,7 @@ import { selectRecords } from '../records/read';
 import { rebuild } from '../records/rebuild';
 import { deleteRecord } from '../records/write';
 import type { Reader } from '../store/database';
-import { purgeQueued, selectQueued } from './outbox';
+import { purgeQueued, selectQueued, writtenBy } from './outbox';
 import { requeue } from './requeue';
 
 /** Something that the user wrote and that has nowhere to go until they decide. */
@@ -31,14 +31,12 @@ export async function listFailedWrites(db: Reader): Promise<FailedWrite[]> {
     "refusal NOT NULL AND refusal != 'changed'",
   )) {
     const earlier = refused.get(mutation.recordId);
-    const written =
-      mutation.op === 'edit' ? mutation.changes : mutation.op === 'delete' ? {} : mutation.fields;
     refused.set(mutation.recordId, {
       kind: mutation.kind,
       reason: earlier?.reason ?? refusal ?? '',
       // Merged like any edits, so that a text which no later one replaced is still shown.
       fields: applyEdit(earlier?.fields ?? {}, {
-        changes: written,
+        changes: writtenBy(mutation),
         replaced: earlier && mutation.op === 'edit' ? mutation.replaced : {},
       }),
     });

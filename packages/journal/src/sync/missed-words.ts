@@ -3,7 +3,7 @@ import { hasStory } from '@doglife/domain/records/rules';
 import { missedByWithdrawal } from '@doglife/domain/sync/trail';
 import type { Mutation, Row, SyncResponse } from '@doglife/domain/sync/wire';
 import type { Writer } from '../journal';
-import { enqueue, queuedFor } from './outbox';
+import { enqueue, queuedFor, writtenBy } from './outbox';
 import { replay } from './replay';
 import { serverRowsOf } from './server-rows';
 
@@ -38,5 +38,4 @@ export async function keepForReview(tx: Writer, row: Row): Promise<void> {
   await tx.run("UPDATE outbox SET refusal = 'gone' WHERE id = ?", [id]);
 }
 
-export const holdsStory = (mutation: Mutation): boolean =>
-  mutation.op !== 'delete' && hasStory(mutation.op === 'edit' ? mutation.changes : mutation.fields);
+export const holdsStory = (mutation: Mutation): boolean => hasStory(writtenBy(mutation));

@@ -1,6 +1,4 @@
 import { Kind } from '@doglife/domain/records/kinds';
-import { FORMER_MEMBER } from '@doglife/domain/records/rescue';
-import { mayWrite } from '@doglife/domain/records/rules';
 import type { Mutation } from '@doglife/domain/sync/wire';
 import * as v from 'valibot';
 import { listHouseholds } from '../account';
@@ -14,7 +12,8 @@ const BATCH = 500;
 
 /**
  * The server was restored from a backup, and may lack anything that it once accepted. This queues
- * the user's own rows and tombstones ahead of their unsent writes, and starts the pull afresh.
+ * the dogs and the user's own rows and tombstones ahead of their unsent writes, and starts the pull
+ * afresh.
  */
 export async function offerAgain(tx: Writer, householdIds: string[]): Promise<void> {
   const cursors = Object.entries((await storedCursors.read(tx)) ?? {});
@@ -23,7 +22,7 @@ export async function offerAgain(tx: Writer, householdIds: string[]): Promise<vo
     Object.fromEntries(cursors.filter(([id]) => !householdIds.includes(id))),
   );
 
-  for (const { id: householdId, keeperId } of await listHouseholds(tx)) {
+  for (const { id: householdId } of await listHouseholds(tx)) {
     if (!householdIds.includes(householdId)) continue;
     // Only the server writes friendships, so the pull is the truth about them.
     const friendships = await tx.all<{ id: string }>(
@@ -42,9 +41,9 @@ export async function offerAgain(tx: Writer, householdIds: string[]): Promise<vo
       [householdId],
     );
     const offers = rows.flatMap(({ id, kind, authorId, trail, fields }): Mutation[] => {
-      // The server makes these again, when it replays the departure.
-      if (authorId === FORMER_MEMBER) return [];
-      if (!v.is(Kind, kind) || !mayWrite(tx.userId, { kind, authorId }, keeperId)) return [];
+      // Repeating another keeper's deletion of a dog would take this user's entries with her.
+      const isDue = authorId === tx.userId || (kind === 'dog' && fields);
+      if (!isDue || !v.is(Kind, kind)) return [];
       const target = { id: tx.newId(), householdId, kind, recordId: id };
       return [
         fields

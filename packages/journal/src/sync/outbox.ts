@@ -1,3 +1,4 @@
+import type { Fields } from '@doglife/domain/records/kinds';
 import type { Mutation, Refusal } from '@doglife/domain/sync/wire';
 import type { SqlValue } from '../ports';
 import { LIST, type Reader, type Transaction } from '../store/database';
@@ -7,6 +8,10 @@ export interface Queued {
   mutation: Mutation;
   refusal: Refusal | null;
 }
+
+/** The fields that a mutation sets. */
+export const writtenBy = (mutation: Mutation): Fields =>
+  mutation.op === 'edit' ? mutation.changes : mutation.op === 'delete' ? {} : mutation.fields;
 
 export async function selectQueued(
   db: Reader,

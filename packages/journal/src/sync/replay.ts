@@ -37,8 +37,10 @@ export function replay(row: Row | undefined, queue: Queued[], userId: string): R
         };
         break;
       case 'delete':
-        // An entry made private stays away while its deletion is being settled.
-        if (!refusal || refusal === 'changed') row = { ...(row ?? fresh), fields: null };
+        // An entry made private stays away while its deletion is being settled, and nothing that was
+        // deleted moves out of a household with its writer.
+        if (!refusal || refusal === 'changed' || refusal === 'not-a-member')
+          row = { ...(row ?? fresh), fields: null };
     }
   }
   return row;

@@ -21,7 +21,10 @@ export function serverRowsOf(db: Reader, ids: string[]): Promise<Row[]> {
   return selectServerRows(db, `id IN ${LIST}`, [JSON.stringify(ids)]);
 }
 
-/** A deletion is never overwritten, though a restored server may send the row again. A move may be. */
+/**
+ * A deletion is not overwritten, though a restored server may send the row again. A move may be, and
+ * so may a dog's deletion, which stands only if whoever made it still keeps the household.
+ */
 export async function storeServerRows(tx: Transaction, rows: Row[]): Promise<void> {
   if (rows.length === 0) return;
   await tx.run(
@@ -31,7 +34,7 @@ export async function storeServerRows(tx: Transaction, rows: Row[]): Promise<voi
      FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET household_id = excluded.household_id,
        author_id = excluded.author_id, trail = excluded.trail, fields = excluded.fields
-     WHERE fields NOT NULL OR (author_id = ? AND kind != 'friendship')`,
+     WHERE fields NOT NULL OR kind = 'dog' OR (author_id = ? AND kind != 'friendship')`,
     [JSON.stringify(rows), FORMER_MEMBER],
   );
 }

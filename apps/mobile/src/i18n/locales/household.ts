@@ -50,6 +50,8 @@ export const en = {
   ownDog: 'This dog will not be in {{name}}’s household. Ask {{name}} to add a dog that you share.',
   noLongerShared:
     'You no longer share {{names}}. Any entries and walks of your own are kept, under a private copy.',
+  overruled:
+    'What you changed or deleted for {{names}} was undone, because only the keeper can do that now. A new profile photo is kept as a private entry.',
   understood: 'OK',
   ownCopy: '{{name}} (your copy)',
   walkLostDogs:
@@ -108,6 +110,8 @@ export const ko: typeof en = {
     '이 강아지는 {{name}}님의 가족에 들어가지 않아요. 함께 키우는 강아지라면 {{name}}님에게 추가해 달라고 하세요.',
   noLongerShared:
     '이제 {{names}}의 기록을 함께 쓰지 않아요. 내가 남긴 기록과 산책은 비공개 사본에 그대로 있어요.',
+  overruled:
+    '{{names}}에 대해 바꾸거나 삭제한 내용은 이제 대표만 할 수 있는 일이라 되돌렸어요. 새 프로필 사진이 있었다면 비공개 기록으로 남겨 뒀어요.',
   understood: '확인',
   ownCopy: '{{name}} (내 사본)',
   walkLostDogs:
