@@ -16,6 +16,8 @@ export function createLedger() {
   const entry = (id) => entries.get(id) ?? entries.set(id, { items: [], dogIds: [] }).get(id);
   const doomedIds = new Set();
   const deletedDogIds = new Set();
+  /** The household of each deleted dog, and the keeper of each that was handed over. */
+  const [householdIds, keeperIds] = [new Map(), new Map()];
 
   /** Nor may it come back under the id that a rescue would give it. */
   function bury({ id, authorId }) {
@@ -51,14 +53,23 @@ export function createLedger() {
       for (const id of withRescues(deleted.authorId, deleted.id)) doomedIds.add(id);
       this.gaveUp(contentOf(deleted));
     },
-    deletedDog(userId, id, entriesInView) {
-      deletedIds.add(id);
+    deletedDog(userId, { id, householdId }, entriesInView) {
+      if ((keeperIds.get(householdId) ?? userId) === userId) deletedIds.add(id);
+      householdIds.set(id, householdId);
       deletedDogIds.add(userId + id);
       this.gaveUp(
         entriesInView
           .filter(({ dogIds, authorId }) => authorId === userId && dogIds.join() === id)
           .flatMap(contentOf),
       );
+    },
+    /** A dog whose deletion the server lacks at this moment is the next keeper's, and may stay. */
+    handedOver(householdId, keeperId, tombstoneIds) {
+      keeperIds.set(householdId, keeperId);
+      for (const [id, from] of householdIds) {
+        if (tombstoneIds.includes(id)) deletedIds.add(id);
+        else if (from === householdId) deletedIds.delete(id);
+      }
     },
     secretsOf: (device) =>
       [...secrets].flatMap(([item, holder]) => (holder === device ? [item] : [])),

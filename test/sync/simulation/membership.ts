@@ -1,8 +1,13 @@
-import { acceptInvitation, createInvitation, removeMember } from '@doglife/domain/api/households';
+import {
+  acceptInvitation,
+  createInvitation,
+  handOverHousehold,
+  removeMember,
+} from '@doglife/domain/api/households';
 import { must } from '../../../packages/journal/test/support/device';
 
-/** Joining, leaving and removing go straight to the server, so every device learns of them late. */
-export function membershipActions({ random, leaks }, keeper, partner) {
+/** These go straight to the server, so every device learns of them late. */
+export function membershipActions({ random, leaks, ledger, server }, keeper, partner) {
   const id = keeper.account.householdId;
   /** What the keeper wrote while the partner was out. Joining again opens it to them. */
   const closed = new Set();
@@ -24,6 +29,18 @@ export function membershipActions({ random, leaks }, keeper, partner) {
         );
       isMember = !isMember;
       closed.clear();
+      if (!isMember) closed.add(`"householdId":"${id}"`);
+    },
+    async handOver() {
+      if (!isMember) return;
+      must(await keeper.api.call(handOverHousehold, { id, userId: partner.account.id }));
+      [keeper, partner] = [partner, keeper];
+      const { records } = await server.dump();
+      ledger.handedOver(
+        id,
+        keeper.account.id,
+        records.flatMap((row) => (row.fields ? [] : row.id)),
+      );
     },
     wrote: (userId, items) =>
       !isMember && userId === keeper.account.id && items.forEach((item) => closed.add(item)),

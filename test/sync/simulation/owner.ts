@@ -23,8 +23,8 @@ export function ownerActions({ random, ledger, photo, membership }) {
     const dogs = await listDogs(journal);
     return [random.pick(dogs), random.pick(dogs)].flatMap((dog) => dog?.id ?? []);
   };
-  const maybePhoto = async (journal) =>
-    random.chance(20) ? [must(await addPhoto(journal, photo))] : [];
+  const maybePhoto = async (journal, percent = 20) =>
+    random.chance(percent) ? [must(await addPhoto(journal, photo))] : [];
 
   async function write(device) {
     const { journal } = device;
@@ -73,11 +73,12 @@ export function ownerActions({ random, ledger, photo, membership }) {
   async function keepDogs(device) {
     const { journal } = device;
     const dog = random.pick(await listDogs(journal));
+    const [photo = null] = await maybePhoto(journal, 40);
     if (!dog || random.chance(40))
-      return must(await addDog(journal, { name: 'Bori', breed: 'mixed', sex: 'f' }));
-    if (random.chance(60)) return editDog(journal, dog, { name: `Dog ${random.below(99)}` });
+      return must(await addDog(journal, { name: 'Bori', breed: 'mixed', sex: 'f', photo }));
+    if (random.chance(60)) return editDog(journal, dog, { name: `Dog ${random.below(99)}`, photo });
     const own = await entriesOf(journal);
-    if ((await deleteDog(journal, dog.id)).ok) ledger.deletedDog(journal.userId, dog.id, own);
+    if ((await deleteDog(journal, dog.id)).ok) ledger.deletedDog(journal.userId, dog, own);
   }
 
   return { write, edit, remove, keepDogs };

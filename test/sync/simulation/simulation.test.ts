@@ -16,6 +16,15 @@ const STEPS = 120;
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 const SEEDS = Array.from({ length: Number(process.env.SEEDS ?? 25) }, (_, n) => FIRST_SEED + n);
 
+const COUPLE = ['mina', 'mina', 'joon', 'joon'];
+/** Whose each device is, and the weights of the actions that differ. */
+const CASTS = [
+  { title: 'one owner', names: ['mina', 'mina', 'mina'], dogs: 4, changes: 0, handOvers: 0 },
+  { title: 'a keeper and a member', names: COUPLE, dogs: 4, changes: 4, handOvers: 0 },
+  { title: 'keepers in turn', names: COUPLE, dogs: 12, changes: 3, handOvers: 5 },
+];
+const castOf = (seed) => CASTS[seed % CASTS.length];
+
 async function retryFailed({ journal }) {
   for (const { recordId, canRetry } of await listFailedWrites(journal)) {
     if (canRetry) await retryRecord(journal, recordId);
@@ -33,15 +42,15 @@ async function createWorld(seed) {
     ledger,
     leaks,
     onSent,
+    cast: castOf(seed),
     random: seeded(seed),
     photo: await preparedPhoto(),
     delayed: [],
     hasFaults: true,
   };
-  // On even seeds Mina has three devices. On odd ones she and Joon have two each.
-  const names = seed % 2 ? ['mina', 'mina', 'joon', 'joon'] : ['mina', 'mina', 'mina'];
+  const { names } = world.cast;
   const signIn = (name) => server.signIn(`${name}@example.com`);
-  if (seed % 2)
+  if (names.includes('joon'))
     world.membership = membershipActions(world, await signIn('mina'), await signIn('joon'));
   const all = [];
   for (const name of [...names, ...new Set(names)])
@@ -51,16 +60,17 @@ async function createWorld(seed) {
 }
 
 async function live(world, devices) {
-  const { random, server, delayed } = world;
+  const { random, server, delayed, cast, membership } = world;
   const { write, edit, remove, keepDogs } = ownerActions(world);
   const backups = [await server.backUp()];
   const weighted = [
     [14, write],
     [30, edit],
     [3, remove],
-    [4, keepDogs],
+    [cast.dogs, keepDogs],
     [3, retryFailed],
-    [world.membership ? 4 : 0, world.membership?.change],
+    [cast.changes, membership?.change],
+    [cast.handOvers, membership?.handOver],
     [34, ({ journal }) => syncNow(journal, random.pick(['all', 'all', 'records']))],
     [7, async () => delayed.splice(random.below(delayed.length || 1), 1)[0]?.()],
     [3, async () => backups.push(await server.backUp())],
@@ -68,11 +78,13 @@ async function live(world, devices) {
   ].flatMap(([weight, action]) => Array(weight).fill(action));
 
   await devices[0].act(keepDogs);
-  await world.membership?.change();
+  await membership?.change();
   for (let step = 0; step < STEPS; step++) await random.pick(devices).act(random.pick(weighted));
 }
 
-test.each(SEEDS)('devices under faults, seed %i', async (seed) => {
+const RUNS = SEEDS.map((seed) => [seed, castOf(seed).title]);
+
+test.each(RUNS)('devices under faults, seed %i: %s', async (seed) => {
   const { world, devices, newDevices } = await createWorld(seed);
   await live(world, devices);
 
@@ -96,7 +108,12 @@ test.each(SEEDS)('devices under faults, seed %i', async (seed) => {
     const entries = await entriesOf(journal);
     const returned = [...shared, ...entries].filter(({ id }) => world.ledger.deletedIds.has(id));
     expect(returned, 'nothing deleted returns').toEqual([]);
-    for (const item of [...entries, ...(await listFailedWrites(journal))].flatMap(contentOf)) {
+    const failed = await listFailedWrites(journal);
+    expect(
+      failed.filter(({ canRetry }) => canRetry),
+      'no write waits for ever',
+    ).toEqual([]);
+    for (const item of [...entries, ...failed].flatMap(contentOf)) {
       if (item.startsWith('word') || (await ensurePhoto(journal, item, 'full')).ok) found.add(item);
     }
   }
