@@ -108,13 +108,49 @@ export const isAmong = (db: Db, column: string, json: string) =>
     ? sql<boolean>`${sql.ref(column)} = ANY (ARRAY(SELECT json_array_elements_text(${json})))`
     : sql<boolean>`${sql.ref(column)} IN (SELECT value FROM json_each(${json}))`;
 
-/** Selects these columns from a JSON array of objects. A nested object becomes its JSON text. */
-export function selectFromJson(db: Db, json: string, columns: Record<string, 'text' | 'bigint'>) {
+type Columns<Name extends string = string> = Record<Name, 'text' | 'bigint'>;
+
+/** Selects these columns from a JSON array of objects. */
+export function selectFromJson(db: Db, json: string, columns: Columns) {
   const list = (write: (name: string) => string) =>
     sql.raw(Object.keys(columns).map(write).join(', '));
   return isPostgres(db)
     ? sql`SELECT * FROM json_to_recordset(${json}) AS given (${list((name) => `${name} ${columns[name]}`)})`
     : sql`SELECT ${list((name) => `value ->> '${name}' AS "${name}"`)} FROM json_each(${json}) WHERE true`;
+}
+
+type Cell = string | number | null;
+
+/** Tabs and line feeds part cells and rows, and a carriage return is NULL. Ids and JSON have none. */
+function cellText(cell: Cell) {
+  if (typeof cell !== 'string') return cell ?? '\r';
+  if (cell === '\r' || cell.includes('\t') || cell.includes('\n'))
+    throw new TypeError('A cell holds a separator.');
+  return cell;
+}
+
+/**
+ * Rows of ids, numbers and JSON texts, which travel in one parameter: `select` reads what `pack`
+ * wrote. PostgreSQL splits lines four times as fast as it reads JSON or an array.
+ */
+export function packedRows<Name extends string>(columns: Columns<Name>) {
+  const names = Object.keys(columns) as Name[];
+  const list = (cellAt: (index: number) => string) =>
+    sql.raw(names.map((name, n) => `CAST(${cellAt(n)} AS ${columns[name]}) AS ${name}`).join());
+  return {
+    names,
+    pack: (db: Db, rows: Record<Name, Cell>[]): string =>
+      isPostgres(db)
+        ? rows.map((row) => names.map((name) => cellText(row[name])).join('\t')).join('\n')
+        : JSON.stringify(rows.map((row) => names.map((name) => row[name]))),
+    // Without the OFFSET, each line would be split again for each column.
+    select: (db: Db, packed: string) =>
+      isPostgres(db)
+        ? sql`SELECT ${list((n) => `cells[${n + 1}]`)} FROM (
+            SELECT string_to_array(unnest(string_to_array(${packed}, '\n')), '\t', '\r') AS cells OFFSET 0
+          ) AS given`
+        : sql`SELECT ${list((n) => `value ->> ${n}`)} FROM json_each(${packed}) WHERE true`,
+  };
 }
 
 export type Write = Compilable & OperationNodeSource;

@@ -3,7 +3,7 @@ import type { Fields } from '@doglife/domain/records/kinds';
 import type { Row } from '@doglife/domain/sync/wire';
 import { sql } from 'kysely';
 import type { Db } from '../db/db';
-import { isAmong, selectFromJson } from '../db/dialect';
+import { isAmong, packedRows } from '../db/dialect';
 import { preparedForList, preparedTogether } from '../db/prepared';
 import type { HouseholdRow } from '../households/tables';
 import { pullOrderOf } from './pull-order';
@@ -29,7 +29,7 @@ export const readRows = async (db: Db, ids: string[]): Promise<Row[]> =>
     fields: JSON.parse(row.fields ?? 'null') as Fields | null,
   }));
 
-const RECORD = {
+const RECORDS = packedRows({
   id: 'text',
   household_id: 'text',
   kind: 'text',
@@ -38,53 +38,48 @@ const RECORD = {
   pull_order: 'text',
   trail: 'text',
   fields: 'text',
-} as const;
-const LINK_KEY = { dog_id: 'text', audience: 'text', pull_order: 'text' } as const;
+});
+const LINKS = packedRows({
+  dog_id: 'text',
+  audience: 'text',
+  pull_order: 'text',
+  record_id: 'text',
+});
+const LINK_KEYS = packedRows({ dog_id: 'text', audience: 'text', pull_order: 'text' });
+const COMMITS = packedRows({ household_id: 'text', version: 'bigint', token: 'text' });
 
 const insertRecords = (db: Db, rows: string) =>
-  db
-    .insertInto('records')
-    .columns(Object.keys(RECORD) as (keyof typeof RECORD)[])
-    .expression(selectFromJson(db, rows, RECORD));
+  db.insertInto('records').columns(RECORDS.names).expression(RECORDS.select(db, rows));
 
-const replaceRecords = preparedForList((db, rows) =>
-  insertRecords(db, rows).onConflict((conflict) =>
-    conflict
-      .column('id')
-      .doUpdateSet((eb) => ({
-        author_id: eb.ref('excluded.author_id'),
-        version: eb.ref('excluded.version'),
-        pull_order: eb.ref('excluded.pull_order'),
-        trail: eb.ref('excluded.trail'),
-        fields: eb.ref('excluded.fields'),
-      }))
-      .whereRef('records.household_id', '=', 'excluded.household_id'),
-  ),
-);
-const deleteLinks = preparedForList((db, links) =>
-  db
-    .deleteFrom('record_dogs')
-    .where(
-      sql<boolean>`(dog_id, audience, pull_order) IN (${selectFromJson(db, links, LINK_KEY)})`,
+const replaceAndUnlink = preparedTogether(
+  (db, { rows, links }: Record<'rows' | 'links', string>) => [
+    insertRecords(db, rows).onConflict((conflict) =>
+      conflict
+        .column('id')
+        .doUpdateSet((eb) => ({
+          author_id: eb.ref('excluded.author_id'),
+          version: eb.ref('excluded.version'),
+          pull_order: eb.ref('excluded.pull_order'),
+          trail: eb.ref('excluded.trail'),
+          fields: eb.ref('excluded.fields'),
+        }))
+        .whereRef('records.household_id', '=', 'excluded.household_id'),
     ),
+    db
+      .deleteFrom('record_dogs')
+      .where(sql<boolean>`(dog_id, audience, pull_order) IN (${LINK_KEYS.select(db, links)})`),
+  ],
 );
 
 type Lists = Record<'rows' | 'links' | 'commits' | 'ids', string>;
-const COMMIT = { household_id: 'text', version: 'bigint', token: 'text' } as const;
 
 const insertAndCommit = preparedTogether((db, { rows, links, commits, ids }: Lists) => [
   insertRecords(db, rows),
-  db
-    .insertInto('record_dogs')
-    .columns(['dog_id', 'audience', 'pull_order', 'record_id'])
-    .expression(selectFromJson(db, links, { ...LINK_KEY, record_id: 'text' })),
-  db
-    .insertInto('commits')
-    .columns(['household_id', 'version', 'token'])
-    .expression(selectFromJson(db, commits, COMMIT)),
+  db.insertInto('record_dogs').columns(LINKS.names).expression(LINKS.select(db, links)),
+  db.insertInto('commits').columns(COMMITS.names).expression(COMMITS.select(db, commits)),
   db
     .updateTable('households')
-    .from(sql<SyncTables['commits']>`(${selectFromJson(db, commits, COMMIT)})`.as('head'))
+    .from(sql<SyncTables['commits']>`(${COMMITS.select(db, commits)})`.as('head'))
     .set((eb) => ({ version: eb.ref('head.version'), token: eb.ref('head.token') }))
     .whereRef('households.id', '=', 'head.household_id')
     .where(isAmong(db, 'households.id', ids)),
@@ -124,25 +119,29 @@ export async function writeRows(
       version: ++head.version,
       pull_order: pullOrderOf(row),
       trail: row.trail,
-      fields: row.fields,
+      fields: row.fields && JSON.stringify(row.fields),
     };
   });
   const commits = [...raised].map((head) => {
     head.token = randomUUID().replaceAll('-', '').slice(-18);
     return { household_id: head.id, version: head.version, token: head.token };
   });
-  await replaceRecords(
-    tx,
-    written.filter(({ id }) => stored.has(id)),
-  );
-  await deleteLinks(
-    tx,
-    rows.flatMap(({ id }) => linksOf(stored.get(id))),
-  );
+  const replaced = written.filter(({ id }) => stored.has(id));
+  if (replaced.length > 0)
+    await replaceAndUnlink(tx, {
+      rows: RECORDS.pack(tx, replaced),
+      links: LINK_KEYS.pack(
+        tx,
+        replaced.flatMap(({ id }) => linksOf(stored.get(id))),
+      ),
+    });
   await insertAndCommit(tx, {
-    rows: JSON.stringify(written.filter(({ id }) => !stored.has(id))),
-    links: JSON.stringify(rows.flatMap(linksOf)),
-    commits: JSON.stringify(commits),
+    rows: RECORDS.pack(
+      tx,
+      written.filter(({ id }) => !stored.has(id)),
+    ),
+    links: LINKS.pack(tx, rows.flatMap(linksOf)),
+    commits: COMMITS.pack(tx, commits),
     ids: JSON.stringify(commits.map((commit) => commit.household_id)),
   });
 }
