@@ -21,6 +21,34 @@ test('a repeat is answered from its receipt, even after later changes', async ()
   expect(await fieldsOf(owner, entry)).toMatchObject({ text: '20', otherTexts: [] });
 });
 
+test("a creation's receipt outlasts its row, in whatever batch it returns", async () => {
+  const owner = await ownerWithDog(server);
+  const entry = owner.entry({ text: '0' });
+  // Applied again, it would be refused.
+  const repeat = { ...entry, kind: 'walk' };
+  await syncAs(owner, [owner.entry(), entry]);
+  expect(await refusalsOf(owner, repeat, owner.entry())).toEqual([null, null]);
+  expect(await refusalsOf(await ownerWithDog(server), entry)).toEqual(['not-a-member']);
+
+  await syncAs(
+    owner,
+    Array.from({ length: 20 }, (_, n) => retext(entry, `${n}`, `${n + 1}`)),
+  );
+  expect(await refusalsOf(owner, entry, repeat)).toEqual([null, null]);
+  expect(await fieldsOf(owner, entry)).toMatchObject({ text: '20', otherTexts: [] });
+});
+
+test('a repeat has its first outcome, though its record is gone or its dog has come', async () => {
+  const owner = await ownerWithDog(server);
+  const dog = creation(owner, 'dog');
+  const [entry, early] = [owner.entry(), owner.entry({ dogIds: [dog.recordId] })];
+  await syncAs(owner, [entry]);
+  expect(await refusalsOf(owner, early)).toEqual(['missing']);
+  await syncAs(owner, [dog, change(owner.dog, { op: 'delete' })]);
+  expect(await refusalsOf(owner, entry, early)).toEqual([null, 'missing']);
+  expect([await fieldsOf(owner, entry), await fieldsOf(owner, early)]).toEqual([null, undefined]);
+});
+
 test('a creation sent again under a new id, with later words, loses neither text', async () => {
   const owner = await ownerWithDog(server);
   const entry = owner.entry({ text: 'Duck' });

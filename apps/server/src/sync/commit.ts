@@ -8,9 +8,9 @@ import { sweepPhotoFiles } from '../photos/files';
 import { relinkPhotos } from '../photos/links';
 import type { Services } from '../services';
 import { narrowingsOf } from './narrowing';
-import { readRows, writeRows } from './store';
+import { type Changes, readRows, writeRows } from './store';
 
-interface Records {
+interface Records extends Changes {
   /** Reads records, so that `get` has them. */
   load(ids: Iterable<string>): Promise<void>;
   get(id: string): Row | undefined;
@@ -20,9 +20,6 @@ interface Records {
   recordsOfDog(dogId: string): Promise<Row[]>;
   /** A user's records and tombstones in a household, as stored. */
   recordsBy(householdId: string, userId: string): Promise<Row[]>;
-  /** The loaded records as the database has them, and those that were put. */
-  stored: Map<string, Row>;
-  changed: Map<string, Row>;
 }
 
 /** Records being changed in locked households. They are written together when the work ends. */
@@ -47,7 +44,7 @@ export async function commitTo<Value>(
     await records.load(changed.keys());
     const rows = [...changed.values()];
     narrowingsOf(stored, rows).forEach(decide);
-    await writeRows(tx, heads, stored, rows);
+    await writeRows(tx, heads, records);
     const pictured = rows.filter((row) => hasPhotos(row) || hasPhotos(stored.get(row.id)));
     return {
       value,
@@ -83,15 +80,22 @@ async function lockHouseholds(tx: Db, ids: string[]) {
 function openRecords(tx: Db): Records {
   const stored = new Map<string, Row>();
   const changed = new Map<string, Row>();
+  const creationIds = new Map<string, string>();
   const sought = new Set<string>();
   const get = (id: string) => changed.get(id) ?? stored.get(id);
   async function load(ids: Iterable<string>) {
     const unknown = [...ids].filter((id) => !sought.has(id) && sought.add(id));
-    if (unknown.length > 0) for (const row of await readRows(tx, unknown)) stored.set(row.id, row);
+    if (unknown.length === 0) return;
+    for (const { creationId, ...row } of await readRows(tx, unknown)) {
+      stored.set(row.id, row);
+      if (creationId) creationIds.set(row.id, creationId);
+    }
   }
   return {
     stored,
     changed,
+    creationIds,
+    receipts: [],
     load,
     get,
     put: (row) => void changed.set(row.id, row),

@@ -1,15 +1,12 @@
 import { photosOf } from '@doglife/domain/records/kinds';
 import type { Mutation, Outcome, Row, SyncRequest } from '@doglife/domain/sync/wire';
-import { Id } from '@doglife/domain/values';
-import * as v from 'valibot';
-import { isAmong, selectFromJson } from '../db/dialect';
-import { prepared, preparedForList } from '../db/prepared';
 import { sidesOfDogs } from '../friends/sides';
 import { homesOfMembers, type HouseholdHead, householdsOf } from '../households/households';
 import { readPhotos, recordIdsNaming } from '../photos/links';
 import type { Services } from '../services';
 import { applyMutation, type Writer } from './apply';
 import { type Commit, commitTo } from './commit';
+import { keepReceipts, loadWithReceipts } from './receipts';
 
 export interface Pushed {
   outcomes: Outcome[];
@@ -19,20 +16,6 @@ export interface Pushed {
   /** The writer's, as of this commit. `rows` holds every change after `coveredSince`. */
   households: (HouseholdHead & { coveredSince?: number })[];
 }
-
-const selectReceipts = prepared((db, { userId, ids }: Record<'userId' | 'ids', string>) =>
-  db
-    .selectFrom('receipts')
-    .select(['id', 'refusal'])
-    .where('user_id', '=', userId)
-    .where(isAmong(db, 'id', ids)),
-);
-const insertReceipts = preparedForList((db, receipts) =>
-  db
-    .insertInto('receipts')
-    .columns(['user_id', 'id', 'refusal'])
-    .expression(selectFromJson(db, receipts, { user_id: 'text', id: 'text', refusal: 'text' })),
-);
 
 /** Applies a request's mutations in order, each with its receipt, in one transaction. */
 export async function push(
@@ -60,14 +43,16 @@ export async function push(
     ],
     async (commit) => {
       // Read again under the locks, so that nothing lands after its writer's removal.
-      const households = (await householdsOf(commit.tx, writer.id)).filter(({ id }) =>
-        householdIds.includes(id),
-      );
+      const [current, known] = await Promise.all([
+        householdsOf(commit.tx, writer.id),
+        loadWithReceipts(commit, writer.id, mutations),
+      ]);
+      const households = current.filter(({ id }) => householdIds.includes(id));
       const own = (id: string) => {
         const row = commit.get(id);
         return row && households.some(({ id }) => id === row.householdId) ? [row] : [];
       };
-      const outcomes = await applyOnce(commit, { id: writer.id, households }, mutations);
+      const outcomes = await applyOnce(commit, { id: writer.id, households }, mutations, known);
 
       // A new version tells other devices that the photo is there, and puts it behind a cursor.
       const photoHolderIds = await recordIdsNaming(commit.tx, uploadedPhotoIds);
@@ -102,29 +87,20 @@ async function applyOnce(
   commit: Commit,
   writer: Writer,
   mutations: Mutation[],
+  known: Map<string, Outcome>,
 ): Promise<Outcome[]> {
-  if (mutations.length === 0) return [];
-  const ids = JSON.stringify(mutations.map(({ id }) => id));
-  const receipts = await selectReceipts(commit.tx, { userId: writer.id, ids });
-  const known = new Map(receipts.map((receipt) => [receipt.id, receipt]));
-  await commit.load(mutations.flatMap(idsNamedBy));
-
-  const fresh: Outcome[] = [];
+  const outcomes: Outcome[] = [];
+  const applied = [];
   for (const mutation of mutations) {
-    if (known.has(mutation.id)) continue;
-    const outcome = { id: mutation.id, refusal: await applyMutation(commit, writer, mutation) };
-    known.set(mutation.id, outcome);
-    fresh.push(outcome);
+    const { id, recordId } = mutation;
+    let outcome = known.get(id);
+    if (!outcome) {
+      const refusal = await applyMutation(commit, writer, mutation);
+      known.set(id, (outcome = { id, refusal }));
+      applied.push({ id, refusal, recordId });
+    }
+    outcomes.push(outcome);
   }
-  await insertReceipts(
-    commit.tx,
-    fresh.map(({ id, refusal }) => ({ user_id: writer.id, id, refusal })),
-  );
-  return mutations.flatMap(({ id }) => known.get(id) ?? []);
-}
-
-/** Its record, and to save a statement its first dog. The fields have not been checked yet. */
-function idsNamedBy(mutation: Mutation): string[] {
-  const dogId = 'fields' in mutation && mutation.fields.dogIds?.[0];
-  return v.is(Id, dogId) ? [mutation.recordId, dogId] : [mutation.recordId];
+  keepReceipts(commit, writer.id, applied);
+  return outcomes;
 }

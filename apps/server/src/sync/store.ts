@@ -9,6 +9,16 @@ import type { HouseholdRow } from '../households/tables';
 import { pullOrderOf } from './pull-order';
 import type { SyncTables } from './tables';
 
+export interface Changes {
+  /** The loaded records as the database has them, and those that were put. */
+  stored: Map<string, Row>;
+  changed: Map<string, Row>;
+  /** By record, the mutation that its stored or new row is the receipt of. */
+  creationIds: Map<string, string>;
+  /** The other new receipts. */
+  receipts: SyncTables['receipts'][];
+}
+
 const selectRecords = preparedForList((db, ids) =>
   db
     .selectFrom('records')
@@ -19,11 +29,12 @@ const selectRecords = preparedForList((db, ids) =>
       'author_id as authorId',
       'trail',
       'fields',
+      'creation_id as creationId',
     ])
     .where(isAmong(db, 'id', ids)),
 );
 
-export const readRows = async (db: Db, ids: string[]): Promise<Row[]> =>
+export const readRows = async (db: Db, ids: string[]) =>
   (await selectRecords(db, ids)).map((row) => ({
     ...row,
     fields: JSON.parse(row.fields ?? 'null') as Fields | null,
@@ -38,6 +49,7 @@ const RECORDS = packedRows({
   pull_order: 'text',
   trail: 'text',
   fields: 'text',
+  creation_id: 'text',
 });
 const LINKS = packedRows({
   dog_id: 'text',
@@ -46,6 +58,7 @@ const LINKS = packedRows({
   record_id: 'text',
 });
 const LINK_KEYS = packedRows({ dog_id: 'text', audience: 'text', pull_order: 'text' });
+const RECEIPTS = packedRows({ user_id: 'text', id: 'text', refusal: 'text' });
 const COMMITS = packedRows({ household_id: 'text', version: 'bigint', token: 'text' });
 
 const insertRecords = (db: Db, rows: string) =>
@@ -62,6 +75,7 @@ const replaceAndUnlink = preparedTogether(
           pull_order: eb.ref('excluded.pull_order'),
           trail: eb.ref('excluded.trail'),
           fields: eb.ref('excluded.fields'),
+          creation_id: null,
         }))
         .whereRef('records.household_id', '=', 'excluded.household_id'),
     ),
@@ -71,11 +85,17 @@ const replaceAndUnlink = preparedTogether(
   ],
 );
 
-type Lists = Record<'rows' | 'links' | 'commits' | 'ids', string>;
+type Lists = Record<'rows' | 'links' | 'receipts' | 'commits' | 'ids', string>;
 
-const insertAndCommit = preparedTogether((db, { rows, links, commits, ids }: Lists) => [
+const insertAndCommit = preparedTogether((db, { rows, links, receipts, commits, ids }: Lists) => [
   insertRecords(db, rows),
   db.insertInto('record_dogs').columns(LINKS.names).expression(LINKS.select(db, links)),
+  db
+    .insertInto('receipts')
+    .columns(RECEIPTS.names)
+    .expression(RECEIPTS.select(db, receipts))
+    // A client may have given one id to the creations of two records.
+    .onConflict((conflict) => conflict.doNothing()),
   db.insertInto('commits').columns(COMMITS.names).expression(COMMITS.select(db, commits)),
   db
     .updateTable('households')
@@ -98,14 +118,23 @@ function linksOf(row: Row | undefined) {
   }));
 }
 
-/** Writes rows in place of the `stored` ones, and moves their households' heads. */
+/** The receipts that the replaced rows were. */
+const displacedReceipts = ({ stored, changed, creationIds }: Changes) =>
+  [...stored.values()].flatMap((row) => {
+    const id = changed.has(row.id) && creationIds.get(row.id);
+    return id ? { user_id: row.authorId, id, refusal: null } : [];
+  });
+
+/** Writes the receipts, and the changed rows in place of the `stored` ones, and moves their households' heads. */
 export async function writeRows(
   tx: Db,
   heads: Map<string, HouseholdRow>,
-  stored: Map<string, Row>,
-  rows: Row[],
+  changes: Changes,
 ): Promise<void> {
-  if (rows.length === 0) return;
+  const { stored, changed, creationIds } = changes;
+  const rows = [...changed.values()];
+  const receipts = [...changes.receipts, ...displacedReceipts(changes)];
+  if (rows.length + receipts.length === 0) return;
   const raised = new Set<HouseholdRow>();
   const written = rows.map((row) => {
     const head = heads.get(row.householdId);
@@ -120,6 +149,7 @@ export async function writeRows(
       pull_order: pullOrderOf(row),
       trail: row.trail,
       fields: row.fields && JSON.stringify(row.fields),
+      creation_id: creationIds.get(row.id) ?? null,
     };
   });
   const commits = [...raised].map((head) => {
@@ -141,6 +171,7 @@ export async function writeRows(
       written.filter(({ id }) => !stored.has(id)),
     ),
     links: LINKS.pack(tx, rows.flatMap(linksOf)),
+    receipts: RECEIPTS.pack(tx, receipts),
     commits: COMMITS.pack(tx, commits),
     ids: JSON.stringify(commits.map((commit) => commit.household_id)),
   });

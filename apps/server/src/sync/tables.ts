@@ -6,10 +6,11 @@ export interface RecordRow {
   kind: string;
   author_id: string;
   version: number;
-
   pull_order: string;
   trail: string;
   fields: string | null;
+  /** The author's mutation that this row is the receipt of. Replacing the row moves it to `receipts`. */
+  creation_id: string | null;
 }
 
 export interface SyncTables {
@@ -24,7 +25,8 @@ export interface SyncTables {
 export const SYNC_TABLES = [
   `CREATE TABLE records (
     id text PRIMARY KEY, household_id text NOT NULL, kind text NOT NULL, author_id text NOT NULL,
-    version bigint NOT NULL, pull_order text NOT NULL, trail text NOT NULL, fields text
+    version bigint NOT NULL, pull_order text NOT NULL, trail text NOT NULL, fields text,
+    creation_id text
   )`,
   'CREATE INDEX records_by_version ON records (household_id, version)',
   'CREATE INDEX tombstones_by_author ON records (author_id) WHERE fields IS NULL',

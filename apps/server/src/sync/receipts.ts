@@ -1,0 +1,57 @@
+import type { Mutation, Outcome } from '@doglife/domain/sync/wire';
+import { Id } from '@doglife/domain/values';
+import * as v from 'valibot';
+import { isAmong } from '../db/dialect';
+import { prepared } from '../db/prepared';
+import type { Commit } from './commit';
+
+const selectReceipts = prepared((db, { userId, ids }: Record<'userId' | 'ids', string>) =>
+  db
+    .selectFrom('receipts')
+    .select(['id', 'refusal'])
+    .where('user_id', '=', userId)
+    .where(isAmong(db, 'id', ids)),
+);
+
+/** Loads what these mutations name, and gives the outcomes that they have had before, by id. */
+export async function loadWithReceipts(
+  commit: Commit,
+  userId: string,
+  mutations: Mutation[],
+): Promise<Map<string, Outcome>> {
+  if (mutations.length === 0) return new Map();
+  const [, receipts] = await Promise.all([
+    commit.load(idsNamedBy(mutations)),
+    selectReceipts(commit.tx, { userId, ids: JSON.stringify(mutations.map(({ id }) => id)) }),
+  ]);
+  for (const [recordId, id] of commit.creationIds)
+    if (commit.stored.get(recordId)?.authorId === userId) receipts.push({ id, refusal: null });
+  return new Map(receipts.map((receipt) => [receipt.id, receipt]));
+}
+
+/** Their records, and to save a statement their first dogs. The fields have not been checked yet. */
+function idsNamedBy(mutations: Mutation[]): string[] {
+  const dogIds = new Set(mutations.map((each) => 'fields' in each && each.fields.dogIds?.[0]));
+  return [
+    ...mutations.map(({ recordId }) => recordId),
+    ...[...dogIds].filter((id) => v.is(Id, id)),
+  ];
+}
+
+/**
+ * For when all of them are applied. Most records are written once, so a new record's row is the
+ * receipt of the mutation that made it, until the row is replaced.
+ */
+export function keepReceipts(
+  { stored, changed, creationIds, receipts }: Commit,
+  userId: string,
+  applied: (Outcome & { recordId: string })[],
+): void {
+  for (const { id, refusal, recordId } of applied) {
+    const row = changed.get(recordId);
+    const isFirst = !refusal && !stored.has(recordId) && !creationIds.has(recordId);
+    // A tombstone can be erased with its household, and would take the receipt along.
+    if (isFirst && row?.fields && row.authorId === userId) creationIds.set(recordId, id);
+    else receipts.push({ user_id: userId, id, refusal });
+  }
+}
