@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { commitTo } from '../../apps/server/src/sync/commit';
+import { commitShared } from '../../apps/server/src/sync/shared-commit';
+import { answerSync } from '../../apps/server/src/sync/sync';
 import { change, creation, ownerWithDog, refusalsOf, syncAs } from '../support/requests';
 import { startServer } from '../support/server';
 
@@ -167,6 +170,91 @@ test('a reader misses no row while writers contend', async () => {
   await written;
   expect(ids.size).toBe(150);
 });
+
+/** Past HTTP, so that they arrive in the same turn of the event loop. */
+const syncTogether = (...pushes) =>
+  Promise.all(
+    pushes.map(([{ account }, ...mutations]) =>
+      answerSync(server.services, account, { mutations, cursors: {}, uploadedPhotoIds: [] }).then(
+        JSON.parse,
+      ),
+    ),
+  );
+const owners = (count) => Promise.all(Array.from({ length: count }, () => ownerWithDog(server)));
+const commitAs = ({ account }, work, commit = commitShared) =>
+  commit(server.services, account.id, [account.householdId], work);
+const rename = (owner, name) => async (commit) => {
+  await commit.load([owner.dog.recordId]);
+  const dog = commit.get(owner.dog.recordId);
+  commit.put({ ...dog, fields: { ...dog.fields, name } });
+  return commit.tx;
+};
+
+test('pushes that arrive together keep their own rights, receipts, rows and photos', async () => {
+  const [mina, joon] = await owners(2);
+  const [hers, his] = [mina, joon].map((owner) =>
+    owner.entry({ photos: [{ id: randomUUID(), width: 1, height: 1 }] }),
+  );
+  const refused = { ...mina.entry({ text: '' }), id: his.id };
+  await syncAs(mina, [refused]);
+  const answers = await syncTogether(
+    [mina, hers, refused],
+    [joon, his, mina.entry(), change(mina.dog, { op: 'edit', changes: {}, replaced: {} })],
+    [mina, hers],
+  );
+  expect(answers.map(({ outcomes }) => outcomes.map(({ refusal }) => refusal))).toEqual([
+    [null, 'invalid'],
+    [null, 'not-a-member', 'not-a-member'],
+    [null],
+  ]);
+  expect(JSON.stringify(answers[1])).not.toContain(mina.account.id);
+  const { photos, households } = await server.dump();
+  for (const [{ account }, { fields }] of [
+    [mina, hers],
+    [joon, his],
+  ]) {
+    expect(photos.find(({ id }) => id === fields.photos[0].id).owner_id).toBe(account.id);
+    expect(households.find(({ id }) => id === account.householdId).version).toBe(2);
+  }
+});
+
+test('commits that arrive together share a transaction, but not a failure', async () => {
+  const [mina, joon] = await owners(2);
+  const [hers, his] = await Promise.all(
+    [mina, joon].map((each) => commitAs(each, rename(each, 'Dubu'))),
+  );
+  expect(hers).toBe(his);
+
+  const results = await Promise.allSettled([
+    commitAs(mina, (commit) =>
+      rename(mina, 'Kong')(commit).then(() => Promise.reject(new Error())),
+    ),
+    commitAs(joon, rename(joon, 'Kong')),
+  ]);
+  expect(results.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
+  expect((await fieldsOf(mina, mina.dog)).name).toBe('Dubu');
+  expect((await fieldsOf(joon, joon.dog)).name).toBe('Kong');
+});
+
+test.runIf(process.env.DOGLIFE_TEST_DATABASE_URL)(
+  'a push waits for its locked household, and one that came with it does not',
+  async () => {
+    const [mina, joon] = await owners(2);
+    let waiting;
+    await commitAs(
+      mina,
+      async (commit) => {
+        waiting = commitAs(mina, rename(mina, 'Second'));
+        await commitAs(joon, rename(joon, 'Free'));
+        await rename(mina, 'First')(commit);
+      },
+      commitTo,
+    );
+    await waiting;
+    expect((await fieldsOf(mina, mina.dog)).name).toBe('Second');
+    expect((await fieldsOf(joon, joon.dog)).name).toBe('Free');
+  },
+);
 
 test('a cursor from a history that the server lost applies nothing', async () => {
   const owner = await ownerWithDog(server);

@@ -175,6 +175,14 @@ export const quoted = (db: Db, column: string) =>
 export const keeping = (tx: Db, table: keyof Tables) =>
   isPostgres(tx) ? sql`FOR KEY SHARE OF ${sql.table(table)}` : sql``;
 
+export type WhenBusy = 'wait' | 'skip';
+
+/** Ends a SELECT, so that its rows are this transaction's to change. On SQLite, all rows are already. */
+export const locking = (tx: Db, whenBusy: WhenBusy) =>
+  isPostgres(tx)
+    ? sql`FOR NO KEY UPDATE ${sql.raw(whenBusy === 'skip' ? 'SKIP LOCKED' : '')}`
+    : sql``;
+
 /** For a transaction that waits for files between its statements. */
 export async function allowPauses(tx: Db): Promise<void> {
   if (isPostgres(tx)) await sql`SET LOCAL idle_in_transaction_session_timeout = 0`.execute(tx);

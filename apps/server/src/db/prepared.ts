@@ -53,28 +53,39 @@ export function preparedForList<Row>(build: (db: Db, json: string) => Compilable
 }
 
 /**
- * A look-up that requests arriving together share one statement for. Nothing is cached, and the
+ * A look-up that callers arriving together share one statement for. Nothing is cached, and the
  * statement starts after each of them has arrived, so none gets an older answer than it would alone.
+ * Each is given the rows of all, and picks its own.
  */
-export function sharedLookUp<Row extends { key: string }>(
-  build: (db: Db, json: string) => Compilable<Row>,
-) {
-  type Wanted = string | { key: string };
-  const run = preparedForList(build);
-  const loaders = new WeakMap<Db, DataLoader<Wanted, Row[]>>();
+export function shared<Wanted, Row>(run: (db: Db, all: Wanted[]) => Promise<Row[]>) {
+  const loaders = new WeakMap<Db, DataLoader<Wanted[], Row[]>>();
   const loaderFor = (db: Db) =>
     new DataLoader(
-      async (all: readonly Wanted[]) => {
-        const rows = await run(db, [...all]);
-        const keys = all.map((wanted) => (typeof wanted === 'string' ? wanted : wanted.key));
-        return keys.map((key) => rows.filter((row) => row.key === key));
+      async (lists: readonly Wanted[][]) => {
+        const rows = await run(db, ([] as Wanted[]).concat(...lists));
+        return lists.map(() => rows);
       },
-      { cache: false, maxBatchSize: MAX_SHARERS, batchScheduleFn: setImmediate },
+      {
+        cache: false,
+        maxBatchSize: MAX_SHARERS,
+        // A transaction holds locks, and no new request can join it.
+        batchScheduleFn: db.isTransaction ? undefined : setImmediate,
+      },
     );
-  return (db: Db, wanted: Wanted): Promise<Row[]> => {
-    if (db.isTransaction) return run(db, [wanted]);
+  return (db: Db, wanted: Wanted[]): Promise<Row[]> => {
     const loader = loaders.get(db) ?? loaderFor(db);
     loaders.set(db, loader);
     return loader.load(wanted);
+  };
+}
+
+/** One in which each caller wants the rows of one key. */
+export function sharedLookUp<Row extends { key: string }>(
+  build: (db: Db, json: string) => Compilable<Row>,
+) {
+  const run = shared(preparedForList(build));
+  return async (db: Db, wanted: string | { key: string }): Promise<Row[]> => {
+    const key = typeof wanted === 'string' ? wanted : wanted.key;
+    return (await run(db, [wanted])).filter((row) => row.key === key);
   };
 }

@@ -2,15 +2,18 @@ import { photosOf } from '@doglife/domain/records/kinds';
 import type { Row } from '@doglife/domain/sync/wire';
 import { type Decide, deciding } from '../backup/privacy-log';
 import type { Db } from '../db/db';
-import { prepared } from '../db/prepared';
 import type { HouseholdRow } from '../households/tables';
 import { sweepPhotoFiles } from '../photos/files';
 import { relinkPhotos } from '../photos/links';
 import type { Services } from '../services';
+import { lockHouseholds } from './locks';
 import { narrowingsOf } from './narrowing';
 import { type Changes, readRows, writeRows } from './store';
 
-interface Records extends Changes {
+/** Records being changed in locked households. They are written together when the work ends. */
+export interface Commit extends Changes {
+  tx: Db;
+  decide: Decide;
   /** Reads records, so that `get` has them. */
   load(ids: Iterable<string>): Promise<void>;
   get(id: string): Row | undefined;
@@ -22,12 +25,17 @@ interface Records extends Changes {
   recordsBy(householdId: string, userId: string): Promise<Row[]>;
 }
 
-/** Records being changed in locked households. They are written together when the work ends. */
-export interface Commit extends Records {
-  tx: Db;
-  decide: Decide;
-  /** The locked households. Their versions and tokens move when the records are written. */
-  heads: Map<string, HouseholdRow>;
+export interface Job<Value = unknown> {
+  writerId: string;
+  householdIds: string[];
+  work: (commit: Commit) => Promise<Value>;
+}
+
+export interface Done<Value = unknown> {
+  job: Job<Value>;
+  value: Value;
+  rows: Row[];
+  hasUnusedFiles: boolean;
 }
 
 export async function commitTo<Value>(
@@ -36,22 +44,49 @@ export async function commitTo<Value>(
   householdIds: string[],
   work: (commit: Commit) => Promise<Value>,
 ): Promise<Value> {
-  const { value, rows, hasUnusedFiles } = await deciding(services, async (tx, decide) => {
+  const [done] = await deciding(services, async (tx, decide) => {
     const heads = await lockHouseholds(tx, householdIds);
-    const records = openRecords(tx);
-    const value = await work({ ...records, tx, decide, heads });
-    const { stored, changed } = records;
-    await records.load(changed.keys());
-    const rows = [...changed.values()];
-    narrowingsOf(stored, rows).forEach(decide);
-    await writeRows(tx, heads, records);
-    const pictured = rows.filter((row) => hasPhotos(row) || hasPhotos(stored.get(row.id)));
-    return {
-      value,
-      rows,
-      hasUnusedFiles: await relinkPhotos(tx, pictured, writerId, services.now()),
-    };
+    return runJobs(services, { tx, decide, heads }, [{ writerId, householdIds, work }]);
   });
+  return announce(services, done as Done<Value>);
+}
+
+/** Gives each job a commit of its own, in one transaction. No two may name the same household. */
+export async function runJobs<Value>(
+  { now }: Services,
+  { tx, decide, heads }: { tx: Db; decide: Decide; heads: HouseholdRow[] },
+  jobs: Job<Value>[],
+): Promise<Done<Value>[]> {
+  const drafts = await Promise.all(
+    jobs.map(async (job) => {
+      const own = heads.filter(({ id }) => job.householdIds.includes(id));
+      const commit = openCommit(tx, decide, own);
+      const value = await job.work(commit);
+      await commit.load(commit.changed.keys());
+      return { job, commit, value };
+    }),
+  );
+  await writeRows(
+    tx,
+    drafts.map(({ commit }) => commit),
+  );
+
+  const done: Done<Value>[] = [];
+  for (const { job, commit, value } of drafts) {
+    const rows = [...commit.changed.values()];
+    narrowingsOf(commit.stored, rows).forEach(decide);
+    const pictured = rows.filter((row) => hasPhotos(row) || hasPhotos(commit.stored.get(row.id)));
+    const hasUnusedFiles = await relinkPhotos(tx, pictured, job.writerId, now());
+    done.push({ job, value, rows, hasUnusedFiles });
+  }
+  return done;
+}
+
+/** What follows once a job's transaction has committed. */
+export async function announce<Value>(
+  services: Services,
+  { value, rows, hasUnusedFiles }: Done<Value>,
+): Promise<Value> {
   for (const id of new Set(rows.map((row) => row.householdId))) services.wakeups.emit(id);
   if (hasUnusedFiles) await sweepPhotoFiles(services);
   return value;
@@ -59,25 +94,7 @@ export async function commitTo<Value>(
 
 const hasPhotos = (row?: Row) => !!row && photosOf(row.fields).length > 0;
 
-const lockHousehold = prepared((db, { id }: { id: string }) =>
-  db
-    .updateTable('households')
-    .set((row) => ({ version: row.ref('version') }))
-    .where('id', '=', id)
-    .returningAll(),
-);
-
-/** Lock the households first, in id order: versions must become visible in order, or a pull can skip one. */
-async function lockHouseholds(tx: Db, ids: string[]) {
-  const locked = new Map<string, HouseholdRow>();
-  for (const id of [...new Set(ids)].sort()) {
-    const [household] = await lockHousehold(tx, { id });
-    if (household) locked.set(id, household);
-  }
-  return locked;
-}
-
-function openRecords(tx: Db): Records {
+function openCommit(tx: Db, decide: Decide, heads: HouseholdRow[]): Commit {
   const stored = new Map<string, Row>();
   const changed = new Map<string, Row>();
   const creationIds = new Map<string, string>();
@@ -86,12 +103,15 @@ function openRecords(tx: Db): Records {
   async function load(ids: Iterable<string>) {
     const unknown = [...ids].filter((id) => !sought.has(id) && sought.add(id));
     if (unknown.length === 0) return;
-    for (const { creationId, ...row } of await readRows(tx, unknown)) {
+    for (const { row, creationId } of await readRows(tx, unknown)) {
       stored.set(row.id, row);
       if (creationId) creationIds.set(row.id, creationId);
     }
   }
   return {
+    tx,
+    decide,
+    heads: new Map(heads.map((head) => [head.id, head])),
     stored,
     changed,
     creationIds,

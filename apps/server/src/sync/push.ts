@@ -7,6 +7,7 @@ import type { Services } from '../services';
 import { applyMutation, type Writer } from './apply';
 import { type Commit, commitTo } from './commit';
 import { keepReceipts, loadWithReceipts } from './receipts';
+import { commitShared } from './shared-commit';
 
 export interface Pushed {
   outcomes: Outcome[];
@@ -33,7 +34,9 @@ export async function push(
       householdIds.includes(side.household_id) || householdIds.includes(side.other_household_id),
   );
   const homes = dogIds.length > 0 ? await homesOfMembers(services.db, householdIds) : [];
-  const { commit, ...pushed } = await commitTo(
+  // It can also take years of records along, which nobody else should wait for.
+  const inCommit = dogIds.length > 0 ? commitTo : commitShared;
+  const { commit, ...pushed } = await inCommit(
     services,
     writer.id,
     [

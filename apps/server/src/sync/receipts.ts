@@ -1,16 +1,21 @@
 import type { Mutation, Outcome } from '@doglife/domain/sync/wire';
 import { Id } from '@doglife/domain/values';
+import { sql } from 'kysely';
 import * as v from 'valibot';
-import { isAmong } from '../db/dialect';
-import { prepared } from '../db/prepared';
+import { packedRows } from '../db/dialect';
+import { prepared, shared } from '../db/prepared';
 import type { Commit } from './commit';
 
-const selectReceipts = prepared((db, { userId, ids }: Record<'userId' | 'ids', string>) =>
+const KEYS = packedRows({ user_id: 'text', id: 'text' });
+
+const selectReceipts = prepared((db, { keys }: { keys: string }) =>
   db
     .selectFrom('receipts')
-    .select(['id', 'refusal'])
-    .where('user_id', '=', userId)
-    .where(isAmong(db, 'id', ids)),
+    .selectAll()
+    .where(sql<boolean>`(user_id, id) IN (${KEYS.select(db, keys)})`),
+);
+const readReceipts = shared((db, keys: Record<'user_id' | 'id', string>[]) =>
+  selectReceipts(db, { keys: KEYS.pack(db, keys) }),
 );
 
 /** Loads what these mutations name, and gives the outcomes that they have had before, by id. */
@@ -22,11 +27,17 @@ export async function loadWithReceipts(
   if (mutations.length === 0) return new Map();
   const [, receipts] = await Promise.all([
     commit.load(idsNamedBy(mutations)),
-    selectReceipts(commit.tx, { userId, ids: JSON.stringify(mutations.map(({ id }) => id)) }),
+    readReceipts(
+      commit.tx,
+      mutations.map(({ id }) => ({ user_id: userId, id })),
+    ),
   ]);
+  const known = new Map<string, Outcome>();
+  for (const { user_id, id, refusal } of receipts)
+    if (user_id === userId) known.set(id, { id, refusal });
   for (const [recordId, id] of commit.creationIds)
-    if (commit.stored.get(recordId)?.authorId === userId) receipts.push({ id, refusal: null });
-  return new Map(receipts.map((receipt) => [receipt.id, receipt]));
+    if (commit.stored.get(recordId)?.authorId === userId) known.set(id, { id, refusal: null });
+  return known;
 }
 
 /** Their records, and to save a statement their first dogs. The fields have not been checked yet. */

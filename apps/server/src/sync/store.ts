@@ -4,12 +4,14 @@ import type { Row } from '@doglife/domain/sync/wire';
 import { sql } from 'kysely';
 import type { Db } from '../db/db';
 import { isAmong, packedRows } from '../db/dialect';
-import { preparedForList, preparedTogether } from '../db/prepared';
+import { preparedForList, preparedTogether, shared } from '../db/prepared';
 import type { HouseholdRow } from '../households/tables';
 import { pullOrderOf } from './pull-order';
-import type { SyncTables } from './tables';
+import type { RecordRow, SyncTables } from './tables';
 
 export interface Changes {
+  /** The locked households. Their versions and tokens move when the records are written. */
+  heads: Map<string, HouseholdRow>;
   /** The loaded records as the database has them, and those that were put. */
   stored: Map<string, Row>;
   changed: Map<string, Row>;
@@ -19,26 +21,32 @@ export interface Changes {
   receipts: SyncTables['receipts'][];
 }
 
-const selectRecords = preparedForList((db, ids) =>
-  db
-    .selectFrom('records')
-    .select([
-      'id',
-      'household_id as householdId',
-      'kind',
-      'author_id as authorId',
-      'trail',
-      'fields',
-      'creation_id as creationId',
-    ])
-    .where(isAmong(db, 'id', ids)),
+const selectRecords = shared(
+  preparedForList((db, ids) =>
+    db
+      .selectFrom('records')
+      .select([
+        'id',
+        'household_id as householdId',
+        'kind',
+        'author_id as authorId',
+        'trail',
+        'fields',
+        'creation_id as creationId',
+      ])
+      .where(isAmong(db, 'id', ids)),
+  ),
 );
 
-export const readRows = async (db: Db, ids: string[]) =>
-  (await selectRecords(db, ids)).map((row) => ({
-    ...row,
-    fields: JSON.parse(row.fields ?? 'null') as Fields | null,
-  }));
+export async function readRows(db: Db, ids: string[]) {
+  const wanted = new Set(ids);
+  return (await selectRecords(db, ids))
+    .filter(({ id }) => wanted.has(id))
+    .map(({ creationId, fields, ...rest }) => ({
+      row: { ...rest, fields: JSON.parse(fields ?? 'null') as Fields | null },
+      creationId,
+    }));
+}
 
 const RECORDS = packedRows({
   id: 'text',
@@ -75,7 +83,7 @@ const replaceAndUnlink = preparedTogether(
           pull_order: eb.ref('excluded.pull_order'),
           trail: eb.ref('excluded.trail'),
           fields: eb.ref('excluded.fields'),
-          creation_id: null,
+          creation_id: eb.ref('excluded.creation_id'),
         }))
         .whereRef('records.household_id', '=', 'excluded.household_id'),
     ),
@@ -105,74 +113,68 @@ const insertAndCommit = preparedTogether((db, { rows, links, receipts, commits, 
     .where(isAmong(db, 'households.id', ids)),
 ]);
 
-function linksOf(row: Row | undefined) {
-  if (!row?.fields?.dogIds) return [];
+function linksOf(row: Row, pullOrder: string): SyncTables['record_dogs'][] {
+  if (!row.fields?.dogIds) return [];
   const { visibility, dogIds } = row.fields;
   const audience =
     row.kind === 'entry' && (visibility === 'friends' || visibility === 'public') ? visibility : '';
-  return dogIds.map((id) => ({
-    dog_id: id,
-    audience,
-    pull_order: pullOrderOf(row),
-    record_id: row.id,
-  }));
+  return dogIds.map((id) => ({ dog_id: id, audience, pull_order: pullOrder, record_id: row.id }));
 }
 
-/** The receipts that the replaced rows were. */
-const displacedReceipts = ({ stored, changed, creationIds }: Changes) =>
-  [...stored.values()].flatMap((row) => {
-    const id = changed.has(row.id) && creationIds.get(row.id);
-    return id ? { user_id: row.authorId, id, refusal: null } : [];
-  });
-
-/** Writes the receipts, and the changed rows in place of the `stored` ones, and moves their households' heads. */
-export async function writeRows(
-  tx: Db,
-  heads: Map<string, HouseholdRow>,
-  changes: Changes,
-): Promise<void> {
-  const { stored, changed, creationIds } = changes;
-  const rows = [...changed.values()];
-  const receipts = [...changes.receipts, ...displacedReceipts(changes)];
-  if (rows.length + receipts.length === 0) return;
+/** The table rows that these changes come to. Moves their households' heads. */
+function tableRowsOf(all: Changes[]) {
+  const added: RecordRow[] = [];
+  const replaced: RecordRow[] = [];
+  const links: SyncTables['record_dogs'][] = [];
+  const oldLinks: SyncTables['record_dogs'][] = [];
+  const receipts = all.flatMap((changes) => changes.receipts);
   const raised = new Set<HouseholdRow>();
-  const written = rows.map((row) => {
-    const head = heads.get(row.householdId);
-    if (!head) throw new Error('A record was written in a household that is not locked.');
-    raised.add(head);
-    return {
-      id: row.id,
-      household_id: row.householdId,
-      kind: row.kind,
-      author_id: row.authorId,
-      version: ++head.version,
-      pull_order: pullOrderOf(row),
-      trail: row.trail,
-      fields: row.fields && JSON.stringify(row.fields),
-      creation_id: creationIds.get(row.id) ?? null,
-    };
-  });
+  for (const { heads, stored, changed, creationIds } of all) {
+    for (const row of changed.values()) {
+      const head = heads.get(row.householdId);
+      if (!head) throw new Error('A record was written in a household that is not locked.');
+      raised.add(head);
+      const old = stored.get(row.id);
+      const creationId = creationIds.get(row.id) ?? null;
+      const pullOrder = pullOrderOf(row);
+      (old ? replaced : added).push({
+        id: row.id,
+        household_id: row.householdId,
+        kind: row.kind,
+        author_id: row.authorId,
+        version: ++head.version,
+        pull_order: pullOrder,
+        trail: row.trail,
+        fields: row.fields && JSON.stringify(row.fields),
+        creation_id: old ? null : creationId,
+      });
+      links.push(...linksOf(row, pullOrder));
+      if (old) oldLinks.push(...linksOf(old, pullOrderOf(old)));
+      if (old && creationId)
+        receipts.push({ user_id: old.authorId, id: creationId, refusal: null });
+    }
+  }
   const commits = [...raised].map((head) => {
     head.token = randomUUID().replaceAll('-', '').slice(-18);
     return { household_id: head.id, version: head.version, token: head.token };
   });
-  const replaced = written.filter(({ id }) => stored.has(id));
+  return { added, replaced, links, oldLinks, receipts, commits };
+}
+
+/** Writes the receipts, and the changed rows in place of the stored ones. */
+export async function writeRows(tx: Db, all: Changes[]): Promise<void> {
+  const { added, replaced, links, oldLinks, receipts, commits } = tableRowsOf(all);
   if (replaced.length > 0)
     await replaceAndUnlink(tx, {
       rows: RECORDS.pack(tx, replaced),
-      links: LINK_KEYS.pack(
-        tx,
-        replaced.flatMap(({ id }) => linksOf(stored.get(id))),
-      ),
+      links: LINK_KEYS.pack(tx, oldLinks),
     });
-  await insertAndCommit(tx, {
-    rows: RECORDS.pack(
-      tx,
-      written.filter(({ id }) => !stored.has(id)),
-    ),
-    links: LINKS.pack(tx, rows.flatMap(linksOf)),
-    receipts: RECEIPTS.pack(tx, receipts),
-    commits: COMMITS.pack(tx, commits),
-    ids: JSON.stringify(commits.map((commit) => commit.household_id)),
-  });
+  if (commits.length + receipts.length > 0)
+    await insertAndCommit(tx, {
+      rows: RECORDS.pack(tx, added),
+      links: LINKS.pack(tx, links),
+      receipts: RECEIPTS.pack(tx, receipts),
+      commits: COMMITS.pack(tx, commits),
+      ids: JSON.stringify(commits.map((commit) => commit.household_id)),
+    });
 }
