@@ -8,11 +8,13 @@ const MAX_UNITS_PER_CHARACTER = 16;
 const UNSTORABLE = /(?![\t\n])[\p{Cc}\p{Cs}]/gu;
 /** More accents on a letter than Unicode deems safe. Composing them takes their number squared. */
 const PILED_MARKS = /[\p{M}\uff9e\uff9f]{31}/u;
+/** Text of ASCII and whole Hangul syllables alone has nothing to drop or compose. */
+const UNUSUAL = /[^\t\n -~가-힣]/;
 const VISIBLE = /[^\s\p{Cf}\p{Cc}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
 
 /** Text as it is stored: composed, trimmed, with plain line ends. */
 function tidyText(text: string): string {
-  return text.replace(UNSTORABLE, '').normalize('NFC').trim();
+  return (UNUSUAL.test(text) ? text.replace(UNSTORABLE, '').normalize('NFC') : text).trim();
 }
 
 /** Length as people see it. The phone's counters and the server's limits both use this. */
@@ -42,7 +44,10 @@ export const foldWords = (text: string): string => foldForSearch(text).replace(/
 export const limitedText = (maxCharacters: number) =>
   v.pipe(
     v.string(),
-    v.check((text) => !PILED_MARKS.test(text.replace(UNSTORABLE, '')), 'too-long'),
+    v.check(
+      (text) => !UNUSUAL.test(text) || !PILED_MARKS.test(text.replace(UNSTORABLE, '')),
+      'too-long',
+    ),
     v.transform(tidyText),
     v.check(
       (text) =>
