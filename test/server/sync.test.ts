@@ -75,6 +75,8 @@ test('a bad mutation is refused alone, and fields outside the list are dropped',
     { visibility: 'private' },
     { date: '2026-02-30' },
     { photos },
+    { photos: [null, { id: '\0' }], dogIds: 7 },
+    { photos: 'none', dogIds: [{}, '\0'] },
   ].map(owner.entry);
   const hide = change(good, { op: 'edit', changes: { visibility: 'private' }, replaced: {} });
   expect(await refusalsOf(owner, ...bad, good, hide)).toEqual([

@@ -1,19 +1,31 @@
 import { photosOf } from '@doglife/domain/records/kinds';
 import type { Row } from '@doglife/domain/sync/wire';
 import { type Db, inParts } from '../db/db';
+import { isAmong, packedRows } from '../db/dialect';
+import { preparedForList, preparedTogether, shared } from '../db/prepared';
 import { discardPhotoFiles } from './files';
 
-export async function readPhotos(db: Db, ids: Iterable<string>) {
-  const photos = new Map<string, { ownerId: string; isStored: boolean }>();
-  for (const part of inParts(new Set(ids))) {
-    const rows = await db
+export interface PhotoState {
+  ownerId: string;
+  isStored: boolean;
+}
+
+const selectPhotos = shared(
+  preparedForList((db, ids) =>
+    db
       .selectFrom('photos')
       .select(['id', 'owner_id', 'storage_key'])
-      .where('id', 'in', part)
-      .execute();
-    for (const row of rows)
+      .where(isAmong(db, 'id', ids)),
+  ),
+);
+
+export async function readPhotos(db: Db, ids: Iterable<string>) {
+  const wanted = new Set(ids);
+  const photos = new Map<string, PhotoState>();
+  if (wanted.size === 0) return photos;
+  for (const row of await selectPhotos(db, [...wanted]))
+    if (wanted.has(row.id))
       photos.set(row.id, { ownerId: row.owner_id, isStored: !!row.storage_key });
-  }
   return photos;
 }
 
@@ -27,6 +39,26 @@ export async function recordIdsNaming(db: Db, photoIds: string[]): Promise<strin
   return links.map((link) => link.record_id);
 }
 
+const CLAIMS = packedRows({ id: 'text', owner_id: 'text', bytes: 'bigint', created_at: 'bigint' });
+const LINKS = packedRows({ photo_id: 'text', record_id: 'text' });
+
+const deleteLinks = preparedForList((db, recordIds) =>
+  db
+    .deleteFrom('record_photos')
+    .where(isAmong(db, 'record_id', recordIds))
+    .returning('photo_id'),
+);
+const claimAndLink = preparedTogether(
+  (db, { claims, links }: Record<'claims' | 'links', string>) => [
+    db
+      .insertInto('photos')
+      .columns(CLAIMS.names)
+      .expression(CLAIMS.select(db, claims))
+      .onConflict((conflict) => conflict.doNothing()),
+    db.insertInto('record_photos').columns(LINKS.names).expression(LINKS.select(db, links)),
+  ],
+);
+
 /**
  * Makes the photos' rows follow these records: a photo named for the first time becomes the
  * writer's, and one that no record names any more goes. Tells whether files wait to be swept.
@@ -37,34 +69,23 @@ export async function relinkPhotos(
   writerId: string,
   now: number,
 ): Promise<boolean> {
-  const released = new Set<string>();
-  for (const part of inParts(rows.map(({ id }) => id))) {
-    const old = await tx
-      .deleteFrom('record_photos')
-      .where('record_id', 'in', part)
-      .returning('photo_id')
-      .execute();
-    for (const link of old) released.add(link.photo_id);
-  }
+  const old = await deleteLinks(
+    tx,
+    rows.map(({ id }) => id),
+  );
+  const released = new Set(old.map((link) => link.photo_id));
   const links = rows.flatMap((row) =>
     photosOf(row.fields).map(({ id }) => ({ photo_id: id, record_id: row.id })),
   );
-  for (const part of inParts(links)) {
-    const claims = part.map(({ photo_id: id }) => ({
-      id,
-      owner_id: writerId,
-      bytes: 0,
-      created_at: now,
-    }));
-    await tx
-      .insertInto('photos')
-      .values(claims)
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    await tx.insertInto('record_photos').values(part).execute();
-    for (const link of part) released.delete(link.photo_id);
-  }
-
+  const claims = links.map(({ photo_id: id }) => ({
+    id,
+    owner_id: writerId,
+    bytes: 0,
+    created_at: now,
+  }));
+  if (links.length > 0)
+    await claimAndLink(tx, { claims: CLAIMS.pack(tx, claims), links: LINKS.pack(tx, links) });
+  for (const link of links) released.delete(link.photo_id);
   return dropUnnamedPhotos(tx, released, now);
 }
 

@@ -4,7 +4,7 @@ import { type Decide, deciding } from '../backup/privacy-log';
 import type { Db } from '../db/db';
 import type { HouseholdRow } from '../households/tables';
 import { sweepPhotoFiles } from '../photos/files';
-import { relinkPhotos } from '../photos/links';
+import { type PhotoState, readPhotos, relinkPhotos } from '../photos/links';
 import type { Services } from '../services';
 import { lockHouseholds } from './locks';
 import { narrowingsOf } from './narrowing';
@@ -19,6 +19,8 @@ export interface Commit extends Changes {
   get(id: string): Row | undefined;
   /** Gives the record its household's next version. */
   put(row: Row): void;
+  /** These photos as stored, each read once. One that nothing names yet is undefined. */
+  photos(ids: string[]): Promise<(PhotoState | undefined)[]>;
   /** Every record that names this dog. */
   recordsOfDog(dogId: string): Promise<Row[]>;
   /** A user's records and tombstones in a household, as stored. */
@@ -98,6 +100,7 @@ function openCommit(tx: Db, decide: Decide, heads: HouseholdRow[]): Commit {
   const stored = new Map<string, Row>();
   const changed = new Map<string, Row>();
   const creationIds = new Map<string, string>();
+  const photos = new Map<string, PhotoState | undefined>();
   const sought = new Set<string>();
   const get = (id: string) => changed.get(id) ?? stored.get(id);
   async function load(ids: Iterable<string>) {
@@ -119,6 +122,12 @@ function openCommit(tx: Db, decide: Decide, heads: HouseholdRow[]): Commit {
     load,
     get,
     put: (row) => void changed.set(row.id, row),
+    async photos(ids) {
+      const unknown = ids.filter((id) => !photos.has(id));
+      const found = await readPhotos(tx, unknown);
+      for (const id of unknown) photos.set(id, found.get(id));
+      return ids.map((id) => photos.get(id));
+    },
     async recordsBy(householdId, userId) {
       const rows = await tx
         .selectFrom('records')

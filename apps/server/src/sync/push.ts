@@ -2,7 +2,7 @@ import { photosOf } from '@doglife/domain/records/kinds';
 import type { Mutation, Outcome, Row, SyncRequest } from '@doglife/domain/sync/wire';
 import { sidesOfDogs } from '../friends/sides';
 import { homesOfMembers, type HouseholdHead, householdsOf } from '../households/households';
-import { readPhotos, recordIdsNaming } from '../photos/links';
+import { recordIdsNaming } from '../photos/links';
 import type { Services } from '../services';
 import { applyMutation, type Writer } from './apply';
 import { type Commit, commitTo } from './commit';
@@ -67,13 +67,13 @@ export async function push(
       const named = [...rows, ...holders].flatMap(({ fields }) =>
         photosOf(fields).map(({ id }) => id),
       );
-      const photos = await readPhotos(commit.tx, named);
+      const photos = await commit.photos(named);
       return {
         commit,
         households,
         outcomes,
         rows,
-        missingPhotoIds: [...new Set(named)].filter((id) => !photos.get(id)?.isStored),
+        missingPhotoIds: [...new Set(named.filter((_, index) => !photos[index]?.isStored))],
       };
     },
   );

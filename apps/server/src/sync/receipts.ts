@@ -1,10 +1,9 @@
 import type { Mutation, Outcome } from '@doglife/domain/sync/wire';
-import { Id } from '@doglife/domain/values';
 import { sql } from 'kysely';
-import * as v from 'valibot';
 import { packedRows } from '../db/dialect';
 import { prepared, shared } from '../db/prepared';
 import type { Commit } from './commit';
+import { readAhead } from './read-ahead';
 
 const KEYS = packedRows({ user_id: 'text', id: 'text' });
 
@@ -26,7 +25,7 @@ export async function loadWithReceipts(
 ): Promise<Map<string, Outcome>> {
   if (mutations.length === 0) return new Map();
   const [, receipts] = await Promise.all([
-    commit.load(idsNamedBy(mutations)),
+    readAhead(commit, mutations),
     readReceipts(
       commit.tx,
       mutations.map(({ id }) => ({ user_id: userId, id })),
@@ -38,15 +37,6 @@ export async function loadWithReceipts(
   for (const [recordId, id] of commit.creationIds)
     if (commit.stored.get(recordId)?.authorId === userId) known.set(id, { id, refusal: null });
   return known;
-}
-
-/** Their records, and to save a statement their first dogs. The fields have not been checked yet. */
-function idsNamedBy(mutations: Mutation[]): string[] {
-  const dogIds = new Set(mutations.map((each) => 'fields' in each && each.fields.dogIds?.[0]));
-  return [
-    ...mutations.map(({ recordId }) => recordId),
-    ...[...dogIds].filter((id) => v.is(Id, id)),
-  ];
 }
 
 /**
