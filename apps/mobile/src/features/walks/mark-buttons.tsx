@@ -10,6 +10,9 @@ import { ErrorBanner } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { withRecorder } from './use-live-walk';
 
+/** With the portrait. Where that leaves no room, the buttons go below the name. */
+const MIN_NAME_WIDTH = 110;
+
 const counted = (label: string, count: number) => (count > 0 ? `${label} ${count}` : label);
 
 /** One tap for each dog's pee and poop, and one for a photo. */
@@ -20,26 +23,30 @@ export function MarkButtons({ walk, picker }: { walk: Recording; picker: PhotoPi
   return (
     <Column gap="s">
       {dogs?.map((dog) => (
-        <Row key={dog.id}>
-          <DogAvatar photo={dog.photo} size={36} />
-          <Text variant="label" numberOfLines={1} style={{ flex: 1 }}>
-            {dog.name}
-          </Text>
-          {(['pee', 'poop'] as const).map((type) => (
-            <Button
-              key={type}
-              look="secondary"
-              icon={type}
-              label={counted(
-                t(`walks.${type}`),
-                walk.marks.filter((mark) => mark.type === type && mark.dogId === dog.id).length,
-              )}
-              aria-label={t('walks.markFor', { mark: t(`walks.${type}`), name: dog.name })}
-              onPress={() =>
-                action.run(() => withRecorder((recorder) => recorder.mark(type, dog.id)))
-              }
-            />
-          ))}
+        <Row key={dog.id} wrap>
+          <Row style={{ flexGrow: 1, flexBasis: MIN_NAME_WIDTH }}>
+            <DogAvatar photo={dog.photo} size={36} />
+            <Text variant="label" numberOfLines={1} style={{ flex: 1 }}>
+              {dog.name}
+            </Text>
+          </Row>
+          <Row>
+            {(['pee', 'poop'] as const).map((type) => (
+              <Button
+                key={type}
+                look="secondary"
+                icon={type}
+                label={counted(
+                  t(`walks.${type}`),
+                  walk.marks.filter((mark) => mark.type === type && mark.dogId === dog.id).length,
+                )}
+                aria-label={t('walks.markFor', { mark: t(`walks.${type}`), name: dog.name })}
+                onPress={() =>
+                  action.run(() => withRecorder((recorder) => recorder.mark(type, dog.id)))
+                }
+              />
+            ))}
+          </Row>
         </Row>
       ))}
       <Row>
