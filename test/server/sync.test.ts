@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { DefaultQueryExecutor } from 'kysely';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { commitTo } from '../../apps/server/src/sync/commit';
 import { commitShared } from '../../apps/server/src/sync/shared-commit';
 import { answerSync } from '../../apps/server/src/sync/sync';
@@ -85,6 +86,19 @@ test('a bad mutation is refused alone, and fields outside the list are dropped',
     'invalid',
   ]);
   expect(await fieldsOf(owner, good)).toEqual({ ...good.fields, authorId: undefined });
+});
+
+test('a push reads all its photos in one statement', async () => {
+  const owner = await ownerWithDog(server);
+  const statementsFor = async (length) => {
+    const entry = () => owner.entry({ photos: [{ id: randomUUID(), width: 1, height: 1 }] });
+    const executed = vi.spyOn(DefaultQueryExecutor.prototype, 'executeQuery');
+    await syncAs(owner, Array.from({ length }, entry));
+    const reads = executed.mock.calls.filter(([{ sql }]) => sql.includes('from "photos"'));
+    executed.mockRestore();
+    return reads.length;
+  };
+  expect([await statementsFor(1), await statementsFor(20)]).toEqual([1, 1]);
 });
 
 test("nobody reads or changes another household's records", async () => {

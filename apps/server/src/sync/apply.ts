@@ -14,7 +14,6 @@ import type { Household, Mutation, Refusal, Row } from '@doglife/domain/sync/wir
 import { isLateDog } from '../households/former-keepers';
 import { withOthersPortrait } from '../households/portraits';
 import { followRescue } from '../households/rescue';
-import { readPhotos } from '../photos/links';
 import type { Commit } from './commit';
 import { removeDog } from './remove-dog';
 
@@ -123,8 +122,8 @@ async function checkReferences(
 ): Promise<Result<Fields, Refusal>> {
   const named = photosOf(row.fields).map(({ id }) => id);
   const added = photosOf(fields).flatMap(({ id }) => (named.includes(id) ? [] : id));
-  const photos = added.length > 0 ? [...(await readPhotos(commit.tx, added)).values()] : [];
-  if (photos.some(({ ownerId }) => ownerId !== writerId)) return fail('photo-not-yours');
+  const photos = added.length > 0 ? await commit.photos(added) : [];
+  if (photos.some((photo) => photo && photo.ownerId !== writerId)) return fail('photo-not-yours');
   if (!fields.dogIds) return ok(fields);
 
   await commit.load(fields.dogIds);
