@@ -234,6 +234,14 @@ test('pushes that arrive together keep their own rights, receipts, rows and phot
   }
 });
 
+test('of two users who send one record id at once, one is refused', async () => {
+  const recordId = randomUUID();
+  const answers = await syncTogether(
+    ...(await owners(2)).map((owner) => [owner, { ...owner.entry(), recordId }]),
+  );
+  expect(answers.map(({ outcomes }) => outcomes[0].refusal).sort()).toEqual(['forbidden', null]);
+});
+
 test('commits that arrive together share a transaction, but not a failure', async () => {
   const [mina, joon] = await owners(2);
   const [hers, his] = await Promise.all(

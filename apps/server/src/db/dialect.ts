@@ -225,6 +225,12 @@ export async function forgetDeletedRows(db: Db): Promise<void> {
   });
 }
 
+/** Whether another transaction wrote the same new key first, or was let through a deadlock. */
+export function isLostRace(error: unknown): boolean {
+  const code = (error as { code?: unknown } | null)?.code;
+  return code === '23505' || code === '40P01';
+}
+
 export function isDiskFull(error: unknown): boolean {
   const code = (error as { code?: unknown } | null)?.code;
   return code === 'ENOSPC' || code === 'EDQUOT' || code === 'SQLITE_FULL' || code === '53100';

@@ -1,5 +1,6 @@
 import { photosOf } from '@doglife/domain/records/kinds';
 import type { Mutation, Outcome, Row, SyncRequest } from '@doglife/domain/sync/wire';
+import { isLostRace } from '../db/dialect';
 import { sidesOfDogs } from '../friends/sides';
 import { homesOfMembers, type HouseholdHead, householdsOf } from '../households/households';
 import { recordIdsNaming } from '../photos/links';
@@ -18,8 +19,25 @@ export interface Pushed {
   households: (HouseholdHead & { coveredSince?: number })[];
 }
 
+const MAX_TRIES = 3;
+
 /** Applies a request's mutations in order, each with its receipt, in one transaction. */
 export async function push(
+  services: Services,
+  writer: Writer,
+  request: SyncRequest,
+): Promise<Pushed> {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await tryPush(services, writer, request);
+    } catch (error) {
+      // No lock covers a new id that two households send at once. The next try finds it taken.
+      if (!isLostRace(error) || tries === MAX_TRIES) throw error;
+    }
+  }
+}
+
+async function tryPush(
   services: Services,
   writer: Writer,
   { mutations, uploadedPhotoIds }: SyncRequest,
