@@ -242,6 +242,17 @@ test('of two users who send one record id at once, one is refused', async () => 
   expect(answers.map(({ outcomes }) => outcomes[0].refusal).sort()).toEqual(['forbidden', null]);
 });
 
+test('of two users who name one new photo at once, one is refused', async () => {
+  const photos = [{ id: randomUUID(), width: 1, height: 1 }];
+  const answers = await syncTogether(
+    ...(await owners(2)).map((owner) => [owner, owner.entry({ photos })]),
+  );
+  expect(answers.map(({ outcomes }) => outcomes[0].refusal).sort()).toEqual([
+    null,
+    'photo-not-yours',
+  ]);
+});
+
 test('commits that arrive together share a transaction, but not a failure', async () => {
   const [mina, joon] = await owners(2);
   const [hers, his] = await Promise.all(

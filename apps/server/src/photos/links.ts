@@ -49,7 +49,8 @@ const deleteLinks = preparedForList((db, recordIds) =>
     .returning('photo_id'),
 );
 const claimAndLink = preparedTogether(
-  (db, { claims, links }: Record<'claims' | 'links', string>) => [
+  (db, { firstClaims, claims, links }: Record<'firstClaims' | 'claims' | 'links', string>) => [
+    db.insertInto('photos').columns(CLAIMS.names).expression(CLAIMS.select(db, firstClaims)),
     db
       .insertInto('photos')
       .columns(CLAIMS.names)
@@ -62,12 +63,14 @@ const claimAndLink = preparedTogether(
 /**
  * Makes the photos' rows follow these records: a photo named for the first time becomes the
  * writer's, and one that no record names any more goes. Tells whether files wait to be swept.
+ * Fails if a photo that the writer found free has been claimed since.
  */
 export async function relinkPhotos(
   tx: Db,
   rows: Pick<Row, 'id' | 'fields'>[],
   writerId: string,
   now: number,
+  freeIds: ReadonlySet<string> = new Set(),
 ): Promise<boolean> {
   const old = await deleteLinks(
     tx,
@@ -77,14 +80,24 @@ export async function relinkPhotos(
   const links = rows.flatMap((row) =>
     photosOf(row.fields).map(({ id }) => ({ photo_id: id, record_id: row.id })),
   );
-  const claims = links.map(({ photo_id: id }) => ({
+  const claims = [...new Set(links.map((link) => link.photo_id))].map((id) => ({
     id,
     owner_id: writerId,
     bytes: 0,
     created_at: now,
   }));
   if (links.length > 0)
-    await claimAndLink(tx, { claims: CLAIMS.pack(tx, claims), links: LINKS.pack(tx, links) });
+    await claimAndLink(tx, {
+      firstClaims: CLAIMS.pack(
+        tx,
+        claims.filter(({ id }) => freeIds.has(id)),
+      ),
+      claims: CLAIMS.pack(
+        tx,
+        claims.filter(({ id }) => !freeIds.has(id)),
+      ),
+      links: LINKS.pack(tx, links),
+    });
   for (const link of links) released.delete(link.photo_id);
   return dropUnnamedPhotos(tx, released, now);
 }

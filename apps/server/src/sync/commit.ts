@@ -21,6 +21,8 @@ export interface Commit extends Changes {
   put(row: Row): void;
   /** These photos as stored, each read once. One that nothing names yet is undefined. */
   photos(ids: string[]): Promise<(PhotoState | undefined)[]>;
+  /** Those that `photos` did not find. */
+  freePhotoIds: Set<string>;
   /** Every record that names this dog. */
   recordsOfDog(dogId: string): Promise<Row[]>;
   /** A user's records and tombstones in a household, as stored. */
@@ -78,7 +80,13 @@ export async function runJobs<Value>(
     const rows = [...commit.changed.values()];
     narrowingsOf(commit.stored, rows).forEach(decide);
     const pictured = rows.filter((row) => hasPhotos(row) || hasPhotos(commit.stored.get(row.id)));
-    const hasUnusedFiles = await relinkPhotos(tx, pictured, job.writerId, now());
+    const hasUnusedFiles = await relinkPhotos(
+      tx,
+      pictured,
+      job.writerId,
+      now(),
+      commit.freePhotoIds,
+    );
     done.push({ job, value, rows, hasUnusedFiles });
   }
   return done;
@@ -100,7 +108,8 @@ function openCommit(tx: Db, decide: Decide, heads: HouseholdRow[]): Commit {
   const stored = new Map<string, Row>();
   const changed = new Map<string, Row>();
   const creationIds = new Map<string, string>();
-  const photos = new Map<string, PhotoState | undefined>();
+  const photos = new Map<string, PhotoState>();
+  const freePhotoIds = new Set<string>();
   const sought = new Set<string>();
   const get = (id: string) => changed.get(id) ?? stored.get(id);
   async function load(ids: Iterable<string>) {
@@ -119,13 +128,14 @@ function openCommit(tx: Db, decide: Decide, heads: HouseholdRow[]): Commit {
     changed,
     creationIds,
     receipts: [],
+    freePhotoIds,
     load,
     get,
     put: (row) => void changed.set(row.id, row),
     async photos(ids) {
-      const unknown = ids.filter((id) => !photos.has(id));
-      const found = await readPhotos(tx, unknown);
-      for (const id of unknown) photos.set(id, found.get(id));
+      const unknown = ids.filter((id) => !photos.has(id) && !freePhotoIds.has(id));
+      for (const [id, photo] of await readPhotos(tx, unknown)) photos.set(id, photo);
+      for (const id of unknown) if (!photos.has(id)) freePhotoIds.add(id);
       return ids.map((id) => photos.get(id));
     },
     async recordsBy(householdId, userId) {
