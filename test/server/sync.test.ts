@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { deleteAccount } from '@doglife/domain/api/account';
 import { DefaultQueryExecutor } from 'kysely';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { commitTo } from '../../apps/server/src/sync/commit';
 import { commitShared } from '../../apps/server/src/sync/shared-commit';
 import { answerSync } from '../../apps/server/src/sync/sync';
+import { must } from '../../packages/journal/test/support/device';
 import { change, creation, ownerWithDog, refusalsOf, syncAs } from '../support/requests';
 import { startServer } from '../support/server';
 
@@ -251,6 +253,14 @@ test('of two users who name one new photo at once, one is refused', async () => 
     null,
     'photo-not-yours',
   ]);
+});
+
+test("a push that its account's deletion overtakes leaves nothing", async () => {
+  const owner = await ownerWithDog(server);
+  must(await owner.api.call(deleteAccount, { successors: {} }));
+  const [{ outcomes }] = await syncTogether([owner, owner.entry()]);
+  expect(outcomes).toMatchObject([{ refusal: 'not-a-member' }]);
+  expect(JSON.stringify(await server.dump())).not.toContain(owner.account.id);
 });
 
 test('commits that arrive together share a transaction, but not a failure', async () => {

@@ -122,6 +122,7 @@ async function applyOnce(
     }
     outcomes.push(outcome);
   }
-  keepReceipts(commit, writer.id, applied);
+  // Only an account that is being deleted has no household, and its receipts may be erased by now.
+  if (writer.households.length > 0) keepReceipts(commit, writer.id, applied);
   return outcomes;
 }
