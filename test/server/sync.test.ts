@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deleteAccount } from '@doglife/domain/api/account';
+import { derivedId } from '@doglife/domain/derived-id';
 import { DefaultQueryExecutor } from 'kysely';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { commitTo } from '../../apps/server/src/sync/commit';
@@ -88,6 +89,16 @@ test('a bad mutation is refused alone, and fields outside the list are dropped',
     'invalid',
   ]);
   expect(await fieldsOf(owner, good)).toEqual({ ...good.fields, authorId: undefined });
+});
+
+test('a change that follows its moved record may hold anything as its dogs', async () => {
+  const owner = await ownerWithDog(server);
+  const old = { ...owner.entry(), householdId: randomUUID() };
+  const moved = { ...owner.entry(), recordId: derivedId(owner.account.id, old.recordId) };
+  const changes = { text: 'Lake', dogIds: [{ toString: 1 }] };
+  const edit = change(old, { op: 'edit', changes, replaced: {} });
+  expect(await refusalsOf(owner, moved, edit)).toEqual([null, null]);
+  expect(await fieldsOf(owner, moved)).toMatchObject({ text: 'Lake', dogIds: moved.fields.dogIds });
 });
 
 test('a push reads all its photos in one statement', async () => {

@@ -109,7 +109,8 @@ export async function followRescue(
     if (!Array.isArray(fields.dogIds)) return fields;
     const dogIds = [];
     for (const dogId of fields.dogIds.slice(0, MAX_DOGS_PER_RECORD))
-      dogIds.push(await copyIdIn(commit, householdId, userId, String(dogId)));
+      if (typeof dogId === 'string')
+        dogIds.push(await copyIdIn(commit, householdId, userId, dogId));
     const copied = dogIds.filter((id) => commit.get(id));
     return { ...fields, dogIds: copied.length > 0 ? copied : moved?.fields?.dogIds };
   }
