@@ -253,6 +253,18 @@ test.each([
   });
 });
 
+test("after a restore, the keeper cannot give a dog the photo of a member's lost entry", async () => {
+  const { mina, joon, bori } = await household();
+  const restore = await server.backUp();
+  const photo = await newPhoto(joon);
+  await newEntry(joon, bori, 'Ours alone', { visibility: 'household', photos: [photo] });
+  await syncInOrder(joon);
+  await restore();
+  const offer = { ...creation(mina, 'dog', { photo }), op: 'offer', trail: '00000001' };
+  expect(await refusalsOf(mina, offer)).toEqual([null]);
+  expect((await mina.api.downloadPhoto(photo.id, 'small')).ok).toBe(false);
+});
+
 test('a device that loses its household before its first sync brings its dog to the new home', async () => {
   const { mina, joon, handOver, remove } = await household();
   const tablet = await phoneOf(server, mina.email);

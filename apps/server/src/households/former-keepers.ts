@@ -11,6 +11,18 @@ export async function noteFormerKeeper(tx: Db, householdId: string, userId: stri
     .execute();
 }
 
+export async function isFormerKeeper(
+  db: Db,
+  householdId: string,
+  userId: string,
+): Promise<boolean> {
+  return !!(await db
+    .selectFrom('former_keepers')
+    .select('id')
+    .where('id', '=', derivedId(userId, householdId))
+    .executeTakeFirst());
+}
+
 /**
  * Whether a former keeper is writing a dog that the server lacked until this request: one added
  * offline, or lost in a restore. No other member may have her.
@@ -21,9 +33,5 @@ export async function isLateDog(
   { kind, recordId, householdId }: Mutation,
 ): Promise<boolean> {
   if (kind !== 'dog' || commit.stored.has(recordId)) return false;
-  return !!(await commit.tx
-    .selectFrom('former_keepers')
-    .select('id')
-    .where('id', '=', derivedId(userId, householdId))
-    .executeTakeFirst());
+  return isFormerKeeper(commit.tx, householdId, userId);
 }

@@ -2,6 +2,7 @@ import type { Fields } from '@doglife/domain/records/kinds';
 import type { Household } from '@doglife/domain/sync/wire';
 import type { Db } from '../db/db';
 import { readPhotos, recordIdsNaming } from '../photos/links';
+import { isFormerKeeper } from './former-keepers';
 
 /**
  * A dog that is offered again may have another keeper's portrait. She keeps it if its owner is still
@@ -9,13 +10,14 @@ import { readPhotos, recordIdsNaming } from '../photos/links';
  */
 export async function withOthersPortrait(
   db: Db,
-  { members }: Household,
+  { id: householdId, keeperId, members }: Household,
   dog: Fields,
 ): Promise<Fields> {
   const id = dog.photo?.id ?? '';
-  const ownerId = (await readPhotos(db, [id])).get(id)?.ownerId;
+  const ownerId = (await readPhotos(db, [id])).get(id)?.ownerId ?? '';
   const isFree =
     members.some((member) => member.id === ownerId) &&
+    (ownerId === keeperId || (await isFormerKeeper(db, householdId, ownerId))) &&
     (await db.selectFrom('held_photos').select('id').where('id', '=', id).executeTakeFirst()) &&
     (await recordIdsNaming(db, [id])).length === 0;
   return isFree ? dog : { ...dog, photo: null };
