@@ -8,12 +8,13 @@ import { readAccount } from '@doglife/journal/account';
 import { listReminders, markDone, saveReminder } from '@doglife/journal/care/reminders';
 import { logWeight } from '@doglife/journal/care/weights';
 import { deleteDog } from '@doglife/journal/dogs/delete-dog';
-import { editDog, listDogs } from '@doglife/journal/dogs/dogs';
+import { addDog, editDog, listDogs } from '@doglife/journal/dogs/dogs';
 import { acknowledgeOverruled, listOverruled } from '@doglife/journal/households/overruled';
 import { ensurePhoto } from '@doglife/journal/photos/files';
 import { sweepPhotos } from '@doglife/journal/photos/sweep';
 import { getRecord } from '@doglife/journal/records/read';
 import { listFailedWrites } from '@doglife/journal/sync/failed-writes';
+import { syncNow } from '@doglife/journal/sync/sync-now';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { must } from '../../packages/journal/test/support/device';
 import {
@@ -263,6 +264,21 @@ test("after a restore, the keeper cannot give a dog the photo of a member's lost
   const offer = { ...creation(mina, 'dog', { photo }), op: 'offer', trail: '00000001' };
   expect(await refusalsOf(mina, offer)).toEqual([null]);
   expect((await mina.api.downloadPhoto(photo.id, 'small')).ok).toBe(false);
+});
+
+test('the keeper uploads a portrait that a restore lost, though the former keeper brought the dog back', async () => {
+  const { mina, joon, id, handOver } = await household();
+  await handOver(mina, joon);
+  await syncInOrder(joon);
+  const restore = await server.backUp();
+  const photo = await newPhoto(joon);
+  must(await addDog(joon, { name: 'Coco', breed: 'mixed', sex: 'f', photo, householdId: id }));
+  must(await syncNow(joon, 'records'));
+  await syncInOrder(mina);
+  await restore();
+  await syncInOrder(mina, joon);
+  expect(await namesOn(mina)).toEqual(['Bori', 'Coco']);
+  expect((await mina.api.downloadPhoto(photo.id, 'small')).ok).toBe(true);
 });
 
 test('a device that loses its household before its first sync brings its dog to the new home', async () => {

@@ -130,7 +130,7 @@ export async function handOver(
         .set({ author_id: userId })
         .where('target_id', '=', dog.id)
         .execute();
-      // Only its owner can upload a photo, so one that has yet to arrive stays the old keeper's.
+      // A photo that has yet to arrive stays the old keeper's, so that they can upload it.
       for (const { id } of photosOf(dog.fields))
         await tx
           .updateTable('photos')

@@ -22,3 +22,19 @@ export async function withOthersPortrait(
     (await recordIdsNaming(db, [id])).length === 0;
   return isFree ? dog : { ...dog, photo: null };
 }
+
+/**
+ * Whether this photo is nothing but the portrait of a dog that this user keeps. A former keeper who
+ * brings her back after a restore names it first, but may not have its file.
+ */
+export async function isKeptPortrait(db: Db, photoId: string, userId: string): Promise<boolean> {
+  const holders = await db
+    .selectFrom('record_photos')
+    .leftJoin('records', 'records.id', 'record_photos.record_id')
+    .select(['kind', 'author_id'])
+    .where('photo_id', '=', photoId)
+    .execute();
+  return (
+    holders.length > 0 && holders.every((row) => row.kind === 'dog' && row.author_id === userId)
+  );
+}

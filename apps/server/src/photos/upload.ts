@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { PhotoSize } from '@doglife/domain/photo';
 import type { Viewer } from '../auth/sign-ins';
 import type { Db } from '../db/db';
+import { isKeptPortrait } from '../households/portraits';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { encodePhoto } from './encode';
@@ -21,7 +22,10 @@ export async function storageOf(db: Db, { config }: Services, userId: string) {
   return { usedBytes: used ?? 0, quotaBytes: config.DOGLIFE_QUOTA_MB * 1e6 };
 }
 
-/** Takes a photo only for a record that the viewer has saved. The files are stored before the row. */
+/**
+ * Takes a photo only for a record that the viewer has saved, or a dog that they keep. The files are
+ * stored before the row.
+ */
 export async function storeUpload(
   services: Services,
   viewer: Viewer,
@@ -30,7 +34,8 @@ export async function storeUpload(
 ): Promise<Refusal | null> {
   const { db, now } = services;
   const photo = await db.selectFrom('photos').selectAll().where('id', '=', id).executeTakeFirst();
-  if (photo?.owner_id !== viewer.id) return gone();
+  if (!photo || (photo.owner_id !== viewer.id && !(await isKeptPortrait(db, id, viewer.id))))
+    return gone();
   if (photo.storage_key) return null;
   const { usedBytes, quotaBytes } = await storageOf(db, services, viewer.id);
   if (usedBytes >= quotaBytes)
@@ -54,11 +59,12 @@ export async function storeUpload(
     const stored = await tx
       .updateTable('photos')
       .set({
+        owner_id: viewer.id,
         storage_key: key,
         bytes: files.full.length + files.medium.length + files.small.length,
       })
       .where('id', '=', id)
-      .where('owner_id', '=', viewer.id)
+      .where('owner_id', '=', photo.owner_id)
       .where('storage_key', 'is', null)
       .returning('id')
       .executeTakeFirst();
