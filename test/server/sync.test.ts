@@ -266,6 +266,22 @@ test('of two users who name one new photo at once, one is refused', async () => 
   ]);
 });
 
+test('pushes that send the same new ids in opposite orders do not deadlock', async () => {
+  const users = await owners(4);
+  for (let round = 0; round < 10; round++) {
+    const ids = Array.from({ length: 100 }, () => randomUUID());
+    const naming = (owner, id) =>
+      round % 2
+        ? { ...owner.entry(), recordId: id }
+        : owner.entry({ photos: [{ id, width: 1, height: 1 }] });
+    const answers = await syncTogether(
+      ...users.map((owner) => [owner, ...ids.reverse().map((id) => naming(owner, id))]),
+    );
+    const outcomes = answers.flatMap((answer) => answer.outcomes);
+    expect(outcomes.filter(({ refusal }) => !refusal)).toHaveLength(100);
+  }
+});
+
 test("a push that its account's deletion overtakes leaves nothing", async () => {
   const owner = await ownerWithDog(server);
   must(await owner.api.call(deleteAccount, { successors: {} }));

@@ -80,7 +80,8 @@ export async function relinkPhotos(
   const links = rows.flatMap((row) =>
     photosOf(row.fields).map(({ id }) => ({ photo_id: id, record_id: row.id })),
   );
-  const claims = [...new Set(links.map((link) => link.photo_id))].map((id) => ({
+  // In one order, so that two transactions that claim the same ids cannot deadlock.
+  const claims = [...new Set(links.map((link) => link.photo_id))].sort().map((id) => ({
     id,
     owner_id: writerId,
     bytes: 0,

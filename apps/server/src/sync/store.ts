@@ -158,6 +158,8 @@ function tableRowsOf(all: Changes[]) {
     head.token = randomUUID().replaceAll('-', '').slice(-18);
     return { household_id: head.id, version: head.version, token: head.token };
   });
+  // In one order, so that two transactions that add the same ids cannot deadlock.
+  added.sort((a, b) => (a.id < b.id ? -1 : 1));
   return { added, replaced, links, oldLinks, receipts, commits };
 }
 
