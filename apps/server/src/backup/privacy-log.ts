@@ -20,7 +20,13 @@ export type Decision =
   | { type: 'photos-removed'; id: string; photoIds: string[] }
   | { type: 'joined'; householdId: string; userId: string; at: number }
   | { type: 'removed'; householdId: string; userId: string }
-  | { type: 'handed-over'; householdId: string; userId: string; newHomeId: string }
+  | {
+      type: 'handed-over';
+      householdId: string;
+      userId: string;
+      newHomeId: string;
+      deletedDogIds: string[];
+    }
   /** By this, a restore knows whether it has the log of the server that was backed up. */
   | { type: 'backed-up' };
 
