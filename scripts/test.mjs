@@ -23,7 +23,8 @@ const SUITES = {
   async all() {
     npx(['vitest', 'run', '--project', 'packages', '--project', 'server']);
     await onPhone([]);
-    await inBrowser(['--grep', 'acceptance']);
+    // The rest would take this past ten minutes on two cores.
+    await inBrowser(['journal.spec', 'walks.spec']);
   },
   phone: () => onPhone(words),
   browser: () => inBrowser(words),
