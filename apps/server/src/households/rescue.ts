@@ -6,6 +6,7 @@ import {
   copyIdOf,
   followsWriter,
   FORMER_MEMBER,
+  mayFollowWriter,
   privateCopyOf,
 } from '@doglife/domain/records/rescue';
 import { reconcile } from '@doglife/domain/sync/merge';
@@ -14,7 +15,7 @@ import type { Mutation, Row } from '@doglife/domain/sync/wire';
 import type { Commit } from '../sync/commit';
 
 /** A member, and the household that is their own. */
-interface Home {
+export interface Home {
   userId: string;
   homeId: string;
 }
@@ -80,7 +81,7 @@ async function rescueTombstones(
   rows: Row[],
 ): Promise<void> {
   const moved = rows
-    .filter(({ kind, fields }) => !fields && ['entry', 'walk', 'care'].includes(kind))
+    .filter(({ kind, fields }) => !fields && mayFollowWriter(kind))
     .map((row) => ({ ...row, id: derivedId(userId, row.id), householdId: homeId }));
   await commit.load(moved.map(({ id }) => id));
   for (const tombstone of moved) if (!commit.get(tombstone.id)) commit.put(tombstone);
@@ -92,6 +93,15 @@ const copyIdIn = (commit: Commit, householdId: string, userId: string, dogId: st
     const dog = commit.get(id);
     return !!dog && (!dog.fields || dog.householdId !== householdId);
   });
+
+/** Where a rescue would put this mutation's record, unless it is at home already. */
+export const rescuedPlaceOf = (
+  { userId, homeId }: Home,
+  { kind, householdId, recordId }: Mutation,
+) =>
+  householdId !== homeId && mayFollowWriter(kind)
+    ? { householdId: homeId, recordId: derivedId(userId, recordId) }
+    : null;
 
 /** A change written before its record was rescued, aimed at where the record is now. */
 export async function followRescue(

@@ -13,7 +13,7 @@ import {
 import type { Household, Mutation, Refusal, Row } from '@doglife/domain/sync/wire';
 import { isLateDog } from '../households/former-keepers';
 import { withOthersPortrait } from '../households/portraits';
-import { followRescue } from '../households/rescue';
+import { followRescue, rescuedPlaceOf } from '../households/rescue';
 import type { Commit } from './commit';
 import { removeDog } from './remove-dog';
 
@@ -21,22 +21,47 @@ type Write = Exclude<Mutation, { op: 'delete' }>;
 
 export interface Writer {
   id: string;
+  homeId: string;
   households: Household[];
 }
 
-/** Applies one mutation, whose record is loaded. Null means that it is done. */
+/**
+ * Applies one mutation, whose record is loaded. Null means that it is done. After a restore has lost
+ * a rescue, one device may bring the record back under its old id and another under its new one.
+ */
 export async function applyMutation(
   commit: Commit,
-  { id: writerId, households }: Writer,
+  writer: Writer,
   mutation: Mutation,
 ): Promise<Refusal | null> {
+  const { recordId: id, householdId, kind } = mutation;
+  const rescued = rescuedPlaceOf({ userId: writer.id, homeId: writer.homeId }, mutation);
+  if (rescued && !commit.get(id) && writer.households.some((each) => each.id === householdId)) {
+    await commit.load([rescued.recordId]);
+    if (commit.get(rescued.recordId))
+      commit.put({ id, householdId, kind, authorId: FORMER_MEMBER, trail: '', fields: null });
+  }
+  const refusal = await applyInPlace(commit, writer, mutation);
+  if (rescued && mutation.op === 'delete' && (!refusal || refusal === 'not-a-member')) {
+    await commit.load([rescued.recordId]);
+    await applyInPlace(commit, writer, { ...mutation, ...rescued });
+  }
+  return refusal;
+}
+
+async function applyInPlace(
+  commit: Commit,
+  writer: Writer,
+  mutation: Mutation,
+): Promise<Refusal | null> {
+  const { id: writerId, households } = writer;
   const { recordId: id, householdId, kind } = mutation;
   const household = households.find((each) => each.id === householdId);
   const stored = commit.get(id);
   const hasMovedOut = stored?.authorId === FORMER_MEMBER && !stored.fields;
   if (!household || hasMovedOut) {
     const followed = await followRescue(commit, writerId, mutation);
-    if (followed) return applyMutation(commit, { id: writerId, households }, followed);
+    if (followed) return applyMutation(commit, writer, followed);
     return household ? 'gone' : 'not-a-member';
   }
   if (stored && (stored.householdId !== householdId || stored.kind !== kind)) return 'forbidden';

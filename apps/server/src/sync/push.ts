@@ -66,14 +66,14 @@ async function tryPush(
       // Read again under the locks, so that nothing lands after its writer's removal.
       const [current, known] = await Promise.all([
         householdsOf(commit.tx, writer.id),
-        loadWithReceipts(commit, writer.id, mutations),
+        loadWithReceipts(commit, { userId: writer.id, homeId: writer.homeId }, mutations),
       ]);
       const households = current.filter(({ id }) => householdIds.includes(id));
       const own = (id: string) => {
         const row = commit.get(id);
         return row && households.some(({ id }) => id === row.householdId) ? [row] : [];
       };
-      const outcomes = await applyOnce(commit, { id: writer.id, households }, mutations, known);
+      const outcomes = await applyOnce(commit, { ...writer, households }, mutations, known);
 
       // A new version tells other devices that the photo is there, and puts it behind a cursor.
       const photoHolderIds = await recordIdsNaming(commit.tx, uploadedPhotoIds);

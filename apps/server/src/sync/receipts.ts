@@ -2,6 +2,7 @@ import type { Mutation, Outcome } from '@doglife/domain/sync/wire';
 import { sql } from 'kysely';
 import { packedRows } from '../db/dialect';
 import { prepared, shared } from '../db/prepared';
+import type { Home } from '../households/rescue';
 import type { Commit } from './commit';
 import { readAhead } from './read-ahead';
 
@@ -20,12 +21,13 @@ const readReceipts = shared((db, keys: Record<'user_id' | 'id', string>[]) =>
 /** Loads what these mutations name, and gives the outcomes that they have had before, by id. */
 export async function loadWithReceipts(
   commit: Commit,
-  userId: string,
+  home: Home,
   mutations: Mutation[],
 ): Promise<Map<string, Outcome>> {
+  const { userId } = home;
   if (mutations.length === 0) return new Map();
   const [, receipts] = await Promise.all([
-    readAhead(commit, mutations),
+    readAhead(commit, home, mutations),
     readReceipts(
       commit.tx,
       mutations.map(({ id }) => ({ user_id: userId, id })),

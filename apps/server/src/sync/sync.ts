@@ -50,7 +50,11 @@ export async function answerSync(
   if (answer.restored.length > 0) return json();
 
   if (request.mutations.length + request.uploadedPhotoIds.length > 0) {
-    const pushed = await push(services, { id: viewer.id, households }, request);
+    const pushed = await push(
+      services,
+      { id: viewer.id, homeId: viewer.householdId, households },
+      request,
+    );
     answer.outcomes = pushed.outcomes;
     answer.missingPhotoIds = pushed.missingPhotoIds;
     if (pushed.rows.length > 0) rows.push(JSON.stringify(pushed.rows).slice(1, -1));

@@ -8,6 +8,9 @@ export const FORMER_MEMBER = '';
 export const followsWriter = (kind: string, fields: Fields): boolean =>
   kind === 'entry' || kind === 'walk' || (kind === 'care' && !!fields.outingId);
 
+/** The kinds that can do so. A tombstone has no fields that would say more. */
+export const mayFollowWriter = (kind: string): boolean => ['entry', 'walk', 'care'].includes(kind);
+
 /** The photo stays behind, since it is the keeper's. */
 export const privateCopyOf = (dogId: string, dog: Fields): Fields => ({
   ...dog,

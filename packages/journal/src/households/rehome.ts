@@ -1,8 +1,9 @@
 import { derivedId } from '@doglife/domain/derived-id';
 import type { Kind } from '@doglife/domain/records/kinds';
-import { followsWriter, FORMER_MEMBER } from '@doglife/domain/records/rescue';
+import { followsWriter, FORMER_MEMBER, mayFollowWriter } from '@doglife/domain/records/rescue';
 import { missedByWithdrawal } from '@doglife/domain/sync/trail';
 import type { Row } from '@doglife/domain/sync/wire';
+import { readAccount } from '../account';
 import type { Writer } from '../journal';
 import { privateRecordsOf, revise, storePrivateRecords } from '../records/private-records';
 import { rebuild } from '../records/rebuild';
@@ -70,7 +71,10 @@ async function leave(tx: Writer, householdIds: string[]) {
     own.map(portable),
   );
   await keepUnmoved(tx, own.filter(isPortable), unsent);
-  await deleteAgain(tx, idsOf(own.filter(({ fields }) => !fields)));
+  await deleteAgain(
+    tx,
+    own.filter(({ fields }) => !fields),
+  );
   await movePrivate(tx, idsOf(unshared), 'or-strand');
 }
 
@@ -91,26 +95,30 @@ async function keepUnmoved(tx: Writer, rows: Row[], unsent: Queued[]) {
 }
 
 /**
- * A restored server may have rescued what the user had deleted. An entry that is being made private
- * is left to its withdrawal, which first takes in what another device wrote.
+ * A restored server may have rescued what the user had deleted, or may take it from another device
+ * later. An entry that is being made private is left to its withdrawal, which first takes in what
+ * another device wrote.
  */
-async function deleteAgain(tx: Writer, deletedIds: string[]) {
+async function deleteAgain(tx: Writer, tombstones: Row[]) {
+  const { householdId: homeId } = await readAccount(tx);
   const withdrawnIds = idsOf(await tx.all('SELECT record_id AS id FROM withdrawals'));
-  const movedIds = deletedIds
-    .filter((id) => !withdrawnIds.includes(id))
-    .map((id) => derivedId(tx.userId, id));
-  const revived = (await rowsOf(tx, movedIds)).filter(({ fields }) => fields);
+  const moved = tombstones
+    .filter(({ id, kind }) => mayFollowWriter(kind) && !withdrawnIds.includes(id))
+    .map((row) => ({ ...row, id: derivedId(tx.userId, row.id) }));
+  const known = await readShared(tx, idsOf(moved));
+  const due = moved.filter(({ id }) => known.get(id)?.fields !== null);
   await enqueue(
     tx,
-    revived.map(({ id, householdId, kind }) => ({
+    due.map(({ id, kind, trail }) => ({
       id: tx.newId(),
       op: 'delete',
-      householdId,
+      householdId: known.get(id)?.householdId ?? homeId,
       kind: kind as Kind,
       recordId: id,
+      trail: trail || undefined,
     })),
   );
-  await rebuild(tx, idsOf(revived));
+  await rebuild(tx, idsOf(due));
 }
 
 /** What reached the server after someone else had deleted its dog. */
