@@ -11,7 +11,7 @@ import { Text } from '@/ui/text';
 import { withRecorder } from './use-live-walk';
 
 /** With the portrait. Where that leaves no room, the buttons go below the name. */
-const MIN_NAME_WIDTH = 110;
+const MIN_NAME_WIDTH = 88;
 
 const counted = (label: string, count: number) => (count > 0 ? `${label} ${count}` : label);
 
