@@ -263,6 +263,19 @@ test("a removed member's other device revives nothing deleted or made private, a
   expect(JSON.stringify(await server.dump())).not.toMatch(/Regretted|Confidential/);
 });
 
+test('words that wait for review outlast a removal', async () => {
+  const { keeper, member, dogId, membership } = await household();
+  const tablet = await phoneOf(server, member.email);
+  const entry = await getRecord(member, 'entry', await newEntry(member, dogId, 'Draft'));
+  await syncInOrder(member, tablet);
+  must(await deleteEntry(member, entry.id));
+  must(await editEntry(tablet, entry, { text: 'On the train' }));
+  await syncInOrder(member, tablet);
+  must(await keeper.api.call(removeMember, membership));
+  await syncInOrder(tablet);
+  expect(await listFailedWrites(tablet)).toMatchObject([{ reason: 'gone', text: 'On the train' }]);
+});
+
 test('what a removed member deleted or made private offline stays so, also if a restore lost it', async () => {
   const { keeper, member, dogId, membership } = await household();
   const restore = await server.backUp();

@@ -1,6 +1,7 @@
 import { removeMember } from '@doglife/domain/api/households';
 import { deleteEntry, editEntry } from '@doglife/journal/entries/entries';
 import { getRecord } from '@doglife/journal/records/read';
+import { exchange } from '@doglife/journal/sync/exchange';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { must } from '../../packages/journal/test/support/device';
 import {
@@ -28,9 +29,10 @@ async function entryAfterBackup() {
   await syncInOrder(phone, tablet);
   const membership = { id: keeper.account.householdId, userId: phone.userId };
   const remove = async () => must(await keeper.api.call(removeMember, membership));
-  /** Through a new device, so that the other two hear nothing of it. */
-  const rejoin = async () => joinHousehold(keeper, await phoneOf(server, phone.email));
-  return { phone, tablet, id, restore, remove, rejoin };
+  /** Through new devices, so that the others hear nothing of it. */
+  const rejoin = async () =>
+    joinHousehold(await phoneOf(server, keeper.email), await phoneOf(server, phone.email));
+  return { keeper, phone, tablet, id, restore, remove, rejoin };
 }
 
 const ERASURES = {
@@ -91,4 +93,16 @@ test('an entry that comes back under its new id and then its old one is there on
   await rejoin();
   await syncInOrder(tablet, phone, tablet);
   expect([await textsOf(phone), await textsOf(tablet)]).toEqual([['Regretted'], ['Regretted']]);
+});
+
+test("the keeper's phone drops a moved entry, though its writer returns in the middle of a sync", async () => {
+  const { keeper, phone, restore, remove, rejoin } = await entryAfterBackup();
+  await syncInOrder(keeper);
+  await remove();
+  await syncInOrder(phone);
+  await restore();
+  must(await exchange(keeper));
+  await rejoin();
+  await syncInOrder(keeper);
+  expect(await textsOf(keeper)).toEqual([]);
 });

@@ -46,15 +46,13 @@ export async function dropFormerMembers(tx: Writer): Promise<void> {
   }
 }
 
-/** The same for a member who has left and come back unseen. The pull brings all that they have now. */
+/** The same for a member who has come back before that was done. The pull brings all that they have now. */
 async function dropRejoined(tx: Writer, before: Household[], now: Household[]) {
   for (const household of now) {
     const earlier = before.find(({ id }) => id === household.id)?.members ?? [];
     for (const { id, joinedAt } of household.members) {
-      const hasRejoined = earlier.some(
-        (member) => member.id === id && member.joinedAt !== joinedAt,
-      );
-      if (!hasRejoined || id === tx.userId) continue;
+      const hasStayed = earlier.some((member) => member.id === id && member.joinedAt === joinedAt);
+      if (hasStayed || id === tx.userId) continue;
       const stale = await tx.all<{ id: string }>(
         "SELECT id FROM records WHERE household_id = ? AND author_id = ? AND kind != 'dog'",
         [household.id, id],

@@ -10,7 +10,7 @@ import { rebuild } from '../records/rebuild';
 import { takeIn } from '../records/take-in';
 import { LIST } from '../store/database';
 import { forget } from '../sync/forget';
-import { holdsStory, keepForReview } from '../sync/missed-words';
+import { holdsStory, keepForReview, keepWordsForGone } from '../sync/missed-words';
 import { enqueue, type Queued, queuedFor, selectQueued } from '../sync/outbox';
 import { readShared } from '../sync/replay';
 import { requeue } from '../sync/requeue';
@@ -61,7 +61,11 @@ async function leave(tx: Writer, householdIds: string[]) {
   const rows = await rowsOf(tx, idsOf(shared));
   const unsent = await queuedFor(tx, idsOf(shared));
   await loseDogs(tx, rows);
-  await forget(tx, idsOf(shared));
+  const keptIds = await keepWordsForGone(tx, unsent);
+  await forget(
+    tx,
+    idsOf(shared).filter((id) => !keptIds.has(id)),
+  );
 
   const own = rows.filter(({ authorId, kind }) => authorId === tx.userId && kind !== 'dog');
   await takeIn(tx, own.filter(isPortable).map(portable));

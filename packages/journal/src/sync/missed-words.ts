@@ -3,7 +3,8 @@ import { hasStory } from '@doglife/domain/records/rules';
 import { missedByWithdrawal } from '@doglife/domain/sync/trail';
 import type { Mutation, Row, SyncResponse } from '@doglife/domain/sync/wire';
 import type { Writer } from '../journal';
-import { enqueue, queuedFor, writtenBy } from './outbox';
+import { LIST } from '../store/database';
+import { enqueue, type Queued, queuedFor, writtenBy } from './outbox';
 import { replay } from './replay';
 import { serverRowsOf } from './server-rows';
 
@@ -36,6 +37,16 @@ export async function keepForReview(tx: Writer, row: Row): Promise<void> {
   const kind = row.kind as Kind;
   await enqueue(tx, [{ id, op: 'offer', householdId, kind, recordId, fields, trail }], 'front');
   await tx.run("UPDATE outbox SET refusal = 'gone' WHERE id = ?", [id]);
+}
+
+/** Leaves the words among these writes for review if their record is deleted. Gives those records' ids. */
+export async function keepWordsForGone(tx: Writer, unsent: Queued[]): Promise<Set<string>> {
+  const written = unsent.flatMap(({ mutation }) => (holdsStory(mutation) ? mutation.recordId : []));
+  const ids = (await serverRowsOf(tx, written)).flatMap(({ id, fields }) => (fields ? [] : id));
+  await tx.run(`UPDATE outbox SET refusal = 'gone' WHERE record_id IN ${LIST}`, [
+    JSON.stringify(ids),
+  ]);
+  return new Set(ids);
 }
 
 export const holdsStory = (mutation: Mutation): boolean => hasStory(writtenBy(mutation));
