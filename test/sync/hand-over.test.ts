@@ -169,6 +169,24 @@ test('entries follow a removed former keeper who never heard that their dog was 
   expect(await recordsOf(mina, 'entry')).toMatchObject([{ syncState: 'synced' }]);
 });
 
+test("a former keeper's late deletion of a dog spares what they wrote for her copy", async () => {
+  const { mina, joon, bori, handOver, remove } = await household();
+  const tablet = await phoneOf(server, mina.email);
+  await newEntry(mina, bori, 'Before');
+  await syncInOrder(mina, tablet);
+  must(await deleteDog(tablet, bori));
+  await handOver(mina, joon);
+  await remove(joon, mina);
+  await syncInOrder(mina);
+  await newEntry(mina, (await listDogs(mina))[0].id, 'After');
+  await syncInOrder(mina, tablet, mina);
+  expect([await textsOf(mina), await textsOf(tablet)]).toEqual([
+    ['After', 'Before'],
+    ['After', 'Before'],
+  ]);
+  expect(await listFailedWrites(tablet)).toEqual([]);
+});
+
 test('a dog deleted before a hand-over stays deleted after a restore', async () => {
   const home = await household();
   const { mina, joon, bori, handOver } = home;

@@ -109,6 +109,8 @@ export async function followRescue(
   userId: string,
   mutation: Mutation,
 ): Promise<Mutation | null> {
+  // Deleting her copy would take along what has been written for it since.
+  if (mutation.kind === 'dog' && mutation.op === 'delete') return null;
   const recordId = derivedId(userId, mutation.recordId);
   await commit.load([recordId]);
   const moved = commit.get(recordId);
