@@ -203,3 +203,38 @@ test('care is logged with one tap and corrected, pounds read back, and a reminde
   await tap(page, 'Delete');
   await expect(text(page, /^For a vaccine/)).toBeVisible();
 });
+
+test("a hand-over undoes the old keeper's unsent change to a dog, and Home says so", async ({
+  openDevice,
+  server,
+}) => {
+  const mina = await openDevice({ permissions: ['clipboard-read', 'clipboard-write'] });
+  const [tablet, joon] = [await openDevice(), await openDevice()];
+  const email = await signUp(mina, server);
+  await addDog(mina, 'Bori');
+  await signIn(tablet, server, email);
+  await tap(tablet, 'Edit Bori');
+  await goOffline(tablet);
+  await field(tablet, 'Name').fill('Kong');
+  await tap(tablet, 'Save');
+  await expect(button(tablet, 'Edit Kong')).toBeVisible();
+
+  for (const label of ['Settings', 'Household', 'Invite someone', 'Share the link'])
+    await tap(mina, label);
+  await joon.goto(await mina.evaluate(() => navigator.clipboard.readText()));
+  await signIn(joon, server, newEmail());
+  await field(joon, 'Nickname').fill('Joon');
+  await tap(joon, 'Continue');
+  await tap(joon, 'Join');
+  for (const label of ['Close', 'Options for Joon', 'Make keeper', 'Make keeper'])
+    await tap(mina, label);
+  await expect(text(mina, 'Joon’s household')).toBeVisible();
+
+  await goOnline(tablet);
+  const notice = text(tablet, /^What you changed or deleted for Bori was undone/);
+  await expect(notice).toBeVisible();
+  await expect(tablet.getByRole('heading', { name: 'Bori', exact: true })).toBeVisible();
+  await review(tablet, 'overruled');
+  await tap(tablet, 'OK');
+  await expect(notice).toBeHidden();
+});
