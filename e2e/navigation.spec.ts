@@ -1,5 +1,5 @@
 import { addDog, button, signUp, tap } from './support/steps';
-import { expect, test } from './support/test';
+import { expect, review, test } from './support/test';
 
 test('covered screens keep their size, and the keyboard passes them by', async ({
   openDevice,
@@ -26,4 +26,17 @@ test('covered screens keep their size, and the keyboard passes them by', async (
   await expect(screens.filter({ visible: true })).toHaveCount(1);
   const heights = await screens.evaluateAll((all) => all.map((each) => each.offsetHeight));
   expect(Math.min(...heights)).toBeGreaterThan(700);
+});
+
+test('the keyboard scrolls a screen that holds only text', async ({ openDevice, server }) => {
+  const page = await openDevice({ viewport: { width: 320, height: 480 } });
+  await signUp(page, server);
+  await addDog(page, 'Bori');
+  await tap(page, 'Settings');
+  await tap(page, 'Privacy, rules and contact');
+  await review(page, 'text-only');
+  await button(page, 'Back').focus();
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('PageDown');
+  await expect.poll(() => page.evaluate(() => document.activeElement.scrollTop)).toBeGreaterThan(0);
 });

@@ -63,7 +63,12 @@ export function Screen({ title, left, right, notice, footer, hasList, isTab, chi
         {hasList ? (
           <Column grow>{isPainted && children}</Column>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            // A keyboard can scroll it even where it holds only text.
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         )}

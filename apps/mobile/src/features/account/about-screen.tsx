@@ -32,8 +32,7 @@ export function AboutScreen() {
   return (
     <Screen title={t('common.appName')}>
       {sections.map(([title, words]) => (
-        // Focusable, so that a keyboard can scroll a page with no controls.
-        <Column key={title} gap="s" tabIndex={0}>
+        <Column key={title} gap="s">
           <Text variant="title" role="heading">
             {title}
           </Text>
